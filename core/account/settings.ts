@@ -1,0 +1,62 @@
+import { z } from "zod";
+
+export const CAPTURE_TYPE_IDS = [
+	"check",
+	"directOrder",
+	"labelPick",
+	"orderProposal",
+	"priceChange",
+	"inventory",
+	"promotion",
+	"competitorPrice",
+	"sale",
+	"goodsIn",
+	"goodsOut",
+	"transfer",
+] as const;
+
+export const dateTimeSchema = z
+	.string()
+	.refine((text) => !Number.isNaN(Date.parse(text)), "Expected a date and time");
+
+export const captureTypeSchema = z.object({
+	id: z.enum(CAPTURE_TYPE_IDS),
+	enabled: z.boolean(),
+	fields: z.object({ qty: z.boolean(), note: z.boolean(), lot: z.boolean(), expiry: z.boolean() }),
+	allowUnknown: z.boolean(),
+	repeatAdds: z.boolean().default(true),
+	filePrefix: z.string(),
+});
+
+export const weightRuleSchema = z.object({
+	prefixes: z.array(z.string().regex(/^\d{2,3}$/, "Expected a prefix of 2 or 3 digits")).optional(),
+	itemDigits: z.int().min(1).max(9).optional(),
+	valueKind: z.enum(["weight", "price", "count"]),
+	decimals: z.int().min(0).max(5).optional(),
+	valueDigits: z.int().min(1).max(7).optional(),
+});
+
+export const settingsSchema = z.object({
+	company: z.object({
+		id: z.string().min(1),
+		name: z.string(),
+		catalogueVersion: z.int(),
+		settingsVersion: z.int(),
+	}),
+	device: z.object({
+		id: z.string().min(1),
+		companyId: z.string(),
+		label: z.string(),
+		pinHash: z.string(),
+		licenceValidUntil: dateTimeSchema,
+		exportTarget: z.object({ kind: z.literal("bucketPath"), path: z.string() }),
+		formerCompanyIds: z.array(z.string()).optional(),
+	}),
+	captureTypes: z.array(captureTypeSchema),
+	weightRules: z.array(weightRuleSchema).optional(),
+});
+
+export type CaptureType = z.infer<typeof captureTypeSchema>;
+export type CaptureTypeId = CaptureType["id"];
+export type WeightRule = z.infer<typeof weightRuleSchema>;
+export type Settings = z.infer<typeof settingsSchema>;

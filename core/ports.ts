@@ -7,6 +7,8 @@ export interface FileStore {
 	write(path: string, bytes: Uint8Array): Promise<void>;
 	/** Rejects when the file is missing. */
 	read(path: string): Promise<Uint8Array>;
+	/** As `read`, decoded as UTF-8 by the platform: the phone's own TextDecoder is slow JavaScript. */
+	readText(path: string): Promise<string>;
 	/** Gives fewer bytes when the file ends early, and rejects when it is missing. */
 	readRange(path: string, offset: number, length: number): Promise<Uint8Array>;
 	/** The names of the files and folders directly inside; none when the folder is missing. */
@@ -25,3 +27,9 @@ export interface KeyValueStore {
 
 /** Milliseconds since 1970. */
 export type Clock = () => number;
+
+/** The SHA-256 of the bytes, in lower-case hex. */
+export type Sha256 = (bytes: Uint8Array) => Promise<string>;
+
+/** Resolves once the platform has had a turn to handle input and paint. */
+export type Pause = () => Promise<void>;

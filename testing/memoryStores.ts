@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import type { FileStore, KeyValueStore } from "@/core/ports";
 
 /** Counts the operations of the stores that share it, and cuts one off as a kill or a fault would. */
@@ -58,6 +59,7 @@ export function memoryFiles(faults = new Faults(), contents = new Map<string, Ui
 			throw new Error("No space left on device");
 		},
 		read: async (path) => existing(path).slice(),
+		readText: async (path) => Buffer.from(existing(path)).toString(),
 		readRange: async (path, offset, length) => existing(path).slice(offset, offset + length),
 		list: async (folder) => (
 			faults.check(),
@@ -71,3 +73,5 @@ export function memoryFiles(faults = new Faults(), contents = new Map<string, Ui
 	};
 	return Object.assign(store, { contents });
 }
+
+export const sha256 = async (bytes: Uint8Array) => createHash("sha256").update(bytes).digest("hex");

@@ -1,19 +1,29 @@
-import type { Item } from "./item";
+import type { Clock, FileStore, KeyValueStore, Pause, Sha256 } from "@/core/ports";
+
+export interface CataloguePorts {
+	files: FileStore;
+	keyValues: KeyValueStore;
+	sha256: Sha256;
+	clock: Clock;
+	pause: Pause;
+}
 
 export interface CatalogueInfo {
 	companyId: string;
 	version: number;
-	itemCount: number;
-	/** When the server last confirmed this version, in milliseconds since 1970. */
+	/** When the server last confirmed this version. */
 	refreshedAt: number;
+	/** A stored file failed its check, so the next refresh downloads everything. */
+	damaged: boolean;
 }
 
-/** Fetches the body of one catalogue page, as it came. Rejects with UnreachableError when offline. */
-export type PageSource = (since: number, page: number) => Promise<Uint8Array>;
+/** Fetches the body of one catalogue page. */
+export type PageSource = (since: number, page: number) => Promise<string>;
 
 export interface RefreshProgress {
 	pagesDone: number;
-	pageCount: number;
+	/** Null when the server doesn't say. */
+	pageCount: number | null;
 }
 
 export interface RefreshResult {
@@ -25,22 +35,8 @@ export interface RefreshResult {
 	firstSkipCause: string | null;
 }
 
-/** A stored file is not what was written. The next refresh downloads everything again. */
-export class CatalogueDamagedError extends Error {}
-
-export interface Catalogue {
-	/** Null until the first download is complete. */
-	info(): CatalogueInfo | null;
-	/** Every item with a primary, alternative or pack code that has the same `codeKey` as `code`. */
-	lookUp(code: string): Promise<Item[]>;
-	/** Items with every word of `query` in their description, or `query` in one of their codes. */
-	search(query: string, limit: number, signal?: AbortSignal): Promise<Item[]>;
-	/** Swaps in the server's catalogue, or rejects and leaves the old one whole. */
-	refresh(
-		companyId: string,
-		source: PageSource,
-		onProgress?: (progress: RefreshProgress) => void,
-	): Promise<RefreshResult>;
-	/** Forgets the catalogue, and makes a refresh that is under way reject. */
-	wipe(): Promise<void>;
+export class CatalogueDamagedError extends Error {
+	constructor() {
+		super("The catalogue on this device is damaged and will be downloaded again");
+	}
 }

@@ -1,0 +1,13 @@
+import type { Pause } from "@/core/ports";
+
+const SLICE_MS = 4;
+
+/** A pause that is skipped until the work since the last one has filled a slice. */
+export function createPacer(pause: Pause): Pause {
+	let sliceStart = Date.now();
+	return async () => {
+		if (Math.abs(Date.now() - sliceStart) < SLICE_MS) return;
+		await pause();
+		sliceStart = Date.now();
+	};
+}

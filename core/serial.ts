@@ -1,0 +1,11 @@
+export type Serial = <T>(job: () => T | Promise<T>) => Promise<T>;
+
+/** Runs jobs one at a time, in the order given. A job that fails holds up no later one. */
+export function createSerial(): Serial {
+	let last: Promise<unknown> = Promise.resolve();
+	return (job) => {
+		const result = last.then(job);
+		last = result.catch(() => undefined);
+		return result;
+	};
+}

@@ -1,5 +1,15 @@
-/** The server could not be reached or did not answer in time. Any other error is an answer. */
+/** The server could not be reached or did not answer in time. */
 export class UnreachableError extends Error {}
+
+/** The server answered with an HTTP error. */
+export class RefusedError extends Error {
+	constructor(
+		message: string,
+		readonly status: number,
+	) {
+		super(message);
+	}
+}
 
 export function messageOf(error: unknown): string {
 	return error instanceof Error ? error.message : String(error);

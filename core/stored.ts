@@ -11,8 +11,12 @@ export class NewerFormatError extends Error {
 	}
 }
 
+export function wrapStoredJson(json: string): string {
+	return `{"format":${STORED_FORMAT},"value":${json}}`;
+}
+
 export function wrapStored(value: unknown): string {
-	return JSON.stringify({ format: STORED_FORMAT, value });
+	return wrapStoredJson(JSON.stringify(value));
 }
 
 export function unwrapStored<T>(text: string): T {

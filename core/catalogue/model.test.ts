@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { cataloguePorts, catalogueWith, pagesOf, wireItem } from "@/testing/catalogueServer";
 import { hasTestData, realProductsJson } from "@/testing/testData";
 import { Catalogue } from "./catalogue";

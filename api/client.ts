@@ -1,0 +1,175 @@
+import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
+import type { ZodType } from "zod";
+import { RefusedError, UnreachableError } from "@/core/errors";
+import {
+	type AppInfo,
+	appInfoSchema,
+	CHECKSUM_HEADER,
+	COMPANY_HEADER,
+	CSV_CONTENT_TYPE,
+	type DeviceQr,
+	type ExportMeta,
+	exportMetaSchema,
+	type Grant,
+	grantSchema,
+	type Login,
+	PATHS,
+	refusalSchema,
+	type Settings,
+	settingsSchema,
+} from "./contract";
+
+const TIMEOUT_MS = 15_000;
+const PAGE_TIMEOUT_MS = 30_000;
+/** An upload gets this much more time for each byte, which a 160 kbit/s link keeps up with. */
+const UPLOAD_MS_PER_BYTE = 0.05;
+const NOT_MODIFIED = 304;
+const UNAUTHORIZED = 401;
+const REFUSALS_OF_A_TOKEN = [400, UNAUTHORIZED, 403];
+
+export interface Credentials {
+	grant(): Grant | null;
+	/** Gets null when the server has refused the refresh token. */
+	onRenewal(grant: Grant | null): Promise<void>;
+}
+
+type Answer = AxiosResponse<string>;
+
+function jsonOf(answer: Answer): unknown {
+	try {
+		return JSON.parse(answer.data);
+	} catch {
+		return undefined;
+	}
+}
+
+function bodyOf<T>(schema: ZodType<T>, answer: Answer): T {
+	const json = jsonOf(answer);
+	if (json === undefined)
+		throw new Error("The answer is not from the app's server. Does this network need a sign-in?");
+	const { data, error } = schema.safeParse(json);
+	if (!error) return data;
+	const [{ path, message }] = error.issues;
+	throw new Error(`The server's answer can't be read: ${[...path, message].join(" ")}`);
+}
+
+function accepted(answer: Answer): Answer {
+	if (answer.status < 300 || answer.status === NOT_MODIFIED) return answer;
+	const message = refusalSchema.safeParse(jsonOf(answer)).data?.message;
+	const isPlainText = String(answer.headers["content-type"]).startsWith("text/plain");
+	const said = message ?? (isPlainText ? answer.data.trim().slice(0, 300) : "");
+	throw new RefusedError(said || `The server answered with error ${answer.status}`, answer.status);
+}
+
+export class ApiClient {
+	private renewal: Promise<void> | null = null;
+
+	constructor(
+		private readonly address: string,
+		private readonly credentials: Credentials,
+	) {}
+
+	async signIn(login: Login | DeviceQr): Promise<Grant> {
+		const url = "email" in login ? PATHS.login : PATHS.deviceLogin;
+		return bodyOf(grantSchema, accepted(await this.send({ method: "POST", url, data: login })));
+	}
+
+	/** Null when nothing is new. */
+	async settings(companyId: string, since: number): Promise<Settings | null> {
+		const answer = await this.call(companyId, { url: PATHS.settings, params: { since } });
+		return answer.status === NOT_MODIFIED ? null : bodyOf(settingsSchema, answer);
+	}
+
+	async cataloguePage(companyId: string, since: number, page: number): Promise<string> {
+		return (
+			await this.call(companyId, { url: PATHS.catalogue, params: { since, page } }, PAGE_TIMEOUT_MS)
+		).data;
+	}
+
+	async upload(
+		companyId: string,
+		name: string,
+		bytes: Uint8Array,
+		checksum: string,
+	): Promise<void> {
+		const request = {
+			method: "PUT",
+			url: `${PATHS.exports}/${encodeURIComponent(name)}`,
+			// axios sends a view's whole buffer, so the bytes get one of their own.
+			data: new Uint8Array(bytes).buffer,
+			headers: { "Content-Type": CSV_CONTENT_TYPE, [CHECKSUM_HEADER]: checksum },
+		};
+		await this.call(companyId, request, TIMEOUT_MS + bytes.length * UPLOAD_MS_PER_BYTE);
+	}
+
+	async storedMeta(companyId: string, name: string): Promise<ExportMeta> {
+		return bodyOf(
+			exportMetaSchema,
+			await this.call(companyId, { url: `${PATHS.exports}/${encodeURIComponent(name)}/meta` }),
+		);
+	}
+
+	async appInfo(companyId: string): Promise<AppInfo> {
+		return bodyOf(appInfoSchema, await this.call(companyId, { url: PATHS.appInfo }));
+	}
+
+	private async call(
+		companyId: string,
+		request: AxiosRequestConfig,
+		timeoutMs?: number,
+	): Promise<Answer> {
+		const sendWith = (grant: Grant | null): Promise<Answer> => {
+			if (!grant) throw new Error("Sign in again to reach the server");
+			const headers = {
+				...request.headers,
+				Authorization: `Bearer ${grant.accessToken}`,
+				[COMPANY_HEADER]: encodeURIComponent(companyId),
+			};
+			return this.send({ ...request, headers }, timeoutMs);
+		};
+		const grant = this.credentials.grant();
+		const answer = await sendWith(grant);
+		if (answer.status !== UNAUTHORIZED) return accepted(answer);
+		// A refresh token may be good for one use, so calls that fail together share one renewal.
+		if (this.credentials.grant() === grant) {
+			await (this.renewal ??= this.renew(grant!).finally(() => (this.renewal = null)));
+		}
+		return accepted(await sendWith(this.credentials.grant()));
+	}
+
+	private async renew(grant: Grant): Promise<void> {
+		const answer = await this.send({
+			method: "POST",
+			url: PATHS.refreshToken,
+			data: { refreshToken: grant.refreshToken },
+		});
+		// A proxy's or a hotspot's HTML page is not the server's own refusal.
+		const isRefused =
+			REFUSALS_OF_A_TOKEN.includes(answer.status) && !answer.data.trimStart().startsWith("<");
+		const renewed = isRefused ? null : bodyOf(grantSchema, accepted(answer));
+		if (this.credentials.grant() === grant) await this.credentials.onRenewal(renewed);
+	}
+
+	private async send(request: AxiosRequestConfig, timeoutMs = TIMEOUT_MS): Promise<Answer> {
+		// The native stacks' own time-outs start again with each packet.
+		const abort = new AbortController();
+		const timer = setTimeout(() => abort.abort(), timeoutMs);
+		try {
+			return await axios.request({
+				...request,
+				baseURL: this.address,
+				signal: abort.signal,
+				responseType: "text",
+				validateStatus: null,
+			});
+		} catch {
+			throw new UnreachableError(
+				abort.signal.aborted
+					? `The server did not answer within ${Math.round(timeoutMs / 1000)} seconds`
+					: "The server can't be reached",
+			);
+		} finally {
+			clearTimeout(timer);
+		}
+	}
+}

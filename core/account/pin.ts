@@ -1,0 +1,62 @@
+import { compare } from "bcryptjs";
+import type { Clock, KeyValueStore } from "@/core/ports";
+import { createSerial } from "@/core/serial";
+import { loadStored, saveStored } from "@/core/stored";
+import { counted } from "@/core/words";
+
+const KEY = "pin";
+const MAX_WRONG_TRIES = 5;
+const LOCK_MS = 5 * 60_000;
+
+interface Tries {
+	wrong: number;
+	lastAt: number;
+}
+
+export class PinGate {
+	private readonly inTurn = createSerial();
+
+	constructor(
+		private readonly keyValues: KeyValueStore,
+		private readonly clock: Clock,
+	) {}
+
+	/** Null while the PIN may be tried. */
+	lockInWords(): Promise<string | null> {
+		return this.inTurn(async () => this.lock(await this.tries()));
+	}
+
+	/** Null when the PIN is right; otherwise why Settings stays shut. */
+	check(pin: string, hash: string): Promise<string | null> {
+		return this.inTurn(async () => {
+			const before = await this.tries();
+			const refusal =
+				this.lock(before) ?? (/^\d{4,6}$/.test(pin.trim()) ? null : "The PIN has 4 to 6 digits");
+			if (refusal) return refusal;
+			// The try is stored first, so that a kill during the comparison wins no extra one.
+			const tries = { wrong: before.wrong + 1, lastAt: this.clock() };
+			await saveStored(this.keyValues, KEY, tries);
+			if (await compare(pin.trim(), hash)) return this.keyValues.remove(KEY).then(() => null);
+			const left = MAX_WRONG_TRIES - tries.wrong;
+			return this.lock(tries) ?? `Wrong PIN. ${left} ${left === 1 ? "try" : "tries"} left`;
+		});
+	}
+
+	private async tries(): Promise<Tries> {
+		const now = this.clock();
+		const tries = (await loadStored<Tries>(this.keyValues, KEY)) ?? { wrong: 0, lastAt: now };
+		if (tries.lastAt > now) {
+			// The clock was set back: the lock still lasts five minutes, not until the clock catches up.
+			tries.lastAt = now;
+			await saveStored(this.keyValues, KEY, tries);
+		}
+		return tries.wrong >= MAX_WRONG_TRIES && now >= tries.lastAt + LOCK_MS
+			? { wrong: 0, lastAt: now }
+			: tries;
+	}
+
+	private lock({ wrong, lastAt }: Tries): string | null {
+		const minutes = Math.ceil((lastAt + LOCK_MS - this.clock()) / 60_000);
+		return wrong >= MAX_WRONG_TRIES ? `PIN locked for ${counted(minutes, "minute")}` : null;
+	}
+}

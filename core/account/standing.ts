@@ -1,0 +1,45 @@
+import type { CatalogueInfo } from "@/core/catalogue/types";
+import type { Session } from "@/core/sessions/session";
+import { hasLicence, licenceInWords } from "./licence";
+import type { Settings } from "./settings";
+import type { VersionStanding } from "./version";
+
+export interface Standing {
+	settings: Settings | null;
+	/** The company that the capture is for; the present one if left out. */
+	companyId?: string;
+	catalogue: CatalogueInfo | null;
+	version: VersionStanding;
+	now: number;
+}
+
+export const UPDATE_NEEDED = "This version of the app is too old. Update it to go on";
+
+/** Why nothing may be captured just now. */
+export function captureBlockedBecause({
+	settings,
+	companyId,
+	catalogue,
+	version,
+	now,
+}: Standing): string | null {
+	if (version === "blocked") return UPDATE_NEEDED;
+	if (!settings) return "Waiting for this device's settings";
+	if (companyId && companyId !== settings.company.id) {
+		return `This device now works for ${settings.company.name}. These lines are kept under Sessions`;
+	}
+	const { licenceValidUntil } = settings.device;
+	if (!hasLicence(licenceValidUntil, now)) return licenceInWords(licenceValidUntil, now);
+	return catalogue?.companyId === settings.company.id
+		? null
+		: `Waiting for the catalogue of ${settings.company.name}`;
+}
+
+/** Work goes only to the company that it was captured for. */
+export function uploadHeldBecause(session: Session, settings: Settings | null): string | null {
+	if (!settings) return "Waiting for sign-in";
+	const companies = [settings.company.id, ...(settings.device.formerCompanyIds ?? [])];
+	return companies.includes(session.companyId)
+		? null
+		: `Captured for ${session.companyName}, to which this device may no longer send`;
+}

@@ -1,0 +1,29 @@
+import type { Line } from "@/core/capture/line";
+import { formatDecimal } from "@/core/decimal";
+
+const HEADER = "seq;code;qty;note;lot;expiry;scannedAt;source";
+
+/** The leading quote keeps a spreadsheet from running the text as a formula. */
+function textCell(text: string | null): string {
+	if (text === null) return "";
+	const inert = /^[=+\-@\t\r]/.test(text) ? `'${text}` : text;
+	return /[;"\r\n]/.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
+}
+
+function rowOf({ seq, code, qty, note, lot, expiry, scannedAt, source }: Line): string {
+	const time = new Date(scannedAt).toISOString();
+	return [
+		seq,
+		textCell(code),
+		formatDecimal(qty, 3),
+		textCell(note),
+		textCell(lot),
+		expiry ?? "",
+		time,
+		source,
+	].join(";");
+}
+
+export function csvOf(lines: readonly Line[]): Uint8Array {
+	return new TextEncoder().encode([HEADER, ...lines.map(rowOf), ""].join("\r\n"));
+}

@@ -1,0 +1,229 @@
+import { messageOf, RefusedError } from "@/core/errors";
+import type { Clock } from "@/core/ports";
+import { createSerial } from "@/core/serial";
+import {
+	type ExportedSession,
+	type ExportFile,
+	isExported,
+	type Session,
+} from "@/core/sessions/session";
+import type { Sessions } from "@/core/sessions/sessions";
+import { BACKUP_FOLDER, Copies, type CopyPorts, LOCAL_FOLDER } from "./copies";
+import { csvOf } from "./csv";
+import { freeFileName } from "./fileName";
+import { isDue, retryDelay } from "./retry";
+
+const NAME_TAKEN = 409;
+const MAX_RENAMES_PER_ATTEMPT = 5;
+
+export interface ExportServer {
+	upload(companyId: string, name: string, bytes: Uint8Array, checksum: string): Promise<void>;
+	storedMeta(companyId: string, name: string): Promise<{ size: number; checksum: string }>;
+}
+
+export interface QueuePorts extends CopyPorts {
+	sessions: Sessions;
+	server: ExportServer;
+	clock: Clock;
+	isOnline(): boolean;
+	pullSettings(): Promise<unknown>;
+	/** Why this session's file can't be uploaded just now. */
+	heldBecause(session: Session): string | null;
+	/** The copies are whole. This must not throw. */
+	onCopied(session: ExportedSession, bytes: Uint8Array): void;
+}
+
+export class ExportQueue {
+	readonly copies: Copies;
+	private readonly underWay = new Map<string, Promise<void>>();
+	/** Choosing a name and recording it is one step. */
+	private readonly naming = createSerial();
+
+	constructor(private readonly ports: QueuePorts) {
+		this.copies = new Copies(ports);
+	}
+
+	/** At launch: nothing is being uploaded, and a file whose record was lost is queued again. */
+	async recover(): Promise<void> {
+		const { sessions } = this.ports;
+		for (const lost of await this.copies.outbox((id) => !sessions.get(id)))
+			await sessions.adopt(lost);
+		for (const { id, file } of this.queued()) {
+			if (file.status === "uploading" || file.status === "verifying")
+				await this.note(id, { status: "pending" });
+		}
+	}
+
+	/** Queues the session with one write, or discards it if it has no lines. */
+	async send(id: string): Promise<void> {
+		const { sessions, sha256, clock } = this.ports;
+		const sheet = sessions.sheet(id);
+		await sheet?.inTurn(() =>
+			this.naming(async () => {
+				const session = sessions.get(id);
+				if (!session || isExported(session)) return;
+				if (sheet.lineCount === 0) return sessions.remove(id);
+				const bytes = csvOf(sheet.lines());
+				const file: ExportFile = {
+					...(await this.freeName(session, clock())),
+					size: bytes.length,
+					checksum: await sha256(bytes),
+					status: "pending",
+					attempts: 0,
+					lastError: null,
+					retryAt: null,
+				};
+				const closedAt = session.closedAt ?? clock();
+				await sessions.update(id, (latest) => ({
+					...latest,
+					state: "queued",
+					closedAt,
+					totals: sheet.totals(),
+					file,
+				}));
+			}),
+		);
+	}
+
+	/** Tries each file that is due or `isWanted`, all at once, so that none holds up another. */
+	async run(isWanted: (session: Session) => boolean = () => false): Promise<void> {
+		const now = this.ports.clock();
+		let settings: Promise<unknown> | undefined;
+		const pullSettings = (): Promise<unknown> =>
+			(settings ??= this.ports.pullSettings().catch(() => undefined));
+		for (const session of this.queued()) {
+			const { id } = session;
+			if (this.underWay.has(id) || !(isWanted(session) || isDue(session.file, now))) continue;
+			this.underWay.set(
+				id,
+				this.attempt(id, pullSettings).finally(() => this.underWay.delete(id)),
+			);
+		}
+		await Promise.all(this.underWay.values());
+	}
+
+	/** When the first failed file is due, if there is one. */
+	nextRetryAt(): number | null {
+		const times = this.queued().flatMap(({ id, file }) =>
+			this.underWay.has(id) ? [] : (file.retryAt ?? []),
+		);
+		return times.length > 0 ? Math.min(...times) : null;
+	}
+
+	/** A delivered file keeps its backup copy. */
+	async deleteSession(id: string): Promise<void> {
+		const session = this.ports.sessions.get(id);
+		await this.ports.sessions.remove(id);
+		if (session && isExported(session)) await this.copies.remove(LOCAL_FOLDER, session);
+	}
+
+	private async attempt(id: string, pullSettings: () => Promise<unknown>): Promise<void> {
+		const { isOnline, heldBecause, clock } = this.ports;
+		const attempts = this.session(id).file.attempts + 1;
+		try {
+			const bytes = await this.wholeBytes(this.session(id));
+			if (isOnline()) await pullSettings();
+			const held = heldBecause(this.session(id));
+			if (held || !isOnline()) {
+				const { status, lastError } = this.session(id).file;
+				if (status !== "pending" || lastError !== held)
+					await this.note(id, { status: "pending", lastError: held, retryAt: null });
+				return;
+			}
+			await this.note(id, { status: "uploading", attempts, retryAt: null });
+			await this.upload(id, bytes);
+			await this.note(id, { status: "verifying" });
+			await this.verify(this.session(id));
+			await this.markDelivered(id);
+		} catch (error) {
+			const failure = {
+				status: "failed",
+				attempts,
+				lastError: messageOf(error),
+				retryAt: clock() + retryDelay(attempts),
+			} as const;
+			// If even this can't be stored, the file stays queued and is tried at the next run.
+			await this.note(id, failure).catch(() => undefined);
+		}
+	}
+
+	/** The lines are kept until delivery, so they stand in when no copy is whole. */
+	private async wholeBytes(session: ExportedSession): Promise<Uint8Array> {
+		const { sessions, sha256, onCopied } = this.ports;
+		const bytes =
+			(await this.copies.read(session)) ?? csvOf(sessions.sheet(session.id)?.lines() ?? []);
+		if ((await sha256(bytes)) !== session.file.checksum)
+			throw new Error("Both copies of the file are damaged");
+		await this.copies.ensure(session, bytes);
+		onCopied(session, bytes);
+		return bytes;
+	}
+
+	private async upload(id: string, bytes: Uint8Array): Promise<void> {
+		for (let renames = 0; ; renames++) {
+			const { companyId, file } = this.session(id);
+			try {
+				return await this.ports.server.upload(companyId, file.name, bytes, file.checksum);
+			} catch (error) {
+				const isTaken = error instanceof RefusedError && error.status === NAME_TAKEN;
+				if (!isTaken || renames === MAX_RENAMES_PER_ATTEMPT) throw error;
+				await this.naming(() => this.rename(this.session(id), bytes));
+			}
+		}
+	}
+
+	private async rename(session: ExportedSession, bytes: Uint8Array): Promise<void> {
+		const name = await this.freeName(session, session.file.stampedAt);
+		const renamed = { ...session, file: { ...session.file, ...name } };
+		await this.copies.ensure(renamed, bytes);
+		await this.note(session.id, name);
+		this.ports.onCopied(renamed, bytes);
+		for (const folder of [LOCAL_FOLDER, BACKUP_FOLDER]) await this.copies.remove(folder, session);
+	}
+
+	private async verify({ companyId, file }: ExportedSession): Promise<void> {
+		const { size, checksum } = await this.ports.server.storedMeta(companyId, file.name);
+		if (size !== file.size)
+			throw new Error(`The server holds ${size} bytes of the file, not ${file.size}`);
+		if (checksum.toLowerCase() !== file.checksum)
+			throw new Error("The server's copy has another checksum");
+	}
+
+	private async markDelivered(id: string): Promise<void> {
+		const { sessions } = this.ports;
+		await this.copies.leaveOutbox(this.session(id));
+		await this.note(id, { status: "delivered", lastError: null });
+		// Lines that stay behind are freed at the next launch.
+		await sessions.freeLines(id).catch(() => undefined);
+	}
+
+	private async freeName(
+		session: Session,
+		time: number,
+	): Promise<Pick<ExportFile, "name" | "stampedAt">> {
+		const recorded = this.ports.sessions.all().map(({ file }) => file?.name);
+		const taken = new Set([...recorded, ...(await this.copies.backupNames(session))]);
+		return freeFileName(session, time, (name) => taken.has(name));
+	}
+
+	private note(id: string, change: Partial<ExportFile>): Promise<void> {
+		const state = change.status === "delivered" ? "sent" : "queued";
+		return this.ports.sessions.update(id, (session) => ({
+			...session,
+			state,
+			file: { ...session.file!, ...change },
+		}));
+	}
+
+	private session(id: string): ExportedSession {
+		return this.ports.sessions.get(id) as ExportedSession;
+	}
+
+	private queued(): ExportedSession[] {
+		return this.ports.sessions
+			.all()
+			.filter(isExported)
+			.filter(({ state }) => state === "queued")
+			.reverse();
+	}
+}

@@ -1,0 +1,165 @@
+import type { CaptureType } from "@/core/account/settings";
+import { LOG_KEY_PREFIX, logKeyPrefix } from "@/core/capture/log";
+import { Sheet } from "@/core/capture/sheet";
+import type { Clock, KeyValueStore } from "@/core/ports";
+import { createSerial } from "@/core/serial";
+import { loadStored, saveStored } from "@/core/stored";
+import { isExported, type Owner, type Session } from "./session";
+
+const KEY_PREFIX = "session:";
+
+export interface SessionPorts {
+	keyValues: KeyValueStore;
+	clock: Clock;
+	newId(): string;
+	/** A session, or a line in one, has changed. */
+	onChange(): void;
+}
+
+/** Every session on the device, with the sheets of those that are not yet sent. */
+export class Sessions {
+	private readonly sessions = new Map<string, Session>();
+	private readonly sheets = new Map<string, Sheet>();
+	/** A new session is stored together with its first read. */
+	private readonly unstored = new Set<string>();
+	private readonly inTurn = createSerial();
+
+	private constructor(private readonly ports: SessionPorts) {}
+
+	static async open(ports: SessionPorts): Promise<Sessions> {
+		const sessions = new Sessions(ports);
+		await sessions.load();
+		return sessions;
+	}
+
+	/** Those with something in them, the newest first. */
+	all(): Session[] {
+		return [...this.sessions.values()]
+			.filter((session) => isExported(session) || !this.sheet(session.id)!.isEmpty)
+			.sort((a, b) => b.startedAt - a.startedAt);
+	}
+
+	get(id: string): Session | undefined {
+		return this.sessions.get(id);
+	}
+
+	sheet(id: string): Sheet | undefined {
+		return this.sheets.get(id);
+	}
+
+	/** The type's open session, or a new one. */
+	openFor({ id: typeId, filePrefix }: CaptureType, owner: Owner): Session {
+		const open = [...this.sessions.values()].find(
+			(each) =>
+				each.state === "open" && each.typeId === typeId && each.companyId === owner.companyId,
+		);
+		if (open && !this.unstored.has(open.id)) return open;
+		const id = open?.id ?? this.ports.newId();
+		const session: Session = {
+			id,
+			typeId,
+			filePrefix,
+			...owner,
+			state: "open",
+			startedAt: this.ports.clock(),
+			closedAt: null,
+		};
+		this.sessions.set(id, session);
+		this.unstored.add(id);
+		if (!open) this.addSheet(id);
+		return session;
+	}
+
+	update(id: string, change: (session: Session) => Session): Promise<void> {
+		return this.inTurn(() => this.store(change(this.sessions.get(id)!)));
+	}
+
+	/** Takes in a session whose record was lost, but whose file was not. */
+	adopt(session: Session): Promise<void> {
+		return this.inTurn(() => this.store(session));
+	}
+
+	async closeOthersThan(companyId: string): Promise<void> {
+		for (const session of [...this.sessions.values()]) {
+			if (
+				session.state !== "open" ||
+				session.companyId === companyId ||
+				this.unstored.has(session.id)
+			)
+				continue;
+			await this.update(session.id, (latest) =>
+				latest.state === "open"
+					? { ...latest, state: "closed", closedAt: this.ports.clock() }
+					: latest,
+			);
+		}
+	}
+
+	remove(id: string): Promise<void> {
+		return this.inTurn(async () => {
+			if (this.sessions.get(id)?.state === "queued") {
+				throw new Error("This session's file has not been delivered yet, so it can't be deleted");
+			}
+			await this.ports.keyValues.remove(KEY_PREFIX + id);
+			this.sessions.delete(id);
+			this.unstored.delete(id);
+			this.ports.onChange();
+			await this.freeLines(id);
+		});
+	}
+
+	async freeLines(id: string): Promise<void> {
+		this.sheets.delete(id);
+		const { keyValues } = this.ports;
+		for (const key of await keyValues.keys()) {
+			if (key.startsWith(logKeyPrefix(id))) await keyValues.remove(key);
+		}
+	}
+
+	private async load(): Promise<void> {
+		const { keyValues } = this.ports;
+		const keys = await keyValues.keys();
+		const stored = await Promise.all(
+			keys
+				.filter((key) => key.startsWith(KEY_PREFIX))
+				.map((key) => loadStored<Session>(keyValues, key)),
+		);
+		for (const session of stored as Session[]) {
+			this.sessions.set(session.id, session);
+			if (session.state !== "sent") await this.addSheet(session.id).load(keys);
+		}
+		// Tidying must not keep the app from starting on a full disk; it is tried at each launch.
+		await this.tidy(keys).catch(() => undefined);
+	}
+
+	private async tidy(keys: readonly string[]): Promise<void> {
+		for (const key of keys) {
+			const id = key.startsWith(LOG_KEY_PREFIX) && key.split(":")[1];
+			if (id && !this.sheets.has(id)) await this.ports.keyValues.remove(key);
+		}
+		for (const [id, sheet] of [...this.sheets]) {
+			if (sheet.isEmpty && !isExported(this.sessions.get(id)!)) await this.remove(id);
+		}
+	}
+
+	private addSheet(id: string): Sheet {
+		const beforeWrite = (): Promise<void> | void => {
+			const session = this.sessions.get(id);
+			if (!session || isExported(session)) throw new Error("this session has been sent or deleted");
+			if (this.unstored.has(id)) return this.update(id, (latest) => latest);
+		};
+		const sheet = new Sheet(this.ports.keyValues, id, {
+			beforeWrite,
+			onChange: this.ports.onChange,
+		});
+		this.sheets.set(id, sheet);
+		return sheet;
+	}
+
+	private async store(session: Session): Promise<void> {
+		await saveStored(this.ports.keyValues, KEY_PREFIX + session.id, session);
+		this.sessions.set(session.id, session);
+		this.unstored.delete(session.id);
+		this.ports.onChange();
+	}
+}

@@ -1,0 +1,51 @@
+import { createHash } from "node:crypto";
+import fs from "node:fs";
+import { buildSync } from "esbuild";
+import { runExpo } from "./expo";
+
+const STAMP = "dist/sources.sha256";
+const SOURCE_FOLDERS = [
+	"api",
+	"app",
+	"assets",
+	"components",
+	"core",
+	"device",
+	"hooks",
+	"stand-in",
+	"stores",
+];
+const SOURCE_FILES = [
+	"app.config.ts",
+	"metro.config.js",
+	"package.json",
+	"package-lock.json",
+	"scripts/build.ts",
+];
+
+function fingerprint(): string {
+	const files = SOURCE_FOLDERS.flatMap((folder) =>
+		fs
+			.readdirSync(folder, { recursive: true, encoding: "utf8" })
+			.map((name) => `${folder}/${name}`),
+	).filter((file) => !file.includes(".test.") && fs.statSync(file).isFile());
+	const hash = createHash("sha256");
+	for (const file of [...files.sort(), ...SOURCE_FILES])
+		hash.update(file).update(fs.readFileSync(file));
+	return hash.digest("hex");
+}
+
+const sources = fingerprint();
+if (!fs.existsSync(STAMP) || fs.readFileSync(STAMP, "utf8") !== sources) {
+	fs.rmSync(STAMP, { force: true });
+	runExpo(["export", "--platform", "web", "--output-dir", "dist/web"]);
+	buildSync({
+		entryPoints: ["stand-in/main.ts"],
+		outfile: "dist/stand-in.cjs",
+		bundle: true,
+		platform: "node",
+		packages: "external",
+		banner: { js: "#!/usr/bin/env node" },
+	});
+	fs.writeFileSync(STAMP, sources);
+}

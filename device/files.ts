@@ -1,0 +1,48 @@
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Platform } from "react-native";
+import { OpenFiles } from "@/core/openFiles";
+import type { FileStore } from "@/core/ports";
+
+function storeAt(root: Directory): FileStore {
+	const handles = new OpenFiles(
+		(path) => new File(root, path).open(FileMode.ReadOnly),
+		(handle) => handle.close(),
+	);
+	return {
+		async write(path, bytes) {
+			handles.closeUnder(path);
+			const file = new File(root, path);
+			file.create({ intermediates: true, overwrite: true });
+			file.write(bytes);
+			// Android can write less than it was given, and say nothing.
+			if (file.size !== bytes.length) throw new Error("The device's storage is full");
+		},
+		read: async (path) => new File(root, path).bytes(),
+		readText: async (path) => new File(root, path).text(),
+		async readRange(path, offset, length) {
+			const handle = handles.get(path);
+			handle.offset = offset;
+			return handle.readBytes(length);
+		},
+		async list(path) {
+			const folder = new Directory(root, path);
+			return folder.exists ? folder.list().map((entry) => entry.name) : [];
+		},
+		async remove(path) {
+			handles.closeUnder(path);
+			const folder = new Directory(root, path);
+			const entry = folder.exists ? folder : new File(root, path);
+			if (entry.exists) entry.delete();
+		},
+	};
+}
+
+/** On iOS a computer can see all of these. */
+export const documents = storeAt(Paths.document);
+
+/** Never seen from a computer: the catalogue has cost prices. */
+export const privateFiles = storeAt(
+	Platform.OS === "ios"
+		? new Directory(Paths.document.parentDirectory, "Library", "Application Support", "private")
+		: new Directory(Paths.document, "private"),
+);

@@ -1,0 +1,63 @@
+import { OpenFiles } from "@/core/openFiles";
+import type { FileStore } from "@/core/ports";
+
+function unlessMissing<T>(fallback: T): (error: DOMException) => T {
+	return (error) => {
+		if (error.name === "NotFoundError") return fallback;
+		throw error;
+	};
+}
+
+/** The origin-private file system: expo-file-system has no web side. */
+function storeAt(root: string): FileStore {
+	async function folderAt(names: string[], create = false): Promise<FileSystemDirectoryHandle> {
+		let folder = await navigator.storage.getDirectory();
+		for (const name of [root, ...names]) folder = await folder.getDirectoryHandle(name, { create });
+		return folder;
+	}
+
+	async function locate(
+		path: string,
+		create = false,
+	): Promise<[FileSystemDirectoryHandle, string]> {
+		const names = path.split("/");
+		return [await folderAt(names.slice(0, -1), create), names.at(-1)!];
+	}
+
+	async function open(path: string): Promise<File> {
+		const [folder, name] = await locate(path);
+		return (await folder.getFileHandle(name)).getFile();
+	}
+
+	const bytesOf = async (blob: Blob): Promise<Uint8Array> =>
+		new Uint8Array(await blob.arrayBuffer());
+	const opened = new OpenFiles(open, () => undefined);
+	return {
+		async write(path, bytes) {
+			opened.closeUnder(path);
+			const [folder, name] = await locate(path, true);
+			const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
+			await stream.write(bytes as Uint8Array<ArrayBuffer>);
+			await stream.close();
+		},
+		read: async (path) => bytesOf(await open(path)),
+		readText: async (path) => (await open(path)).text(),
+		readRange: async (path, offset, length) =>
+			bytesOf((await opened.get(path)).slice(offset, offset + length)),
+		async list(path) {
+			const folder = await folderAt(path.split("/")).catch(unlessMissing(null));
+			const names: string[] = [];
+			for await (const name of folder?.keys() ?? []) names.push(name);
+			return names;
+		},
+		async remove(path) {
+			opened.closeUnder(path);
+			await locate(path)
+				.then(([folder, name]) => folder.removeEntry(name, { recursive: true }))
+				.catch(unlessMissing(undefined));
+		},
+	};
+}
+
+export const documents = storeAt("documents");
+export const privateFiles = storeAt("private");

@@ -1,0 +1,94 @@
+import { create } from "zustand";
+import { ApiClient } from "@/api/client";
+import {
+	type AppInfo,
+	type DeviceQr,
+	deviceQrSchema,
+	type Grant,
+	type Login,
+} from "@/api/contract";
+import { PinGate } from "@/core/account/pin";
+import type { Settings } from "@/core/account/settings";
+import { UnreachableError } from "@/core/errors";
+import { createSerial } from "@/core/serial";
+import { loadStored, saveStored } from "@/core/stored";
+import { keyValues } from "@/device/keyValues";
+import { clock, serverUrl } from "@/device/system";
+import { signal } from "./preferences";
+
+const KEY = "account";
+
+export interface Account {
+	grant: Grant | null;
+	settings: Settings | null;
+	appInfo: AppInfo | null;
+	/** The first settings and catalogue after sign-in have arrived. */
+	isPrepared: boolean;
+	/** The server ended the sign-in; nobody signed out. */
+	wasDismissed: boolean;
+}
+
+const SIGNED_OUT: Account = {
+	grant: null,
+	settings: null,
+	appInfo: null,
+	isPrepared: false,
+	wasDismissed: false,
+};
+
+export const useAccount = create<Account>(() => SIGNED_OUT);
+
+const inTurn = createSerial();
+
+export const pinGate = new PinGate(keyValues, clock);
+
+export const api = new ApiClient(serverUrl, {
+	grant: () => useAccount.getState().grant,
+	async onRenewal(grant) {
+		await updateAccount(grant ? { grant } : { ...SIGNED_OUT, wasDismissed: true });
+		// The operator may be scanning, and not looking.
+		if (!grant) signal("problem");
+	},
+});
+
+export async function loadAccount(): Promise<void> {
+	useAccount.setState((await loadStored<Account>(keyValues, KEY)) ?? {});
+}
+
+export function updateAccount(change: Partial<Account>): Promise<void> {
+	return inTurn(async () => {
+		await saveStored(keyValues, KEY, { ...useAccount.getState(), ...change });
+		useAccount.setState(change);
+	});
+}
+
+async function signIn(login: Login | DeviceQr): Promise<void> {
+	const grant = await api.signIn(login).catch((error) => {
+		throw error instanceof UnreachableError
+			? new Error(`${error.message}. Check the network and try again.`)
+			: error;
+	});
+	await updateAccount({ ...SIGNED_OUT, grant });
+}
+
+export async function signInWithPassword(email: string, password: string): Promise<void> {
+	if (email.trim() === "" || password === "") throw new Error("Type your email and your password");
+	await signIn({ email: email.trim(), password });
+}
+
+export async function signInWithQr(text: string): Promise<void> {
+	let payload: DeviceQr;
+	try {
+		payload = deviceQrSchema.parse(JSON.parse(text));
+	} catch {
+		throw new Error(
+			"This is not a device QR code. Use the one that the back office shows for this device.",
+		);
+	}
+	await signIn(payload);
+}
+
+/** Sessions, files and the catalogue stay on the device. */
+export function signOut(): Promise<void> {
+	return updateAccount(SIGNED_OUT);
+}

@@ -1,0 +1,80 @@
+import { create } from "zustand";
+import { messageOf } from "@/core/errors";
+import { onConnectionChange } from "@/device/network";
+import { prepareSounds } from "@/device/signals";
+import { clock, isInForeground, onForegroundChange } from "@/device/system";
+import { claimWindow } from "@/device/window";
+import { loadAccount, useAccount } from "./account";
+import { openCatalogue } from "./catalogue";
+import { openQueue, runQueue } from "./exports";
+import { loadPreferences } from "./preferences";
+import { openSessions } from "./sessions";
+import { useNow } from "./standing";
+import { obeySettings, pullSettings, useSync } from "./sync";
+
+const POLL_MS = 60_000;
+const CLOCK_TICK_MS = 5000;
+
+interface LaunchState {
+	isReady: boolean;
+	/** Why the app has not started. */
+	notice: string | null;
+}
+
+export const useLaunch = create<LaunchState>(() => ({ isReady: false, notice: null }));
+
+/** Failures are kept in `useSync`, for the screens that show them. */
+const ignore = (): void => undefined;
+
+function checkIn(): void {
+	useNow.setState(clock(), true);
+	pullSettings().catch(ignore);
+	void runQueue();
+}
+
+function keepInTouch(): () => void {
+	const timers = [
+		setInterval(() => isInForeground() && checkIn(), POLL_MS),
+		setInterval(() => useNow.setState(clock(), true), CLOCK_TICK_MS),
+	];
+	const stops = [
+		onForegroundChange((isActive) => isActive && checkIn()),
+		onConnectionChange((isOnline) => {
+			const isBack = isOnline && !useSync.getState().isOnline;
+			useSync.setState({ isOnline });
+			if (!isBack) return;
+			pullSettings().catch(ignore);
+			void runQueue(() => true);
+		}),
+		useAccount.subscribe(({ grant }, earlier) => {
+			if (grant && !earlier.grant) checkIn();
+		}),
+	];
+	obeySettings().catch(ignore);
+	checkIn();
+	return () => {
+		timers.forEach(clearInterval);
+		stops.forEach((stop) => stop());
+	};
+}
+
+/** Opens what is stored, and keeps it in step with the server. Gives a way to stop. */
+export async function launch(): Promise<() => void> {
+	try {
+		await claimWindow(() =>
+			useLaunch.setState({
+				notice: "The app is open in another tab. Close that one to go on here.",
+			}),
+		);
+		await Promise.all([loadPreferences(), loadAccount(), openCatalogue(), openSessions()]);
+		await openQueue();
+	} catch (error) {
+		useLaunch.setState({
+			notice: `The app can't open its stored data, and has changed none of it. ${messageOf(error)}`,
+		});
+		return ignore;
+	}
+	prepareSounds().catch(ignore);
+	useLaunch.setState({ isReady: true, notice: null });
+	return keepInTouch();
+}

@@ -1,0 +1,29 @@
+import { namesCatalogueItem, type ReadingRules, resolveRead } from "@/core/capture/resolve";
+import type { Item } from "@/core/catalogue/item";
+import type { SearchRequest } from "@/core/catalogue/search";
+import { clock } from "@/device/system";
+import { useAccount } from "./account";
+import { catalogue } from "./catalogue";
+import { usePreferences } from "./preferences";
+
+export const lookUp = (code: string): Promise<Item[]> => catalogue.lookUp(code);
+
+export function readingRules(): ReadingRules {
+	return {
+		weightRules: useAccount.getState().settings?.weightRules ?? [],
+		scannerSuffix: usePreferences.getState().scannerSuffix.trim(),
+	};
+}
+
+/** A whole code finds what a read of it would, so a scale or GS1 label can be looked up too. */
+export async function findItems(request: SearchRequest): Promise<Item[]> {
+	const found = await catalogue.search(request);
+	if (found.length > 0 || request.query.trim() === "") return found;
+	const read = await resolveRead(
+		{ text: request.query, source: "manual" },
+		readingRules(),
+		lookUp,
+		clock(),
+	);
+	return namesCatalogueItem(read) ? read.matches.map(({ item }) => item) : [];
+}

@@ -1,0 +1,1 @@
+export { FirstDownloadScreen as default } from "@/components/signIn/FirstDownloadScreen";

@@ -1,0 +1,1 @@
+export { LookUpScreen as default } from "@/components/search/LookUpScreen";

@@ -1,0 +1,1 @@
+export { DeviceQrScreen as default } from "@/components/signIn/DeviceQrScreen";

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { Actions } from "./Actions";
+import { Column } from "./Column";
+import { Screen } from "./Screen";
+import { WordButton } from "./WordButton";
+import { Words } from "./Words";
+
+interface ConfirmationProps {
+	question: string;
+	detail?: string;
+	/** The word that says yes. */
+	verb: string;
+	onConfirm(): unknown;
+	onClose(): void;
+	isTab?: boolean;
+}
+
+/** Not a Modal or an Alert: those take the keys from the screen's scanner input. */
+export function Confirmation({
+	question,
+	detail,
+	verb,
+	onConfirm,
+	onClose,
+	isTab,
+}: ConfirmationProps): ReactElement {
+	useHardwareBack(onClose);
+	const confirm = (): unknown => {
+		onClose();
+		return onConfirm();
+	};
+	return (
+		<Screen covers isTab={isTab} title="" onBack={onClose}>
+			<Column>
+				<Words role="alert" size="input">
+					{question}
+				</Words>
+				{detail && <Words>{detail}</Words>}
+			</Column>
+			<Actions>
+				<WordButton testID="confirm" word={verb} tone="problem" onPress={confirm} />
+				<WordButton word="Cancel" onPress={onClose} />
+			</Actions>
+		</Screen>
+	);
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { expiryInWords, hasExpired, parseExpiry } from "@/core/capture/expiry";
+import { monthFirst } from "@/device/system";
+import { useNow } from "@/stores/standing";
+import { Notice } from "./Notice";
+
+interface ExpiryEchoProps {
+	text: string;
+}
+
+/** Says in words which day was understood. */
+export function ExpiryEcho({ text }: ExpiryEchoProps): ReactElement | null {
+	const expiry = parseExpiry(text, monthFirst);
+	const isPast = useNow((now) => expiry !== null && hasExpired(expiry, now));
+	if (!expiry) return null;
+	return (
+		<Notice tone={isPast ? "problem" : "ink"}>
+			{isPast
+				? `Expiry ${expiryInWords(expiry)} is in the past`
+				: `Expires ${expiryInWords(expiry)}`}
+		</Notice>
+	);
+}

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode, Ref } from "react";
+import {
+	type StyleProp,
+	StyleSheet,
+	TextInput,
+	type TextInputProps,
+	View,
+	type ViewStyle,
+} from "react-native";
+import { usePalette } from "@/hooks/usePalette";
+import { FIXED_ROW_SCALE, TEXT_SIZES, type TextSize, TOUCH, TYPEFACE } from "./theme";
+import { Words } from "./Words";
+
+export interface LineInputProps extends Omit<TextInputProps, "style"> {
+	label: string;
+	size?: TextSize;
+	isInvalid?: boolean;
+	/** The number pad types here. */
+	isMarked?: boolean;
+	trailing?: ReactNode;
+	style?: StyleProp<ViewStyle>;
+	ref?: Ref<TextInput>;
+}
+
+/** The label lies over the input, so that the whole line is its touch target. */
+export function LineInput({
+	label,
+	size = "input",
+	isInvalid,
+	isMarked,
+	trailing,
+	style,
+	...rest
+}: LineInputProps): ReactElement {
+	const { ink, muted, problem } = usePalette();
+	const borderColor = isInvalid ? problem : isMarked === false ? muted : ink;
+	return (
+		<View style={[styles.line, { borderColor }, style]}>
+			<TextInput
+				aria-label={label}
+				autoCapitalize="none"
+				autoComplete="off"
+				autoCorrect={false}
+				disableFullscreenUI
+				maxFontSizeMultiplier={FIXED_ROW_SCALE}
+				placeholderTextColor={muted}
+				cursorColor={ink}
+				{...rest}
+				style={[styles.input, { color: ink, fontSize: TEXT_SIZES[size] }]}
+			/>
+			<View aria-hidden style={styles.label}>
+				<Words
+					size="label"
+					tone={isInvalid ? "problem" : "muted"}
+					numberOfLines={1}
+					maxFontSizeMultiplier={1.15}
+				>
+					{label}
+				</Words>
+			</View>
+			{trailing}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	line: { flexDirection: "row", alignItems: "flex-end", borderBottomWidth: 1 },
+	input: {
+		...TYPEFACE,
+		flex: 1,
+		minWidth: 0,
+		minHeight: TOUCH,
+		paddingTop: 18,
+		paddingBottom: 3,
+		paddingHorizontal: 0,
+	},
+	label: { position: "absolute", top: 2, left: 0, right: 0, pointerEvents: "none" },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "@/hooks/usePalette";
+import { useCatalogue } from "@/stores/catalogue";
+import { Notice } from "./Notice";
+import { Words } from "./Words";
+
+interface RefreshStatusProps {
+	testID?: string;
+}
+
+/** The catalogue refresh: its progress, and then its result. */
+export function RefreshStatus({ testID }: RefreshStatusProps): ReactElement {
+	const { progress, result } = useCatalogue();
+	const { ink, muted } = usePalette();
+	if (!progress) {
+		return (
+			<Notice testID={testID} tone={result?.failed ? "problem" : "saved"}>
+				{result?.text}
+			</Notice>
+		);
+	}
+	const { pagesDone, pageCount } = progress;
+	const percent = Math.min(100, Math.round((100 * pagesDone) / (pageCount || pagesDone + 10)));
+	return (
+		<View
+			role="progressbar"
+			aria-label="Catalogue download"
+			aria-valuenow={percent}
+			aria-valuemin={0}
+			aria-valuemax={100}
+		>
+			<Words>Downloading the catalogue, {percent}%</Words>
+			<View style={[styles.track, { backgroundColor: muted }]}>
+				<View style={[styles.done, { backgroundColor: ink, width: `${percent}%` }]} />
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	track: { height: 1, marginVertical: 8, justifyContent: "center" },
+	done: { height: 5 },
+});

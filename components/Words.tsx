@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import { Text, type TextProps } from "react-native";
+import { usePalette } from "@/hooks/usePalette";
+import { TEXT_SIZES, type TextSize, type Tone, TYPEFACE } from "./theme";
+
+export interface WordsProps extends TextProps {
+	size?: TextSize;
+	tone?: Tone;
+}
+
+export function Words({ size = "body", tone = "ink", style, ...rest }: WordsProps): ReactElement {
+	const palette = usePalette();
+	return (
+		<Text
+			{...rest}
+			style={[TYPEFACE, { fontSize: TEXT_SIZES[size], color: palette[tone] }, style]}
+		/>
+	);
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { FIXED_ROW_SCALE } from "@/components/theme";
+import { Words } from "@/components/Words";
+import { CAMERA_OFF } from "@/hooks/useCameraAccess";
+import type { HeldCamera } from "@/hooks/useHeldCamera";
+import { usePalette } from "@/hooks/usePalette";
+
+interface HoldToScanProps {
+	camera: HeldCamera;
+	height: number;
+}
+
+/** A plain responder: Pressable delays both ends of a short press, and lets go when the thumb drifts. */
+export function HoldToScan({ camera, height }: HoldToScanProps): ReactElement {
+	const { ink, muted } = usePalette();
+	const words = camera.isDenied ? CAMERA_OFF : camera.onFrame ? "Aim at the code" : "Hold to scan";
+	const fill = camera.isDenied
+		? { borderColor: muted }
+		: { borderColor: ink, backgroundColor: camera.onFrame ? muted : ink };
+	return (
+		<View
+			testID="scan-hold"
+			accessible
+			accessibilityRole="button"
+			accessibilityLabel={words}
+			accessibilityHint={camera.isDenied ? undefined : "Double-tap and hold to run the camera"}
+			tabIndex={-1}
+			onStartShouldSetResponder={() => true}
+			onResponderTerminationRequest={() => false}
+			onResponderGrant={camera.press}
+			onResponderRelease={camera.release}
+			onResponderTerminate={camera.release}
+			style={[styles.button, fill, { minHeight: height }]}
+		>
+			<Words
+				size={camera.isDenied ? "body" : "input"}
+				tone={camera.isDenied ? "ink" : "ground"}
+				maxFontSizeMultiplier={FIXED_ROW_SCALE}
+				selectable={false}
+				style={styles.words}
+			>
+				{words}
+			</Words>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	button: { flex: 1, justifyContent: "center", borderWidth: 1, paddingHorizontal: 6 },
+	// The words change during a press, and a browser drops a touch whose target has gone.
+	words: { textAlign: "center", pointerEvents: "none" },
+});

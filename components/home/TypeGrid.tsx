@@ -1,0 +1,70 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { Tap } from "@/components/Tap";
+import { FIXED_ROW_SCALE, MARGINS } from "@/components/theme";
+import { Words } from "@/components/Words";
+import type { Settings } from "@/core/account/settings";
+import { CAPTURE_TYPE_NAMES } from "@/core/capture/captureTypes";
+import type { Session } from "@/core/sessions/session";
+import { counted } from "@/core/words";
+import { sessions } from "@/stores/sessions";
+
+const COLUMN_WIDTH = 160;
+const MIN_COLUMNS = 2;
+const GUTTER = 12;
+
+interface TypeGridProps {
+	settings: Settings;
+	openSessions: Session[];
+	margin: number;
+}
+
+export function TypeGrid({ settings, openSessions, margin }: TypeGridProps): ReactElement {
+	const { width, height } = useWindowDimensions();
+	const columns = Math.max(MIN_COLUMNS, Math.floor(width / COLUMN_WIDTH));
+	const types = settings.captureTypes.filter(({ enabled }) => enabled);
+	const cell = {
+		width: `${Math.floor(10_000 / columns) / 100}%`,
+		minHeight: height < 700 ? 60 : columns > 3 ? 140 : 88,
+	} as const;
+	return (
+		<ScrollView
+			contentContainerStyle={[styles.grid, { paddingLeft: margin, paddingRight: margin - GUTTER }]}
+		>
+			{types.length === 0 && (
+				<Words tone="muted">
+					No capture types are enabled. Ask your back office to enable one.
+				</Words>
+			)}
+			{types.map(({ id }) => {
+				const open = openSessions.find(({ typeId }) => typeId === id);
+				return (
+					<Tap
+						key={id}
+						testID={`type-${id}`}
+						onPress={() => router.navigate(`/capture/${id}`)}
+						style={[styles.cell, cell]}
+					>
+						<Words
+							size={margin < MARGINS.wide ? "title" : "input"}
+							maxFontSizeMultiplier={FIXED_ROW_SCALE}
+						>
+							{CAPTURE_TYPE_NAMES[id]}
+						</Words>
+						{open && (
+							<Words size="label" tone="saved">
+								Open · {counted(sessions.sheet(open.id)!.lineCount, "line")}
+							</Words>
+						)}
+					</Tap>
+				);
+			})}
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	grid: { flexDirection: "row", flexWrap: "wrap", paddingTop: 12 },
+	cell: { justifyContent: "flex-start", paddingRight: GUTTER, paddingVertical: 8 },
+});

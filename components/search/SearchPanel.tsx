@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import type { LineInputProps } from "@/components/LineInput";
+import { List } from "@/components/List";
+import { Notice } from "@/components/Notice";
+import type { Item } from "@/core/catalogue/item";
+import { useMargin } from "@/hooks/useMargin";
+import { SEARCH_LIMIT, useSearch } from "@/hooks/useSearch";
+
+interface SearchPanelProps {
+	renderInput(
+		props: LineInputProps & { value: string; onChangeText(text: string): void },
+	): ReactElement;
+	renderItem(item: Item, isOnly: boolean): ReactElement;
+}
+
+export function SearchPanel({ renderInput, renderItem }: SearchPanelProps): ReactElement {
+	const [query, setQuery] = useState("");
+	const { items, failure, answered } = useSearch(query);
+	const hint = "Type words of the description, in any order, or part of a code.";
+	return (
+		<>
+			<View style={[styles.head, { paddingHorizontal: useMargin() }]}>
+				{renderInput({
+					testID: "search-query",
+					label: "Words or code",
+					value: query,
+					onChangeText: setQuery,
+					autoFocus: true,
+					enterKeyHint: "search",
+				})}
+				<Notice>{failure}</Notice>
+			</View>
+			<List
+				key={answered}
+				data={items}
+				keyExtractor={({ code }) => code}
+				renderItem={({ item }) => renderItem(item, items.length === 1)}
+				empty={failure ? "" : answered.trim() ? "No item matches. Try fewer words." : hint}
+				ListFooterComponent={
+					<Notice tone="muted" style={styles.foot}>
+						{items.length === SEARCH_LIMIT
+							? `These are the first ${SEARCH_LIMIT}. Add a word to narrow them.`
+							: null}
+					</Notice>
+				}
+			/>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	head: { paddingVertical: 8, gap: 8 },
+	foot: { paddingVertical: 14 },
+});

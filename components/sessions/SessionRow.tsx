@@ -1,0 +1,59 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { WordButton } from "@/components/WordButton";
+import { Words } from "@/components/Words";
+import { CAPTURE_TYPE_NAMES } from "@/core/capture/captureTypes";
+import { totalsInWords } from "@/core/capture/line";
+import type { Session } from "@/core/sessions/session";
+import { momentInWords } from "@/core/words";
+import { useAccount } from "@/stores/account";
+import { totalsOf } from "@/stores/sessions";
+
+const STATE_WORDS = { open: "Open", closed: "Closed, not sent", queued: "Queued", sent: "Sent" };
+
+interface SessionRowProps {
+	session: Session;
+	onDelete(): void;
+}
+
+export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement {
+	const { id, typeId, state, startedAt, companyId, companyName } = session;
+	const settings = useAccount((account) => account.settings);
+	const isOwn = companyId === settings?.company.id;
+	const canResume =
+		state === "open" && settings?.captureTypes.some((type) => type.id === typeId && type.enabled);
+	return (
+		<View testID="session-row" style={styles.row}>
+			<Words size="input">{CAPTURE_TYPE_NAMES[typeId]}</Words>
+			<Words tone={state === "sent" ? "saved" : "ink"}>
+				{STATE_WORDS[state]} · {totalsInWords(totalsOf(session))}
+			</Words>
+			<Words tone="muted">
+				{isOwn ? momentInWords(startedAt) : `${momentInWords(startedAt)} · ${companyName}`}
+			</Words>
+			<View style={styles.actions}>
+				{canResume && (
+					<WordButton
+						word="Resume"
+						size="title"
+						onPress={() => router.navigate(`/capture/${typeId}`)}
+					/>
+				)}
+				{!session.file && (
+					<WordButton
+						word="Review"
+						size="title"
+						onPress={() => router.navigate(`/summary/${id}`)}
+					/>
+				)}
+				{state !== "queued" && <WordButton word="Delete" size="title" onPress={onDelete} />}
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { paddingVertical: 12, gap: 2 },
+	actions: { flexDirection: "row", flexWrap: "wrap", columnGap: 28 },
+});

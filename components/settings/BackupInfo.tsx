@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { WordButton } from "@/components/WordButton";
+import { Words } from "@/components/Words";
+import { BACKUP_FOLDER, LOCAL_FOLDER } from "@/core/exports/copies";
+import { cableAccess } from "@/device/cable";
+import { chooseCableFolder } from "@/stores/exports";
+import { usePreferences } from "@/stores/preferences";
+
+export function BackupInfo(): ReactElement {
+	const folder = usePreferences(({ cableFolder }) => cableFolder);
+	const howToFetch = {
+		fileSharing: "Connect a computer and open this app under Files in Finder or Apple Devices.",
+		download: "Download any of them from the export queue.",
+		chosenFolder: folder
+			? `A computer finds a further copy in ${decodeURIComponent(folder).split(":").pop()}`
+			: "A computer can't see those. Choose a folder for a copy that it can.",
+	};
+	return (
+		<View>
+			<Words size="label" tone="muted">
+				Backup folder
+			</Words>
+			<Words>
+				Each file is kept in the folders “{LOCAL_FOLDER}” and “{BACKUP_FOLDER}”.{" "}
+				{howToFetch[cableAccess]}
+			</Words>
+			{cableAccess === "chosenFolder" && (
+				<WordButton word="Choose folder" size="input" onPress={chooseCableFolder} />
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,46 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { Column } from "@/components/Column";
+import { LineInput } from "@/components/LineInput";
+import { Notice } from "@/components/Notice";
+import { WordButton } from "@/components/WordButton";
+import { attempt } from "@/hooks/attempt";
+import { pinGate } from "@/stores/account";
+import { useNow } from "@/stores/standing";
+
+interface PinFormProps {
+	pinHash: string;
+	onUnlock(): void;
+}
+
+export function PinForm({ pinHash, onUnlock }: PinFormProps): ReactElement {
+	const [pin, setPin] = useState("");
+	const [refusal, setRefusal] = useState<string | null>(null);
+	const [lock, setLock] = useState<string | null>(null);
+	const now = useNow();
+	useEffect(() => void attempt(() => pinGate.lockInWords().then(setLock)), [now]);
+
+	async function submit(): Promise<void> {
+		setPin("");
+		const answer = await pinGate.check(pin, pinHash);
+		if (answer === null) return onUnlock();
+		const locked = await pinGate.lockInWords();
+		setLock(locked);
+		setRefusal(locked ? null : answer);
+	}
+
+	return (
+		<Column>
+			<LineInput
+				testID="pin"
+				label="PIN"
+				inputMode="numeric"
+				secureTextEntry
+				value={pin}
+				onChangeText={setPin}
+				onSubmitEditing={() => attempt(submit)}
+			/>
+			<Notice>{lock ?? refusal}</Notice>
+			<WordButton testID="unlock" word="Unlock" onPress={submit} />
+		</Column>
+	);
+}

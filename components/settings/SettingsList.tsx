@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Column } from "@/components/Column";
+import { DotSwitch } from "@/components/DotSwitch";
+import { LineInput } from "@/components/LineInput";
+import { RefreshStatus } from "@/components/RefreshStatus";
+import { WordButton } from "@/components/WordButton";
+import { Words } from "@/components/Words";
+import { licenceInWords } from "@/core/account/licence";
+import type { Settings } from "@/core/account/settings";
+import { appVersion } from "@/device/system";
+import { attempt, showRemark } from "@/hooks/attempt";
+import { setPreferences, usePreferences } from "@/stores/preferences";
+import { useNow } from "@/stores/standing";
+import { refreshAll, refreshSettings } from "@/stores/sync";
+import { BackupInfo } from "./BackupInfo";
+
+interface SettingsListProps {
+	settings: Settings;
+	onSignOut(): void;
+}
+
+export function SettingsList({ settings: { device }, onSignOut }: SettingsListProps): ReactElement {
+	const { beep, vibrate, inverted, scannerSuffix } = usePreferences();
+	const licence = useNow((now) => licenceInWords(device.licenceValidUntil, now));
+	return (
+		<Column>
+			<View>
+				<WordButton word="Refresh catalogue" size="input" onPress={refreshAll} />
+				<RefreshStatus />
+				<WordButton
+					word="Refresh settings"
+					size="input"
+					onPress={() => refreshSettings().then(() => showRemark("Settings are up to date"))}
+				/>
+			</View>
+			<View>
+				<DotSwitch label="Beep" isOn={beep} onChange={(isOn) => setPreferences({ beep: isOn })} />
+				<DotSwitch
+					label="Vibrate"
+					isOn={vibrate}
+					onChange={(isOn) => setPreferences({ vibrate: isOn })}
+				/>
+				<DotSwitch
+					label="Invert colours"
+					isOn={inverted}
+					onChange={(isOn) => setPreferences({ inverted: isOn })}
+				/>
+			</View>
+			<LineInput
+				testID="scanner-suffix"
+				label="Scanner suffix, before its Enter or Tab"
+				placeholder="none"
+				maxLength={10}
+				value={scannerSuffix}
+				onChangeText={(text) => attempt(() => setPreferences({ scannerSuffix: text }))}
+			/>
+			<BackupInfo />
+			<View>
+				<Words>{licence}</Words>
+				<Words>
+					{device.label} ({device.id})
+				</Words>
+				<Words>Version {appVersion}</Words>
+			</View>
+			<WordButton word="Sign out" size="input" onPress={onSignOut} />
+		</Column>
+	);
+}

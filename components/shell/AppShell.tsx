@@ -1,0 +1,51 @@
+import { PublicSans_400Regular } from "@expo-google-fonts/public-sans/400Regular";
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Layers } from "@/components/Layers";
+import { FONT, NORMAL } from "@/components/theme";
+import { UPDATE_NEEDED } from "@/core/account/standing";
+import { usePalette } from "@/hooks/usePalette";
+import { launch, useLaunch } from "@/stores/launch";
+import { useVersionStanding } from "@/stores/standing";
+import { Barrier } from "./Barrier";
+import { Toasts } from "./Toasts";
+
+interface AppShellProps {
+	/** Rendered once the stored data is open. */
+	children: ReactNode;
+}
+
+export function AppShell({ children }: AppShellProps): ReactElement {
+	const [hasFonts, fontError] = useFonts({ [FONT]: PublicSans_400Regular, ...MaterialIcons.font });
+	const { isReady, notice } = useLaunch();
+	const isTooOld = useVersionStanding() === "blocked";
+	const palette = usePalette();
+	useEffect(() => {
+		const launched = launch();
+		return () => void launched.then((stop) => stop());
+	}, []);
+	useEffect(() => void setBackgroundColorAsync(palette.ground), [palette]);
+
+	const canShow = isReady && (hasFonts || fontError !== null);
+	const message = isTooOld
+		? `${UPDATE_NEEDED}. Your sessions are kept, and queued files are still being sent.`
+		: notice;
+	return (
+		<GestureHandlerRootView style={styles.fill}>
+			<StatusBar style={palette === NORMAL ? "light" : "dark"} />
+			<Layers cover={(!canShow || isTooOld) && <Barrier message={message} />}>
+				{canShow && children}
+			</Layers>
+			<Toasts />
+		</GestureHandlerRootView>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+});

@@ -1,0 +1,13 @@
+import { useWindowDimensions } from "react-native";
+import { COLUMN_WIDTH, MARGINS } from "@/components/theme";
+
+const NARROW_BELOW = 360;
+
+export function useSideMargin(): number {
+	return useWindowDimensions().width < NARROW_BELOW ? MARGINS.narrow : MARGINS.wide;
+}
+
+/** The side margin, widened on a tablet so that the content is one readable column. */
+export function useMargin(): number {
+	return Math.max(useSideMargin(), (useWindowDimensions().width - COLUMN_WIDTH) / 2);
+}

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
-import { Actions } from "./Actions";
+
 import { Column } from "./Column";
 import { Screen } from "./Screen";
 import { WordButton } from "./WordButton";
@@ -16,7 +16,10 @@ interface ConfirmationProps {
 	isTab?: boolean;
 }
 
-/** Not a Modal or an Alert: those take the keys from the screen's scanner input. */
+/**
+ * Not a Modal or an Alert: those take the keys from the screen's scanner input. Its words keep away
+ * from the foot of the screen, where a double tap would land on Send.
+ */
 export function Confirmation({
 	question,
 	detail,
@@ -37,11 +40,10 @@ export function Confirmation({
 					{question}
 				</Words>
 				{detail && <Words>{detail}</Words>}
-			</Column>
-			<Actions>
+
 				<WordButton testID="confirm" word={verb} tone="problem" onPress={confirm} />
 				<WordButton word="Cancel" onPress={onClose} />
-			</Actions>
+			</Column>
 		</Screen>
 	);
 }

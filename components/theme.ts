@@ -18,7 +18,15 @@ export const INVERTED: Palette = {
 export type Palette = typeof NORMAL;
 export type Tone = keyof Palette;
 
-export const TEXT_SIZES = { total: 44, action: 30, input: 24, title: 20, body: 16, label: 13 };
+export const TEXT_SIZES = {
+	display: 80,
+	total: 44,
+	action: 30,
+	input: 24,
+	title: 20,
+	body: 16,
+	label: 13,
+};
 export type TextSize = keyof typeof TEXT_SIZES;
 
 export const FONT = "PublicSans_400Regular";

@@ -13,6 +13,10 @@ export function showProblem(text: string): void {
 	});
 }
 
+export function hideToast(): void {
+	Toast.hide();
+}
+
 /** Runs what the operator asked for, and shows the cause if it fails. */
 export async function attempt(action: () => unknown): Promise<void> {
 	try {

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-/** After a reload in a browser there is no screen to go back to. */
+/** Back to the tab from which the operator came. */
 export function goHome(): void {
 	if (router.canDismiss()) router.dismissAll();
 	else router.replace("/");

@@ -4,6 +4,7 @@ import { KeyRouter } from "@/components/scanner/KeyRouter";
 import type { CaptureType, Settings } from "@/core/account/settings";
 import { onForegroundChange } from "@/device/system";
 import { type Capture, openCapture } from "@/stores/capture";
+import { hideToast } from "./attempt";
 
 type Cover = "search" | "notCounted" | null;
 
@@ -42,7 +43,10 @@ export function useCapture(type: CaptureType, settings: Settings): CaptureScreen
 	});
 
 	const { flow } = capture;
-	useEffect(() => void flow.start(), [flow]);
+	useEffect(() => {
+		hideToast();
+		void flow.start();
+	}, [flow]);
 	useFocusEffect(
 		useCallback(() => {
 			const stopWatching = onForegroundChange((isActive) => isActive || void flow.pause());

@@ -48,6 +48,9 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		borderWidth: 2,
 		borderColor: NORMAL.ink,
+		outlineWidth: 1,
+		outlineStyle: "solid",
+		outlineColor: NORMAL.ground,
 	},
 	aimLine: { height: 2, marginHorizontal: 12, backgroundColor: NORMAL.problem },
 });

@@ -18,6 +18,7 @@ import { useCapture } from "@/hooks/useCapture";
 import { useHeldCamera } from "@/hooks/useHeldCamera";
 import { useCaptureBlock } from "@/stores/standing";
 import { CaptureSearch } from "./CaptureSearch";
+import { CARD_SIZES } from "./cardSizes";
 import { Controls } from "./Controls";
 import { ItemCard } from "./ItemCard";
 import { LineCount } from "./LineCount";
@@ -36,6 +37,7 @@ const BARCODE_TYPES: BarcodeType[] = [
 ];
 /** Below this height, a pad of four rows would leave the item card too little room. */
 const SHORT_BELOW = 740;
+const TABLET_FROM = 600;
 
 interface CaptureScreenProps {
 	type: CaptureType;
@@ -50,6 +52,7 @@ export function CaptureScreen({ type, settings }: CaptureScreenProps): ReactElem
 	const blocked = useCaptureBlock(settings.company.id);
 	const { width, height } = useWindowDimensions();
 	const [isWide, isShort] = [width > height, height < SHORT_BELOW];
+	const isTablet = Math.min(width, height) >= TABLET_FROM;
 
 	async function openSummary(): Promise<void> {
 		await flow.leave();
@@ -77,9 +80,12 @@ export function CaptureScreen({ type, settings }: CaptureScreenProps): ReactElem
 							<Notice size="title">{blocked}</Notice>
 						</Column>
 					) : (
-						<View style={[styles.body, isWide && styles.wide, isWide && !isShort && styles.tablet]}>
+						<View style={[styles.body, isWide && styles.wide, isTablet && styles.tablet]}>
 							<View style={styles.fill}>
-								<ItemCard capture={capture} isCompact={isShort} />
+								<ItemCard
+									capture={capture}
+									sizes={CARD_SIZES[isTablet ? "tablet" : isShort ? "compact" : "regular"]}
+								/>
 								{camera.onFrame && (
 									<Viewfinder types={BARCODE_TYPES} onFrame={camera.onFrame} torch={camera.torch} />
 								)}
@@ -106,7 +112,7 @@ export function CaptureScreen({ type, settings }: CaptureScreenProps): ReactElem
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	body: { flex: 1, paddingHorizontal: MARGINS.capture },
-	wide: { flexDirection: "row", gap: MARGINS.narrow },
-	tablet: { padding: MARGINS.wide, paddingHorizontal: MARGINS.wide, gap: 2 * MARGINS.wide },
+	wide: { flexDirection: "row", columnGap: MARGINS.narrow },
+	tablet: { padding: MARGINS.wide, paddingHorizontal: MARGINS.wide, columnGap: 2 * MARGINS.wide },
 	rightColumn: { flex: 1, maxWidth: 480, justifyContent: "flex-end" },
 });

@@ -59,7 +59,9 @@ export function Controls({
 				/>
 				{type.fields.qty && (
 					<WordButton
-						word="×"
+						word="n ×"
+						size="input"
+						testID="times"
 						aria-label="Times: use this quantity for the next read"
 						onPress={thenScan(() => flow.times())}
 						style={styles.times}

@@ -12,6 +12,8 @@ import type { CaptureType } from "@/core/account/settings";
 import type { InputName } from "@/core/capture/draft";
 import type { Capture } from "@/stores/capture";
 
+const WIDTHS: Record<InputName, number> = { qty: 2, code: 4, lot: 3, expiry: 4, note: 4 };
+
 interface FieldsProps {
 	capture: Capture;
 	type: CaptureType;
@@ -42,7 +44,7 @@ export function Fields({
 			{...(name === "qty" && { placeholder: qtyHint, showSoftInputOnFocus: false })}
 			size={at === 0 ? "input" : "body"}
 			isInvalid={name in errors}
-			style={name === "qty" ? styles.narrow : styles.wide}
+			style={{ flex: WIDTHS[name] }}
 		/>
 	));
 	const submit = texts.code !== "" && (
@@ -63,7 +65,7 @@ export function Fields({
 					size="title"
 					enterKeyHint="go"
 					trailing={submit}
-					style={styles.wide}
+					style={{ flex: WIDTHS.code }}
 				/>
 			</View>
 			{others.length > 0 && <View style={styles.row}>{others}</View>}
@@ -74,6 +76,4 @@ export function Fields({
 const styles = StyleSheet.create({
 	rows: { gap: 2 },
 	row: { flexDirection: "row", gap: 12 },
-	narrow: { flex: 1 },
-	wide: { flex: 2 },
 });

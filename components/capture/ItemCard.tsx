@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView } from "react-native";
 import { useStore } from "zustand";
 import { ExpiryEcho } from "@/components/ExpiryEcho";
 import { ItemFacts } from "@/components/ItemFacts";
@@ -8,29 +8,31 @@ import { ItemRow } from "@/components/search/ItemRow";
 import { Words } from "@/components/Words";
 import { shortened } from "@/core/words";
 import type { Capture } from "@/stores/capture";
+import { CARD_SIZES, type CardSizes } from "./cardSizes";
 import { Tally } from "./Tally";
 
 interface ItemCardProps {
 	capture: Capture;
-	isCompact: boolean;
+	sizes: CardSizes;
 }
 
 /** The read on screen. What needs the operator comes first, and what is only good to know comes last. */
-export function ItemCard({ capture: { flow, view }, isCompact }: ItemCardProps): ReactElement {
+export function ItemCard({ capture: { flow, view }, sizes }: ItemCardProps): ReactElement {
 	const { card, problem, waiting, remark, errors, texts } = useStore(view);
 	const scroller = useRef<ScrollView>(null);
 	useEffect(
 		() => scroller.current?.scrollTo({ y: 0, animated: false }),
 		[card?.code, problem, waiting],
 	);
-	const size = isCompact ? "body" : "title";
+	const size = sizes.message;
+	const isCompact = sizes === CARD_SIZES.compact;
 	const isBlank = !card && !problem && !waiting && !remark;
 	return (
 		<ScrollView
 			ref={scroller}
 			testID="item-card"
 			keyboardShouldPersistTaps="always"
-			contentContainerStyle={isCompact ? styles.compact : styles.roomy}
+			contentContainerStyle={{ gap: sizes.gap, paddingVertical: sizes.gap }}
 		>
 			<Notice size={size}>{[problem, ...Object.values(errors)].filter(Boolean).join("\n")}</Notice>
 			<Notice size={size} tone="ink">
@@ -43,21 +45,16 @@ export function ItemCard({ capture: { flow, view }, isCompact }: ItemCardProps):
 				</Words>
 			)}
 			{card && (
-				<Words size={isCompact ? "title" : "action"} numberOfLines={isCompact ? 2 : 3}>
+				<Words size={sizes.name} numberOfLines={isCompact ? 2 : 3}>
 					{card.item?.description || shortened(card.code, 80)}
 				</Words>
 			)}
 			{card?.choices.map((item) => (
 				<ItemRow key={item.code} item={item} onPress={() => flow.choose(item)} />
 			))}
-			{card && <Tally added={card.added} lineTotal={card.lineTotal} isCompact={isCompact} />}
+			{card && <Tally card={card} sizes={sizes} />}
 			<ExpiryEcho text={texts.expiry} />
 			{card?.item && <ItemFacts item={card.item} isCompact={isCompact} />}
 		</ScrollView>
 	);
 }
-
-const styles = StyleSheet.create({
-	compact: { gap: 2, paddingVertical: 2 },
-	roomy: { gap: 10, paddingVertical: 12 },
-});

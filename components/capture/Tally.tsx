@@ -2,24 +2,27 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { FIXED_ROW_SCALE } from "@/components/theme";
 import { Words } from "@/components/Words";
+import type { Card } from "@/core/capture/view";
+import type { CardSizes } from "./cardSizes";
 
 interface TallyProps {
-	added: string | null;
-	lineTotal: string | null;
-	isCompact: boolean;
+	card: Card;
+	sizes: CardSizes;
 }
 
 /** What this read added, and what its line now holds. */
-export function Tally({ added, lineTotal, isCompact }: TallyProps): ReactElement | null {
+export function Tally({
+	card: { added, lineTotal, isChanging },
+	sizes,
+}: TallyProps): ReactElement | null {
 	if (!added) return null;
-	const isLong = added.length + (lineTotal?.length ?? 0) > 12;
-	const size = isCompact ? (isLong ? "input" : "action") : isLong ? "action" : "total";
-	const tone = lineTotal ? "saved" : "ink";
+	const size = added.length + (lineTotal?.length ?? 0) > 12 ? sizes.longTally : sizes.tally;
+	const tone = lineTotal && !isChanging ? "saved" : "ink";
 	return (
 		<View accessible aria-live="polite" style={styles.row}>
 			<View>
 				<Words size="label" tone={tone}>
-					{lineTotal ? "Saved" : "Not saved yet"}
+					{isChanging ? "Saves at the next read" : lineTotal ? "Saved" : "Not saved yet"}
 				</Words>
 				<Words testID="read-added" size={size} tone={tone} maxFontSizeMultiplier={FIXED_ROW_SCALE}>
 					{added}

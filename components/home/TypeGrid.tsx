@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Tap } from "@/components/Tap";
 import { FIXED_ROW_SCALE, MARGINS } from "@/components/theme";
 import { Words } from "@/components/Words";
@@ -8,11 +8,12 @@ import type { Settings } from "@/core/account/settings";
 import { CAPTURE_TYPE_NAMES } from "@/core/capture/captureTypes";
 import type { Session } from "@/core/sessions/session";
 import { counted } from "@/core/words";
+import { usePalette } from "@/hooks/usePalette";
 import { sessions } from "@/stores/sessions";
 
 const COLUMN_WIDTH = 160;
 const MIN_COLUMNS = 2;
-const GUTTER = 12;
+const GUTTER = 16;
 
 interface TypeGridProps {
 	settings: Settings;
@@ -22,11 +23,12 @@ interface TypeGridProps {
 
 export function TypeGrid({ settings, openSessions, margin }: TypeGridProps): ReactElement {
 	const { width, height } = useWindowDimensions();
+	const { muted } = usePalette();
 	const columns = Math.max(MIN_COLUMNS, Math.floor(width / COLUMN_WIDTH));
 	const types = settings.captureTypes.filter(({ enabled }) => enabled);
 	const cell = {
 		width: `${Math.floor(10_000 / columns) / 100}%`,
-		minHeight: height < 700 ? 60 : columns > 3 ? 140 : 88,
+		minHeight: height < 700 ? 64 : columns > 3 ? 180 : 96,
 	} as const;
 	return (
 		<ScrollView
@@ -46,6 +48,7 @@ export function TypeGrid({ settings, openSessions, margin }: TypeGridProps): Rea
 						onPress={() => router.navigate(`/capture/${id}`)}
 						style={[styles.cell, cell]}
 					>
+						<View style={[styles.rule, { backgroundColor: muted }]} />
 						<Words
 							size={margin < MARGINS.wide ? "title" : "input"}
 							maxFontSizeMultiplier={FIXED_ROW_SCALE}
@@ -66,5 +69,6 @@ export function TypeGrid({ settings, openSessions, margin }: TypeGridProps): Rea
 
 const styles = StyleSheet.create({
 	grid: { flexDirection: "row", flexWrap: "wrap", paddingTop: 12 },
-	cell: { justifyContent: "flex-start", paddingRight: GUTTER, paddingVertical: 8 },
+	cell: { justifyContent: "flex-start", paddingRight: GUTTER, paddingBottom: 8 },
+	rule: { height: 1, marginBottom: 8, opacity: 0.6 },
 });

@@ -26,7 +26,12 @@ export function BackupInfo(): ReactElement {
 				{howToFetch[cableAccess]}
 			</Words>
 			{cableAccess === "chosenFolder" && (
-				<WordButton word="Choose folder" size="input" onPress={chooseCableFolder} />
+				<WordButton
+					testID="choose-folder"
+					word="Choose folder"
+					size="input"
+					onPress={chooseCableFolder}
+				/>
 			)}
 		</View>
 	);

@@ -19,6 +19,7 @@ export function Routes(): ReactElement {
 			<Stack.Protected guard={stage === "ready"}>
 				<Stack.Screen name="(tabs)" />
 				<Stack.Screen name="look-up" />
+				<Stack.Screen name="+not-found" />
 				<Stack.Screen name="capture/[type]" />
 				<Stack.Screen name="summary/[session]" />
 			</Stack.Protected>

@@ -54,6 +54,7 @@ export function LineEditor({ editing, keys, onDelete }: LineEditorProps): ReactE
 						{name === "expiry" && <ExpiryEcho text={texts.expiry} />}
 					</View>
 				))}
+				<WordButton testID="save-line" word="Save line" onPress={save} />
 			</Column>
 			<Actions>
 				<WordButton
@@ -63,7 +64,6 @@ export function LineEditor({ editing, keys, onDelete }: LineEditorProps): ReactE
 					tone="problem"
 					onPress={onDelete}
 				/>
-				<WordButton testID="save-line" word="Save line" onPress={save} />
 			</Actions>
 		</Screen>
 	);

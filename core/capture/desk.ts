@@ -48,7 +48,7 @@ export class Desk {
 	view(): CaptureView {
 		return {
 			...this.messages,
-			card: this.active ? cardOf(this.active) : this.lastCard,
+			card: this.active ? this.cardWithTyping(this.active) : this.lastCard,
 			texts: this.draft.shown(),
 			qtyHint: qtyHintOf(this.active),
 			canUndo: this.traces.length > 0,
@@ -198,6 +198,15 @@ export class Desk {
 		const problem = [this.messages.problem, text].filter(Boolean).join("\n") || null;
 		this.messages = { ...this.messages, problem };
 		this.ports.signal("problem");
+	}
+
+	private cardWithTyping(read: ActiveRead): Card {
+		const { values } = read.judge(this.draft.texts, this.fieldRules, false);
+		if (!read.placement || read.isStoredAs(values)) return cardOf(read);
+		return cardOf(read, {
+			values,
+			placement: place(this.ports.sheet, read.share(values), this.type, read.placement),
+		});
 	}
 
 	private remark(remark: string): void {

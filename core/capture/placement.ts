@@ -51,7 +51,7 @@ export function place(
 	if (after) return { before, after };
 	if (earlier && !earlier.before)
 		return { before: null, after: { ...share, seq: earlier.after.seq } };
-	if (sheet.lineCount >= MAX_LINES) {
+	if (!earlier && sheet.lineCount >= MAX_LINES) {
 		throw new Error(`a session holds ${wholeNumber(MAX_LINES)} lines. Send it and start a new one`);
 	}
 	return { before: null, after: { ...share, seq: sheet.nextSeq } };

@@ -18,6 +18,8 @@ export interface Card {
 	added: string | null;
 	/** Null until the read is stored. */
 	lineTotal: string | null;
+	/** Both figures are what the typed fields will make of the read. */
+	isChanging: boolean;
 }
 
 export interface Messages {
@@ -44,7 +46,10 @@ function addedInWords(qty: Thousandths | null, pack: Thousandths | null, unit: U
 		: `${numberInWords(totalOf(qty, null))} × ${numberInWords(pack)} = ${total}`;
 }
 
-export function cardOf({ resolution, match, assessment, values, placement }: ActiveRead): Card {
+/** `pending` is what has been typed for a stored read, but not yet applied. */
+export function cardOf(read: ActiveRead, pending?: Pick<ActiveRead, "values" | "placement">): Card {
+	const { resolution, match, assessment } = read;
+	const { values, placement } = pending ?? read;
 	const { unit, pack } = assessment;
 	const isKnown = placement !== null || values.qty !== null;
 	return {
@@ -53,6 +58,7 @@ export function cardOf({ resolution, match, assessment, values, placement }: Act
 		choices: match ? [] : resolution.matches.map(({ item }) => item),
 		added: isKnown ? addedInWords(values.qty, pack, unit) : null,
 		lineTotal: placement && quantityInWords(placement.after.qty, unit),
+		isChanging: pending !== undefined,
 	};
 }
 

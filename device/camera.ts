@@ -1,6 +1,9 @@
 import { Linking } from "react-native";
 
-/** Called when a camera view mounts; gives what to call when it unmounts. A phone needs neither. */
+/** Only a browser's camera needs preparing at launch. */
+export async function prepareCamera(): Promise<void> {}
+
+/** Called when a camera view mounts; gives what to call when it unmounts. */
 export function holdCamera(): () => void {
 	return () => undefined;
 }

@@ -2,12 +2,6 @@ import { prepareZXingModule } from "barcode-detector";
 import { Asset } from "expo-asset";
 import decoderAsset from "zxing-wasm/reader/zxing_reader.wasm";
 
-const decoder = Asset.fromModule(decoderAsset);
-// Fetched at launch, so that the first scan works offline too.
-prepareZXingModule({ overrides: { locateFile: () => decoder.uri }, fireImmediately: true }).catch(
-	() => undefined,
-);
-
 let isHeld = false;
 const streams: MediaStream[] = [];
 
@@ -15,16 +9,18 @@ function stopStreams(): void {
 	for (const stream of streams.splice(0)) stream.getTracks().forEach((track) => track.stop());
 }
 
-// expo-camera leaves a stream running when it arrives after the view has gone.
-const { mediaDevices } = navigator;
-const getUserMedia = mediaDevices?.getUserMedia.bind(mediaDevices);
-if (getUserMedia) {
-	mediaDevices.getUserMedia = async (constraints) => {
+export async function prepareCamera(): Promise<void> {
+	// expo-camera leaves a stream running when it arrives after the view has gone.
+	const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+	navigator.mediaDevices.getUserMedia = async (constraints) => {
 		const stream = await getUserMedia(constraints);
 		streams.push(stream);
 		if (!isHeld) stopStreams();
 		return stream;
 	};
+	// The decoder is fetched now, so that the first scan works offline too.
+	const { uri } = Asset.fromModule(decoderAsset);
+	await prepareZXingModule({ overrides: { locateFile: () => uri }, fireImmediately: true });
 }
 
 export function holdCamera(): () => void {

@@ -72,10 +72,10 @@ export async function followSettings(): Promise<void> {
 	if (!company) return;
 	const holder = refreshingFor ?? catalogue.info()?.companyId ?? company.id;
 	if (holder !== company.id) {
+		useCatalogue.setState({ info: null, result: null });
 		await catalogue.wipe();
 		await refreshing;
 		automaticAfter = 0;
-		useCatalogue.setState({ info: null, result: null });
 	}
 	const info = catalogue.info();
 	const isBehind = !info || info.damaged || info.version < company.catalogueVersion;

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { messageOf } from "@/core/errors";
+import { prepareCamera } from "@/device/camera";
 import { onConnectionChange } from "@/device/network";
 import { prepareSounds } from "@/device/signals";
 import { clock, isInForeground, onForegroundChange } from "@/device/system";
@@ -23,7 +24,6 @@ interface LaunchState {
 
 export const useLaunch = create<LaunchState>(() => ({ isReady: false, notice: null }));
 
-/** Failures are kept in `useSync`, for the screens that show them. */
 const ignore = (): void => undefined;
 
 function checkIn(): void {
@@ -75,6 +75,7 @@ export async function launch(): Promise<() => void> {
 		return ignore;
 	}
 	prepareSounds().catch(ignore);
+	prepareCamera().catch(ignore);
 	useLaunch.setState({ isReady: true, notice: null });
 	return keepInTouch();
 }

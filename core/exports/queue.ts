@@ -91,15 +91,17 @@ export class ExportQueue {
 		let settings: Promise<unknown> | undefined;
 		const pullSettings = (): Promise<unknown> =>
 			(settings ??= this.ports.pullSettings().catch(() => undefined));
-		for (const session of this.queued()) {
-			const { id } = session;
-			if (this.underWay.has(id) || !(isWanted(session) || isDue(session.file, now))) continue;
-			this.underWay.set(
-				id,
-				this.attempt(id, pullSettings).finally(() => this.underWay.delete(id)),
-			);
-		}
-		await Promise.all(this.underWay.values());
+		const attemptIfDue = async (id: string): Promise<void> => {
+			// An attempt that is under way may have decided to wait on what has changed since.
+			await this.underWay.get(id);
+			const session = this.session(id);
+			const isTaken = this.underWay.has(id) || session?.state !== "queued";
+			if (isTaken || !(isWanted(session) || isDue(session.file, now))) return;
+			const attempt = this.attempt(id, pullSettings).finally(() => this.underWay.delete(id));
+			this.underWay.set(id, attempt);
+			await attempt;
+		};
+		await Promise.all(this.queued().map(({ id }) => attemptIfDue(id)));
 	}
 
 	/** When the first failed file is due, if there is one. */

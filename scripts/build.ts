@@ -17,6 +17,7 @@ const SOURCE_FOLDERS = [
 ];
 const SOURCE_FILES = [
 	"app.config.ts",
+	"babel.config.js",
 	"metro.config.js",
 	"package.json",
 	"package-lock.json",

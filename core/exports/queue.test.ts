@@ -1,0 +1,315 @@
+import { uploadHeldBecause } from "@/core/account/standing";
+import { captureType, NOW, openSessions, OWNER } from "@/testing/captureRig";
+import { liveServer, shortenTimeouts } from "@/testing/liveServer";
+import { Faults, memoryFiles, memoryKeyValues, sha256 } from "@/testing/memoryStores";
+import { rowsOf } from "@/testing/standIn";
+import { ExportQueue } from "./queue";
+
+const MINUTE = 60_000;
+const LINE = {
+	seq: 1,
+	code: "A",
+	description: "",
+	unit: "pc",
+	itemKnown: true,
+	qty: 2000,
+	note: null,
+	lot: null,
+	expiry: null,
+	scannedAt: NOW,
+	source: "scanner",
+};
+const CSV =
+	"seq;code;qty;note;lot;expiry;scannedAt;source\r\n1;A;2.000;;;;2027-01-06T10:00:00.000Z;scanner\r\n";
+
+let live;
+beforeEach(async () => (live = await liveServer()));
+afterEach(() => {
+	live.close();
+	jest.restoreAllMocks();
+});
+
+async function deviceRig() {
+	const faults = new Faults();
+	const whileAlive =
+		(call) =>
+		async (...args) => {
+			faults.check();
+			const answer = await call(...args);
+			faults.check();
+			return answer;
+		};
+	const rig = {
+		faults,
+		now: new Date(2027, 0, 6, 10).getTime(),
+		isOnline: true,
+		keyValues: memoryKeyValues(faults),
+		documents: memoryFiles(faults),
+		privateFiles: memoryFiles(faults),
+		async launch() {
+			faults.heal();
+			rig.sessions = await openSessions(rig.keyValues, () => rig.now);
+			rig.queue = new ExportQueue({
+				...rig,
+				sha256,
+				clock: () => rig.now,
+				server: {
+					upload: whileAlive(live.api.upload.bind(live.api)),
+					storedMeta: whileAlive(live.api.storedMeta.bind(live.api)),
+				},
+				isOnline: () => rig.isOnline,
+				pullSettings: async () => undefined,
+				heldBecause: (session) => uploadHeldBecause(session, live.backend.settings()),
+				onCopied() {},
+			});
+			await rig.queue.recover();
+		},
+		async capture(lines = [LINE], type = {}) {
+			const { id } = rig.sessions.openFor(captureType(type), OWNER);
+			await rig.sessions.sheet(id).commit(lines.map((line) => ({ kind: "line", line })));
+			return id;
+		},
+		async send(...args) {
+			const id = await rig.capture(...args);
+			await rig.queue.send(id);
+			await rig.queue.run();
+			return id;
+		},
+		file: (id) => rig.sessions.get(id).file,
+	};
+	await rig.launch();
+	return rig;
+}
+
+const received = () => live.backend.exports().map(({ text }) => text);
+
+test("a sent session keeps its totals and two copies, and frees its lines", async () => {
+	const rig = await deviceRig();
+	const id = await rig.send();
+	await rig.launch();
+	const name = "INV_device-01_20270106100000.csv";
+	expect(rig.sessions.get(id)).toMatchObject({
+		state: "sent",
+		totals: { lines: 1, pieces: 2000 },
+		file: { name, status: "delivered", attempts: 1 },
+	});
+	expect([...rig.documents.contents.keys()]).toEqual([
+		`exports/grocer/${name}`,
+		`backup/grocer/${name}`,
+	]);
+	expect([received(), [...rig.keyValues.values.keys()]]).toEqual([[CSV], [`session:${id}`]]);
+});
+
+describe.each([false, "refuse", "hang", "html", "dropAnswer", "wrongChecksum"])(
+	"with upload fault %s",
+	(fault) => {
+		test.each(["killAt", "failAt"])(
+			"and %s every step, the file arrives once and whole",
+			async (cut) => {
+				for (let step = 0, finished = false; !finished; step++) {
+					live.close();
+					live = await liveServer();
+					const rig = await deviceRig();
+					const id = await rig.capture();
+					live.backend.faults.exports = fault;
+					if (fault === "hang") shortenTimeouts(20);
+					rig.faults[cut] = rig.faults.operations + step;
+					await rig.queue
+						.send(id)
+						.then(() => rig.queue.run())
+						.catch(() => undefined);
+					finished = rig.faults.operations <= rig.faults[cut];
+					jest.restoreAllMocks();
+
+					await rig.launch();
+					const { state, file } = rig.sessions.get(id);
+					expect(["uploading", "verifying"]).not.toContain(file?.status);
+					if (state === "sent") expect([fault, received()]).toEqual([false, [CSV]]);
+					if (state === "open")
+						expect([rig.sessions.sheet(id).lineCount, received()]).toEqual([1, []]);
+					live.backend.faults.exports = false;
+					rig.now += 60 * MINUTE;
+					await rig.queue.send(id);
+					await rig.queue.run();
+					expect([rig.sessions.all().map((each) => each.state), received()]).toEqual([
+						["sent"],
+						[CSV],
+					]);
+					expect(
+						[...rig.documents.contents.values()].map((bytes) => Buffer.from(bytes).toString()),
+					).toEqual([CSV, CSV]);
+				}
+			},
+		);
+	},
+);
+
+test("retries follow after 1, 5, 15 and then every 60 minutes, over restarts", async () => {
+	const rig = await deviceRig();
+	live.backend.faults.exports = true;
+	const id = await rig.send();
+	for (const [at, minutes] of [1, 5, 15, 60, 60].entries()) {
+		await rig.launch();
+		expect(rig.queue.nextRetryAt()).toBe(rig.now + minutes * MINUTE);
+		rig.now += minutes * MINUTE - 1;
+		await rig.queue.run();
+		expect(rig.file(id)).toMatchObject({
+			status: "failed",
+			attempts: at + 1,
+			lastError: "The file store is unavailable",
+		});
+		rig.now += 1;
+		await rig.queue.run();
+	}
+	live.backend.faults.exports = false;
+	rig.now -= 1;
+	await rig.queue.run();
+	expect(rig.file(id).status).toBe("delivered");
+});
+
+test("offline a file stays pending with both copies, and its session can't be deleted", async () => {
+	const rig = await deviceRig();
+	rig.isOnline = false;
+	const id = await rig.send();
+	await expect(rig.queue.deleteSession(id)).rejects.toThrow("has not been delivered");
+	expect([rig.file(id).status, rig.file(id).attempts, rig.documents.contents.size]).toEqual([
+		"pending",
+		0,
+		2,
+	]);
+});
+
+test.each([
+	[
+		"the local copy is damaged and the key-value store is reset",
+		(rig, [local]) => (local.fill(0), rig.keyValues.values.clear()),
+	],
+	["both copies are damaged", (_rig, copies) => copies.forEach((bytes) => bytes.fill(0))],
+])("the file is delivered when %s", async (_name, damage) => {
+	const rig = await deviceRig();
+	await rig.send([{ ...LINE, code: "delivered before" }]);
+	rig.isOnline = false;
+	await rig.send();
+	const copies = () => [...rig.documents.contents.values()].slice(2);
+	damage(rig, copies());
+	rig.isOnline = true;
+	await rig.launch();
+	const upload = jest.spyOn(live.backend, "storeExport");
+	await rig.queue.run();
+	expect([upload.mock.calls.length, received()[1], Buffer.from(copies()[0]).toString()]).toEqual([
+		1,
+		CSV,
+		CSV,
+	]);
+});
+
+test("a taken name moves on by a second, on the device and on the server", async () => {
+	const other = await deviceRig();
+	await other.send([{ ...LINE, code: "B" }]);
+	await other.send([{ ...LINE, code: "C" }]);
+	const rig = await deviceRig();
+	await rig.send([LINE], { filePrefix: "INV" });
+	expect(
+		live.backend.exports().map(({ fileName, text }) => [fileName.slice(-6), rowsOf(text)[0].code]),
+	).toEqual([
+		["00.csv", "B"],
+		["01.csv", "C"],
+		["02.csv", "A"],
+	]);
+	expect([...rig.documents.contents.keys()].map((path) => path.slice(-6))).toEqual([
+		"02.csv",
+		"02.csv",
+	]);
+});
+
+test("a run that comes while an attempt decides to wait is not lost", async () => {
+	const rig = await deviceRig();
+	const id = await rig.capture();
+	await rig.queue.send(id);
+	let second;
+	Object.defineProperty(rig, "isOnline", {
+		get() {
+			if (second) return true;
+			queueMicrotask(() => (second ??= rig.queue.run()));
+			return false;
+		},
+	});
+	await rig.queue.run();
+	await second;
+	expect(rig.file(id)).toMatchObject({ status: "delivered", attempts: 1 });
+});
+
+test("a hanging file holds up no other", async () => {
+	const rig = await deviceRig();
+	live.backend.faults.exports = "hang";
+	const arrived = new Promise((resolve) =>
+		live.server.once("request", (request) => request.once("end", resolve)),
+	);
+	const first = await rig.capture();
+	await rig.queue.send(first);
+	const hanging = rig.queue.run();
+	await arrived;
+	await new Promise(setImmediate);
+	live.backend.faults.exports = false;
+	const second = await rig.capture();
+	await rig.queue.send(second);
+	void rig.queue.run();
+	while (rig.file(second).status !== "delivered") await new Promise(setImmediate);
+	expect(rig.file(first).status).toBe("uploading");
+	live.server.closeAllConnections();
+	await hanging;
+});
+
+test("a file goes to the company that it was captured for, or waits and says why", async () => {
+	const rig = await deviceRig();
+	const id = await rig.capture();
+	live.backend.changeSettings({ companyId: "hardware", formerCompanyIds: [] });
+	await rig.sessions.closeOthersThan("hardware");
+	expect(rig.sessions.get(id).state).toBe("closed");
+	await rig.queue.send(id);
+	await rig.queue.run();
+	expect(rig.file(id)).toMatchObject({
+		status: "pending",
+		lastError: "Captured for Demo Grocer, to which this device may no longer send",
+	});
+	live.backend.changeSettings({ formerCompanyIds: ["grocer"] });
+	await rig.queue.run();
+	expect(live.backend.exports()).toMatchObject([{ companyId: "grocer", text: CSV }]);
+});
+
+test("a session without lines is discarded, and a sent one takes no more", async () => {
+	const rig = await deviceRig();
+	const empty = await rig.capture();
+	await rig.sessions.sheet(empty).commit([{ kind: "dropLine", seq: 1 }]);
+	await rig.queue.send(empty);
+	expect(rig.keyValues.values.size).toBe(0);
+	const id = await rig.capture();
+	const sheet = rig.sessions.sheet(id);
+	await Promise.all([rig.queue.send(id), rig.queue.send(id)]);
+	await expect(sheet.commit([{ kind: "dropLine", seq: 1 }])).rejects.toThrow("has been sent");
+	await rig.queue.run();
+	expect(received()).toEqual([CSV]);
+});
+
+test("any text comes back through an independent parser, and none is a formula or a path", async () => {
+	const texts = [
+		"a;b",
+		'say "hi"',
+		"two\r\nlines\nmore",
+		"crème 🍅",
+		"=SUM(A1)",
+		"+1",
+		"-1",
+		"@x",
+		"\tx",
+		"\rx",
+	];
+	const rig = await deviceRig();
+	await rig.send(
+		texts.map((text, at) => ({ ...LINE, seq: at + 1, code: text, note: text, lot: text })),
+		{ filePrefix: "../Größe 1" },
+	);
+	const expected = texts.map((text, at) => Array(3).fill(at < 4 ? text : `'${text}`));
+	expect(rowsOf(received()[0]).map(({ code, note, lot }) => [code, note, lot])).toEqual(expected);
+	expect(live.backend.exports()[0].fileName).toBe("---Gro-e-1_device-01_20270106100000.csv");
+});

@@ -1,0 +1,135 @@
+import { expect, type Page } from "@playwright/test";
+import { rowsOf, type StandIn } from "@/testing/standIn";
+
+/** Works the app as a person with a scanner does. */
+export class Operator {
+	constructor(
+		readonly page: Page,
+		readonly server: StandIn,
+	) {}
+
+	/** Screens that lie under the present one stay in the page. */
+	by(testId: string) {
+		return this.page.getByTestId(testId).filter({ visible: true }).last();
+	}
+
+	all(testId: string) {
+		return this.page.getByTestId(testId).filter({ visible: true });
+	}
+
+	button(name: string | RegExp) {
+		return this.page.getByRole("button", { name, exact: true });
+	}
+
+	sees(text: string | RegExp) {
+		return expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+	}
+
+	async submitSignIn(password = "demo") {
+		await this.by("email").fill(" Demo@Example.com ");
+		await this.by("password").fill(password);
+		await this.by("sign-in").click();
+	}
+
+	async signIn() {
+		await this.page.goto(this.server.url);
+		await this.submitSignIn();
+		await this.by("refresh-catalogue").waitFor({ timeout: 100_000 });
+	}
+
+	async open(type: string) {
+		await this.by(`type-${type}`).click();
+		await this.by("line-count").waitFor();
+	}
+
+	async start(type = "inventory") {
+		await this.signIn();
+		await this.open(type);
+	}
+
+	/** A burst of keys, sent to whatever has the focus. */
+	async scan(...codes: string[]) {
+		for (const code of codes) {
+			await this.page.keyboard.type(code);
+			await this.page.keyboard.press("Enter");
+		}
+	}
+
+	/** Sends the keys without waiting for the page to take each one, so that reads pile up. */
+	async scanWithoutPause(codes: string[]) {
+		const devtools = await this.page.context().newCDPSession(this.page);
+		const press = (key: string) =>
+			devtools.send(
+				"Input.dispatchKeyEvent",
+				key === "\r"
+					? { type: "keyDown", key: "Enter", text: key, windowsVirtualKeyCode: 13 }
+					: { type: "keyDown", key, text: key },
+			);
+		for (let at = 0; at < codes.length; at += 50) {
+			await Promise.all([...`${codes.slice(at, at + 50).join("\r")}\r`].map(press));
+		}
+		await devtools.detach();
+	}
+
+	async typeCode(code: string) {
+		await this.by("manual-code").fill(code);
+		await this.by("manual-code").press("Enter");
+	}
+
+	async pad(keys: string) {
+		for (const key of keys) await this.by("number-pad").getByText(key, { exact: true }).click();
+	}
+
+	async holdCamera(until: () => Promise<unknown>) {
+		await this.by("scan-hold").hover();
+		await this.page.mouse.down();
+		await until();
+		await this.page.mouse.up();
+	}
+
+	hasLines(count: number) {
+		return expect(this.by("line-count")).toHaveText(
+			new RegExp(`^${count.toLocaleString("en")} lines?$`),
+			{ timeout: 60_000 },
+		);
+	}
+
+	tab(name: string) {
+		return this.page.getByRole("tab", { name }).click();
+	}
+
+	/** Brings the app to the front, at which it pulls its settings. */
+	async resume() {
+		for (const state of ["hidden", "visible"]) {
+			await this.page.evaluate((value) => {
+				Object.defineProperty(document, "visibilityState", { value, configurable: true });
+				document.dispatchEvent(new Event("visibilitychange"));
+			}, state);
+		}
+	}
+
+	async unlock(pin = "1234") {
+		await this.by("pin").fill(pin);
+		await this.by("unlock").click();
+	}
+
+	async send() {
+		if (!this.page.url().includes("/summary/")) await this.by("open-summary").click();
+		await this.by("send").click();
+		await this.by("refresh-catalogue").waitFor();
+	}
+
+	async delivered(count = 1) {
+		await expect.poll(async () => (await this.server.exports()).length).toBe(count);
+		return (await this.server.exports())[count - 1];
+	}
+
+	/** Sends the session, and gives these columns of each row that arrives. */
+	async sendRows(...columns: string[]) {
+		const before = (await this.server.exports()).length;
+		await this.send();
+		return rowsOf((await this.delivered(before + 1)).text).map((row) =>
+			columns.map((name) => row[name]),
+		);
+	}
+}

@@ -1,0 +1,21 @@
+import { defineConfig } from "@playwright/test";
+import { chromiumOptions } from "./scripts/chromium";
+
+export default defineConfig({
+	testDir: "e2e",
+	fullyParallel: true,
+	forbidOnly: true,
+	workers: "50%",
+	timeout: 120_000,
+	expect: { timeout: 20_000 },
+	reporter: "list",
+	use: {
+		viewport: { width: 390, height: 844 },
+		locale: "en-GB",
+		timezoneId: "UTC",
+		permissions: ["camera"],
+		screenshot: "only-on-failure",
+		actionTimeout: 20_000,
+		launchOptions: chromiumOptions(),
+	},
+});

@@ -1,0 +1,173 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Linking, Platform } from "react-native";
+import {
+	launchApp,
+	openCapture,
+	openSettings,
+	press,
+	pressLabel,
+	scannerIsReady,
+	sees,
+	sendRows,
+	setAppState,
+	signIn,
+	until,
+} from "./app";
+import { phone } from "./hardware";
+import { inputWith, loseFocus, tapInput, typeKeys } from "./textInput";
+
+const [OIL, PASTA, PENNE] = ["8001234567895", "8009990000023", "8009990000030"];
+const hold = () => fireEvent(screen.getByTestId("scan-hold"), "responderGrant");
+const release = () => fireEvent(screen.getByTestId("scan-hold"), "responderRelease");
+const signals = () => phone.events.filter((event) => /^(sound|vibration|stored log)/.test(event));
+
+test("sign in, read by camera, scanner and keyboard, survive a kill, edit and send", async () => {
+	await signIn();
+	await openCapture();
+	hold();
+	const frame =
+		Platform.OS === "android"
+			? { type: "ean13", data: "null", raw: PASTA }
+			: { type: "ean13", data: PASTA };
+	await act(async () => [1, 2, 3].forEach(() => phone.camera.onBarcodeScanned(frame)));
+	await until(() => expect(signals()).toEqual(["stored log", "vibration success", "sound saved"]));
+	expect(phone.camera).toBeNull();
+	typeKeys(`${PENNE}\n`);
+	tapInput("manual-code");
+	typeKeys("12345\n", 200);
+	await sees("3 lines");
+
+	screen.unmount();
+	launchApp();
+	await openCapture();
+	await press("open-summary");
+	await press("line-2");
+	tapInput("field-qty");
+	typeKeys("2", 200);
+	await press("save-line");
+	await sees("3 lines · total 14");
+	await pressLabel("Back");
+	expect(await sendRows("code", "qty", "source")).toEqual([
+		`${PASTA} 1.000 camera`,
+		`${PENNE} 12.000 scanner`,
+		`${OIL} 1.000 manual`,
+	]);
+});
+
+test.each([
+	["Enter", "\n"],
+	["Tab", "\t"],
+])(
+	"reads that end in %s outrun the focus and the field's text, and all count",
+	async (_name, suffix) => {
+		await signIn();
+		await openCapture();
+		typeKeys(PASTA + suffix);
+		await sees("1 line");
+		await scannerIsReady();
+		tapInput("field-qty");
+		typeKeys("10", 200);
+		typeKeys("8", 700);
+		typeKeys(`${PENNE.slice(1)}${suffix}${OIL}${suffix}${PENNE}${suffix}`);
+		await sees("3 lines");
+		await scannerIsReady();
+		await until(() =>
+			expect(["field-qty", "manual-code", "field-note"].map((id) => inputWith(id).text)).toEqual([
+				"",
+				"",
+				"",
+			]),
+		);
+		expect(await sendRows("code", "qty", "note")).toEqual([
+			`${PASTA} 10.000`,
+			`${PENNE} 2.000`,
+			`${OIL} 1.000`,
+		]);
+	},
+);
+
+test("a tap on a field in mid-read does not split the read", async () => {
+	await signIn();
+	await openCapture();
+	typeKeys("12345");
+	tapInput("field-note", 0);
+	typeKeys("6\n");
+	await sees(/Item not in catalogue/);
+	await press("save-line");
+	expect(await sendRows("code", "note")).toEqual(["123456"]);
+});
+
+test("the hidden input is cleared only when idle, and gets the focus back by itself", async () => {
+	await signIn();
+	await openCapture();
+	typeKeys(`${PASTA}\n`.repeat(20));
+	await until(() => expect(inputWith("scanner-input").text).toBe(""));
+	loseFocus();
+	await scannerIsReady();
+	typeKeys(`${PASTA}\n`);
+	expect(await sendRows("qty")).toEqual(["21.000"]);
+});
+
+test("the camera runs only while held, lights its torch once ready, and stops in the background", async () => {
+	await signIn();
+	await openCapture();
+	await pressLabel("Torch");
+	expect(phone.camera).toBeNull();
+	hold();
+	const { onBarcodeScanned, onCameraReady, enableTorch } = phone.camera;
+	act(onCameraReady);
+	expect([enableTorch, phone.camera.enableTorch]).toEqual([false, true]);
+	release();
+	expect(phone.camera).toBeNull();
+	await act(async () => onBarcodeScanned({ type: "ean13", data: PASTA }));
+	hold();
+	setAppState("background");
+	expect(phone.camera).toBeNull();
+	typeKeys(`${OIL}\n`);
+	expect(await sendRows("code")).toEqual([OIL]);
+});
+
+test("a denied camera leads to the system's settings, and is checked again on return", async () => {
+	phone.cameraPermission = "undetermined";
+	const openSystemSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+	await signIn();
+	await openCapture();
+	hold();
+	await sees("Camera off – enable in system settings");
+	hold();
+	expect([openSystemSettings.mock.calls.length, phone.camera]).toEqual([1, null]);
+	phone.cameraPermission = "granted";
+	setAppState("active");
+	await sees("Hold to scan");
+});
+
+test("the three signals differ, a problem is heard to its end, and beep can be switched off", async () => {
+	await signIn();
+	await openCapture();
+	typeKeys(`8710000999885\n${PASTA}\n`);
+	const heard = (kind) =>
+		phone.events.filter((event) => event.startsWith(kind)).map((event) => event.split(" ")[1]);
+	await until(() => expect(heard("sound")).toEqual(["waiting", "problem", "saved"]));
+	expect(heard("vibration")).toEqual(["warning", "error", "success"]);
+
+	await pressLabel("Back");
+	await openSettings();
+	await pressLabel("Beep");
+	await pressLabel("Home");
+	await openCapture();
+	phone.events = [];
+	typeKeys(`${PASTA}\n`);
+	await sees("Saved");
+	expect(signals()).toEqual(["stored log", "vibration success"]);
+});
+
+test("no button can take the focus, and every control has a name", async () => {
+	await signIn();
+	await openCapture("goodsIn");
+	const buttons = screen.getAllByRole("button");
+	expect(buttons.length).toBeGreaterThan(18);
+	for (const button of buttons) {
+		expect(button.props.tabIndex).toBe(-1);
+		expect(button).toHaveAccessibleName();
+	}
+});

@@ -10,10 +10,19 @@ function unlessMissing<T>(fallback: T): (error: DOMException) => T {
 
 /** The origin-private file system: expo-file-system has no web side. */
 function storeAt(root: string): FileStore {
+	// Each step of a path is a trip to the browser's process, so folders are remembered.
+	const folders = new Map<string, FileSystemDirectoryHandle>();
+
 	async function folderAt(names: string[], create = false): Promise<FileSystemDirectoryHandle> {
-		let folder = await navigator.storage.getDirectory();
-		for (const name of [root, ...names]) folder = await folder.getDirectoryHandle(name, { create });
-		return folder;
+		const key = names.join("/");
+		if (!folders.has(key)) {
+			const parent =
+				names.length === 0
+					? await navigator.storage.getDirectory()
+					: await folderAt(names.slice(0, -1), create);
+			folders.set(key, await parent.getDirectoryHandle(names.at(-1) ?? root, { create }));
+		}
+		return folders.get(key)!;
 	}
 
 	async function locate(
@@ -55,6 +64,9 @@ function storeAt(root: string): FileStore {
 			await locate(path)
 				.then(([folder, name]) => folder.removeEntry(name, { recursive: true }))
 				.catch(unlessMissing(undefined));
+			for (const key of folders.keys()) {
+				if (`${key}/`.startsWith(`${path}/`)) folders.delete(key);
+			}
 		},
 	};
 }

@@ -185,8 +185,15 @@ export class Catalogue {
 
 	private async removeLeftovers(): Promise<void> {
 		const inUse = this.manifest?.segments.map((segment) => String(segment.id)) ?? [];
-		for (const name of await this.ports.files.list(CATALOGUE_FOLDER)) {
-			if (!inUse.includes(name)) await this.ports.files.remove(`${CATALOGUE_FOLDER}/${name}`);
+		const { files, pause } = this.ports;
+		const pace = createPacer(pause);
+		for (const name of await files.list(CATALOGUE_FOLDER)) {
+			if (inUse.includes(name)) continue;
+			// File by file: the phone removes a folder in one call, which holds the thread for all of it.
+			const folder = `${CATALOGUE_FOLDER}/${name}`;
+			for (const file of await files.list(folder))
+				await files.remove(`${folder}/${file}`).then(pace);
+			await files.remove(folder);
 		}
 	}
 }

@@ -1,11 +1,14 @@
 import type { Pause } from "@/core/ports";
+import { codeHash } from "./codeKey";
 import type { Layers } from "./lookup";
 import { isItemRow, type Row } from "./row";
-import { fileCount, ROWS_PER_FILE, type Segment } from "./segmentFormat";
+import type { Segment } from "./segmentFormat";
 import type { SegmentWriter } from "./segmentWriter";
 
 /** Each segment is kept this many times as large as all newer ones, so there are only a few. */
 const SIZE_RATIO = 4;
+/** Few enough for the phone to decode within a frame. */
+const ROWS_PER_RUN = 256;
 
 /** The first of the newest segments that should become one, or null while they are in proportion. */
 export function firstToMerge(segments: readonly Segment[]): number | null {
@@ -18,25 +21,19 @@ export function firstToMerge(segments: readonly Segment[]): number | null {
 	return first;
 }
 
-/** Each file's rows, with a number for its first row that rises through all the layers. */
-async function* filesOf(
+/** Runs of rows, each with a position for its first row that rises through all the layers. */
+async function* runsOf(
 	layers: Layers,
 	from: number,
 	pace: Pause,
 ): AsyncGenerator<[Row[], number, number]> {
 	let position = 0;
 	for (const [layer, reader] of layers.entries()) {
-		for (
-			let file = 0;
-			file < fileCount(reader.segment.rowCount);
-			file++, position += ROWS_PER_FILE
-		) {
-			if (layer < from) continue;
+		for (let first = 0; layer >= from && first < reader.segment.rowCount; first += ROWS_PER_RUN) {
 			await pace();
-			const rows = await reader.rowsOfFile(file);
-			await pace();
-			yield [rows, position, layer];
+			yield [await reader.rows(first, ROWS_PER_RUN), position + first, layer];
 		}
+		position += reader.segment.rowCount;
 	}
 }
 
@@ -48,16 +45,19 @@ export async function mergeLayers(
 	pace: Pause,
 ): Promise<void> {
 	// The oldest layer is most of the rows, and replaces none of the others: it stays out of memory.
-	const lastPosition = new Map<string, number>();
-	for await (const [rows, position] of filesOf(layers, 1, pace)) {
-		rows.forEach((row, at) => lastPosition.set(row[0], position + at));
+	// The rest are spread over several maps, since one large one holds the thread each time it grows.
+	const maps = Array.from({ length: 32 }, () => new Map<string, number>());
+	const lastPositions = (code: string): Map<string, number> => maps[codeHash(code) >>> 27];
+	for await (const [rows, position] of runsOf(layers, 1, pace)) {
+		rows.forEach((row, at) => lastPositions(row[0]).set(row[0], position + at));
 	}
-	for await (const [rows, position, layer] of filesOf(layers, 0, pace)) {
+	for await (const [rows, position, layer] of runsOf(layers, 0, pace)) {
 		const keepsRemovals = olderRemain || layer === 0;
 		await writer.add(
 			rows.filter(
 				(row, at) =>
-					(lastPosition.get(row[0]) ?? 0) <= position + at && (keepsRemovals || isItemRow(row)),
+					(lastPositions(row[0]).get(row[0]) ?? 0) <= position + at &&
+					(keepsRemovals || isItemRow(row)),
 			),
 		);
 	}

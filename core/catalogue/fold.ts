@@ -11,14 +11,12 @@ const PLAIN_SPELLING: Record<string, string> = {
 	"’": "'",
 	"\u00a0": " ",
 };
-const ACCENTS = /[\u0300-\u036f]/g;
-const SPELLINGS = Object.entries(PLAIN_SPELLING);
+const ACCENT_OR_SPECIAL = new RegExp(`[\u0300-\u036f${Object.keys(PLAIN_SPELLING).join("")}]`, "g");
 
 /** Lower case without accents, so that `Crème` and `CREME` compare equal. */
 export function fold(text: string): string {
-	let folded = text.normalize("NFD").replace(ACCENTS, "").toLowerCase();
-	for (const [letter, plain] of SPELLINGS) {
-		if (folded.includes(letter)) folded = folded.split(letter).join(plain);
-	}
-	return folded;
+	return text
+		.toLowerCase()
+		.normalize("NFD")
+		.replace(ACCENT_OR_SPECIAL, (found) => PLAIN_SPELLING[found] ?? "");
 }

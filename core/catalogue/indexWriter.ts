@@ -1,42 +1,42 @@
 import type { Pause } from "@/core/ports";
-import { checksum, contentsLayout, SPAN_WORDS, shardOf, spanChecksum } from "./segmentFormat";
+import { contentsLayout, SPAN_WORDS, shardOf, spanChecksum } from "./segmentFormat";
 
-const PAIRS_PER_SHARD = 1024;
+const PAIRS_PER_SHARD = 512;
 
-/** What the index records of one rows file and its text file. */
-export interface FileRecord {
+/** What the index records of the rows of one text file. */
+export interface Part {
 	/** A code hash, then its row number, and so on. */
 	pairs: Int32Array;
-	blockSpans: number[];
+	blockSpans: Int32Array;
 	textDigest: number;
 }
 
 export interface BuiltIndex {
 	bytes: Uint8Array;
 	shardBits: number;
-	contentsChecksum: number;
 }
 
 /** Sorts the pairs into shards by counting, which keeps each shard in row order. */
 export async function buildIndex(
-	files: FileRecord[],
+	parts: Part[],
 	rowCount: number,
+	salt: number,
 	pace: Pause,
 ): Promise<BuiltIndex> {
-	const pairWords = files.reduce((sum, file) => sum + file.pairs.length, 0);
+	const pairWords = parts.reduce((sum, part) => sum + part.pairs.length, 0);
 	const shardBits = Math.max(1, Math.ceil(Math.log2(pairWords / 2 / PAIRS_PER_SHARD)));
 	const layout = contentsLayout(rowCount, shardBits);
 	const words = new Int32Array(layout.length + pairWords);
 
 	const sizes = new Int32Array(1 << shardBits);
-	for (const { pairs } of files) {
+	for (const { pairs } of parts) {
 		for (let at = 0; at < pairs.length; at += 2) sizes[shardOf(pairs[at], shardBits)] += 2;
 		await pace();
 	}
 	let taken = layout.length;
 	const ends = sizes.map((size) => (taken += size) - size);
 	let spansAt = layout.blocks;
-	for (const [number, { pairs, blockSpans, textDigest }] of files.entries()) {
+	for (const [number, { pairs, blockSpans, textDigest }] of parts.entries()) {
 		for (let at = 0; at < pairs.length; at += 2) {
 			const end = (ends[shardOf(pairs[at], shardBits)] += 2);
 			words[end - 2] = pairs[at];
@@ -49,9 +49,9 @@ export async function buildIndex(
 	}
 	for (let shard = 0; shard < sizes.length; shard++) {
 		const [start, end] = [(ends[shard] - sizes[shard]) * 4, ends[shard] * 4];
-		words.set([start, end, spanChecksum(words, start, end)], shard * SPAN_WORDS);
+		words.set([start, end, spanChecksum(words, 0, start, end, salt)], shard * SPAN_WORDS);
 		await pace();
 	}
-	const contentsChecksum = checksum(words, 0, layout.length);
-	return { bytes: new Uint8Array(words.buffer), shardBits, contentsChecksum };
+
+	return { bytes: new Uint8Array(words.buffer), shardBits };
 }

@@ -29,7 +29,8 @@ export async function lookUp(layers: Layers, code: string): Promise<Item[]> {
 	const items: Item[] = [];
 	const seen: string[] = [];
 	for (let layer = layers.length - 1; layer >= 0; layer--) {
-		const numbers = await layers[layer].rowsWithHash(hash);
+		const found = layers[layer].rowsWithHash(hash);
+		const numbers = Array.isArray(found) ? found : await found;
 		for (let at = numbers.length - 1; at >= 0; at--) {
 			const row = await layers[layer].row(numbers[at]);
 			if (seen.includes(row[0])) continue;

@@ -3,7 +3,9 @@ import { fold } from "./fold";
 import type { Item } from "./item";
 import { isReplaced, type Layers, lookUp } from "./lookup";
 import { isItemRow, itemOf } from "./row";
-import { fileCount, ROWS_PER_FILE } from "./segmentFormat";
+import { textCount, ROWS_PER_TEXT } from "./segmentFormat";
+
+const MAX_TEXTS_AT_ONCE = 8;
 
 export interface SearchRequest {
 	query: string;
@@ -48,15 +50,14 @@ export async function search(
 	const rest = { needles: words, items: [] as Item[] };
 	const listed = new Set(best.items.map((item) => item.code));
 
-	async function collect(layer: number, file: number): Promise<void> {
-		const text = await layers[layer].searchText(file);
+	async function collect(layer: number, file: number, text: string): Promise<void> {
 		for (const { needles, items } of [best, rest]) {
 			const isFull = (): boolean =>
 				best.items.length + (items === rest.items ? items.length : 0) >= limit;
 			if (isFull()) return;
 			for (const line of matchingLines(text, needles)) {
 				await pace();
-				const number = file * ROWS_PER_FILE + line;
+				const number = file * ROWS_PER_TEXT + line;
 				const row = await layers[layer].row(number);
 				if (!isItemRow(row) || listed.has(row[0])) continue;
 				if (await isReplaced(layers, layer, number, row[0])) continue;
@@ -67,11 +68,15 @@ export async function search(
 		}
 	}
 
-	for (let layer = 0; layer < layers.length; layer++) {
-		for (let file = 0; file < fileCount(layers[layer].segment.rowCount); file++) {
+	for (const [layer, reader] of layers.entries()) {
+		const count = textCount(reader.segment.rowCount);
+		// A common word fills the list from the first file; a rare one needs them all.
+		for (let file = 0, batch = 1; file < count; batch = Math.min(2 * batch, MAX_TEXTS_AT_ONCE)) {
 			if (best.items.length >= limit || signal?.aborted) break;
-			await collect(layer, file);
-			await pace();
+			const reads = Array.from({ length: Math.min(batch, count - file) }, (_, at) =>
+				reader.searchText(file + at),
+			);
+			for (const text of await Promise.all(reads)) await collect(layer, file++, text).then(pace);
 		}
 	}
 	return [...best.items, ...rest.items].slice(0, limit);

@@ -1,6 +1,5 @@
 import type { Row } from "./row";
 import {
-	checksum,
 	contentsLayout,
 	digestWord,
 	indexPath,
@@ -16,9 +15,10 @@ import {
 } from "./segmentFormat";
 import { CatalogueDamagedError, type CataloguePorts } from "./types";
 
-const BLOCKS_PER_FILE = ROWS_PER_FILE / ROWS_PER_BLOCK;
 /** Each key press is a new search, so this many text files of a segment stay in memory: about 10 MB. */
 const TEXTS_KEPT = 64;
+/** Longer than any run of valid rows, so that a damaged span can't ask for gigabytes. */
+const MAX_READ_BYTES = 64e6;
 const encoder = new TextEncoder();
 const decoder = new TextDecoder();
 
@@ -30,7 +30,8 @@ function verify(matches: boolean): void {
 export class SegmentReader {
 	private contents: Int32Array | undefined;
 	private texts: (string | undefined)[] = [];
-	private readonly shards: (Int32Array | undefined)[] = [];
+	private readonly shards: (Int32Array | undefined)[];
+	private readonly rowsPaths: string[] = [];
 	private readonly layout: ReturnType<typeof contentsLayout>;
 
 	constructor(
@@ -38,12 +39,14 @@ export class SegmentReader {
 		readonly segment: Segment,
 	) {
 		this.layout = contentsLayout(segment.rowCount, segment.shardBits);
+		this.shards = new Array(1 << segment.shardBits);
 	}
 
-	/** The numbers of the rows that have a code with this hash, in rising order. */
-	async rowsWithHash(hash: number): Promise<number[]> {
+	/** The numbers of the rows that have a code with this hash, in rising order; at once if that part of the index is in memory. */
+	rowsWithHash(hash: number): number[] | Promise<number[]> {
 		const shard = shardOf(hash, this.segment.shardBits);
-		const pairs = this.shards[shard] ?? (await this.loadShard(shard));
+		const pairs = this.shards[shard];
+		if (!pairs) return this.loadShard(shard).then(() => this.rowsWithHash(hash));
 		const rows: number[] = [];
 		for (let at = pairs.indexOf(hash); at >= 0; at = pairs.indexOf(hash, at + 1)) {
 			if (at % 2 === 0 && pairs[at + 1] !== rows[rows.length - 1]) rows.push(pairs[at + 1]);
@@ -52,32 +55,26 @@ export class SegmentReader {
 	}
 
 	async row(number: number): Promise<Row> {
-		const contents = this.contents ?? (await this.loadContents());
-		const path = rowsPath(this.segment.id, Math.floor(number / ROWS_PER_FILE));
-		const span = this.layout.blocks + Math.floor(number / ROWS_PER_BLOCK) * SPAN_WORDS;
-		const block: Row[] = JSON.parse(decoder.decode(await this.readSpan(path, contents, span)));
-		return block[number % ROWS_PER_BLOCK];
+		return JSON.parse(decoder.decode(await this.readBlocks(number, number)))[
+			number % ROWS_PER_BLOCK
+		];
 	}
 
-	async rowsOfFile(file: number): Promise<Row[]> {
-		const contents = await this.loadContents();
-		const text = await this.ports.files.readText(rowsPath(this.segment.id, file));
-		const words = wordsOf(encoder.encode(text));
-		const first = this.layout.blocks + file * BLOCKS_PER_FILE * SPAN_WORDS;
-		const end = Math.min(first + BLOCKS_PER_FILE * SPAN_WORDS, this.layout.texts);
-		for (let span = first; span < end; span += SPAN_WORDS) {
-			verify(spanChecksum(words, contents[span], contents[span + 1]) === contents[span + 2]);
-		}
-		return (JSON.parse(text) as Row[][]).flat();
+	/** For a run of whole blocks within one file. */
+	async rows(first: number, count: number): Promise<Row[]> {
+		const bytes = await this.readBlocks(first, Math.min(first + count, this.segment.rowCount) - 1);
+		return (JSON.parse(`[${decoder.decode(bytes)}]`) as Row[][]).flat();
 	}
 
-	async searchText(file: number): Promise<string> {
-		if (this.texts[file] !== undefined) return this.texts[file];
-		const contents = await this.loadContents();
-		const text = await this.ports.files.readText(textPath(this.segment.id, file));
-		const digest = digestWord(await this.ports.sha256(encoder.encode(text)));
-		verify(digest === contents[this.layout.texts + file]);
-		if (file < TEXTS_KEPT) this.texts[file] = text;
+	async searchText(number: number): Promise<string> {
+		if (this.texts[number] !== undefined) return this.texts[number];
+		await this.loadContents();
+		const text = await this.ports.files.readText(textPath(this.segment.id, number));
+		verify(
+			digestWord(await this.ports.sha256(encoder.encode(text))) ===
+				this.contents![this.layout.texts + number],
+		);
+		if (number < TEXTS_KEPT) this.texts[number] = text;
 		return text;
 	}
 
@@ -85,22 +82,44 @@ export class SegmentReader {
 		this.texts = [];
 	}
 
-	private async loadContents(): Promise<Int32Array> {
-		const span = [0, this.layout.length * 4, this.segment.contentsChecksum];
-		return (this.contents ??= wordsOf(await this.readSpan(indexPath(this.segment.id), span, 0)));
+	private async loadContents(): Promise<void> {
+		this.contents ??= wordsOf(
+			await this.ports.files.readRange(indexPath(this.segment.id), 0, this.layout.length * 4),
+		);
 	}
 
-	private async loadShard(shard: number): Promise<Int32Array> {
-		const contents = await this.loadContents();
-		const bytes = await this.readSpan(indexPath(this.segment.id), contents, shard * SPAN_WORDS);
-		return (this.shards[shard] = wordsOf(bytes));
+	private async loadShard(shard: number): Promise<void> {
+		const span = shard * SPAN_WORDS;
+		this.shards[shard] = wordsOf(await this.readSpans(indexPath(this.segment.id), span, span));
 	}
 
-	private async readSpan(path: string, spans: ArrayLike<number>, at: number): Promise<Uint8Array> {
-		const offset = spans[at] & ~3;
-		const length = ((spans[at + 1] + 3) & ~3) - offset;
+	private readBlocks(firstRow: number, lastRow: number): Promise<Uint8Array> {
+		const file = (firstRow / ROWS_PER_FILE) | 0;
+		return this.readSpans(
+			(this.rowsPaths[file] ??= rowsPath(this.segment.id, file)),
+			this.layout.blocks + ((firstRow / ROWS_PER_BLOCK) | 0) * SPAN_WORDS,
+			this.layout.blocks + ((lastRow / ROWS_PER_BLOCK) | 0) * SPAN_WORDS,
+		);
+	}
+
+	/** `first` and `last` are places in the table of contents. */
+	private async readSpans(path: string, first: number, last: number): Promise<Uint8Array> {
+		if (!this.contents) await this.loadContents();
+		const spans = this.contents!;
+		const offset = spans[first] & ~3;
+		const length = ((spans[last + 1] + 3) & ~3) - offset;
+		verify(offset >= 0 && length >= 0 && length < MAX_READ_BYTES);
 		const bytes = await this.ports.files.readRange(path, offset, length);
-		verify(bytes.length === length && checksum(wordsOf(bytes)) === spans[at + 2]);
-		return bytes.subarray(spans[at] - offset, spans[at + 1] - offset);
+		const words = wordsOf(bytes);
+		for (let at = first; at <= last; at += SPAN_WORDS) {
+			const start = spans[at];
+			const end = spans[at + 1];
+			verify(
+				start >= offset &&
+					end <= offset + bytes.length &&
+					spanChecksum(words, offset, start, end, this.segment.salt) === spans[at + 2],
+			);
+		}
+		return bytes.subarray(spans[first] - offset, spans[last + 1] - offset);
 	}
 }

@@ -1,14 +1,16 @@
 import type { Pause } from "@/core/ports";
 import { codeHash } from "./codeKey";
 import { fold } from "./fold";
-import { buildIndex, type FileRecord } from "./indexWriter";
+import { buildIndex, type Part } from "./indexWriter";
 import { otherCodesOf, type Row } from "./row";
 import {
 	digestWord,
 	indexPath,
 	ROWS_PER_BLOCK,
 	ROWS_PER_FILE,
+	ROWS_PER_TEXT,
 	rowsPath,
+	SPAN_WORDS,
 	type Segment,
 	spanChecksum,
 	textPath,
@@ -19,22 +21,27 @@ import type { CataloguePorts } from "./types";
 const NEWLINE = 10;
 const encoder = new TextEncoder();
 
-/** The text ends in spare white space, so that whole words cover the last block. */
-function encodeBlocks(rows: Row[]): { bytes: Uint8Array; blockSpans: number[] } {
+/** Rows as they stand in a file from byte `offset` on, padded so that they end on a whole word. */
+function encodeBlocks(
+	rows: Row[],
+	offset: number,
+	salt: number,
+): { bytes: Uint8Array; blockSpans: Int32Array } {
 	const blocks: string[] = [];
 	for (let at = 0; at < rows.length; at += ROWS_PER_BLOCK) {
 		blocks.push(JSON.stringify(rows.slice(at, at + ROWS_PER_BLOCK)));
 	}
-	const bytes = encoder.encode(`[${blocks.join("\n,")}\n] \n`);
-	const words = wordsOf(bytes);
-	const blockSpans: number[] = [];
-	let start = 1;
-	for (const block of blocks) {
-		const end = bytes.indexOf(NEWLINE, start + block.length);
-		blockSpans.push(start, end, spanChecksum(words, start, end));
+	const padded = encoder.encode(`${offset === 0 ? "[" : ","}${blocks.join("\n,")}\n   `);
+	const words = wordsOf(padded);
+	const blockSpans = new Int32Array(blocks.length * SPAN_WORDS);
+	for (let block = 0, start = offset + 1, at = 0; block < blocks.length; block++) {
+		const end = offset + padded.indexOf(NEWLINE, start - offset + blocks[block].length);
+		blockSpans[at++] = start;
+		blockSpans[at++] = end;
+		blockSpans[at++] = spanChecksum(words, offset, start, end, salt);
 		start = end + 2;
 	}
-	return { bytes, blockSpans };
+	return { bytes: padded.subarray(0, words.byteLength), blockSpans };
 }
 
 /** Each search line starts with a space, so that a space and a word find the word's start. */
@@ -58,39 +65,65 @@ function describe(rows: Row[], firstRow: number): { pairs: Int32Array; text: str
 export class SegmentWriter {
 	private waiting: Row[] = [];
 	private rowCount = 0;
-	private readonly written: FileRecord[] = [];
+	private readonly parts: Part[] = [];
+	/** The pieces of the rows file that is being filled. */
+	private pieces: Uint8Array[] = [];
+	private fileLength = 0;
+	private readonly salt: number;
 
 	constructor(
-		private readonly ports: Pick<CataloguePorts, "files" | "sha256">,
+		private readonly ports: Pick<CataloguePorts, "files" | "sha256" | "clock">,
 		private readonly id: number,
 		private readonly pace: Pause,
-	) {}
+	) {
+		// Odd, so that a table of contents that is all zeros can't pass.
+		this.salt = (ports.clock() + id * 2) | 1;
+	}
 
 	async add(rows: Row[]): Promise<void> {
 		this.waiting = this.waiting.concat(rows);
-		while (this.waiting.length >= ROWS_PER_FILE) await this.writeFile();
+		while (this.waiting.length >= ROWS_PER_TEXT) await this.addPart();
 	}
 
 	/** Null when there were no rows. */
 	async finish(): Promise<Segment | null> {
-		if (this.waiting.length > 0) await this.writeFile();
-		if (this.rowCount === 0) return null;
-		const { bytes, ...index } = await buildIndex(this.written, this.rowCount, this.pace);
-		await this.ports.files.write(indexPath(this.id), bytes);
-		return { id: this.id, rowCount: this.rowCount, ...index };
+		if (this.waiting.length > 0) await this.addPart();
+		if (this.pieces.length > 0) await this.writeRowsFile();
+		const { id, rowCount, salt } = this;
+		if (rowCount === 0) return null;
+		const { bytes, shardBits } = await buildIndex(this.parts, rowCount, salt, this.pace);
+		await this.ports.files.write(indexPath(id), bytes);
+		return { id, rowCount, shardBits, salt };
 	}
 
-	private async writeFile(): Promise<void> {
+	private async addPart(): Promise<void> {
 		const { files, sha256 } = this.ports;
-		const rows = this.waiting.splice(0, ROWS_PER_FILE);
+		const rows = this.waiting.splice(0, ROWS_PER_TEXT);
 		await this.pace();
-		const { bytes, blockSpans } = encodeBlocks(rows);
-		await files.write(rowsPath(this.id, this.written.length), bytes);
+		const { bytes, blockSpans } = encodeBlocks(rows, this.fileLength, this.salt);
+		this.pieces.push(bytes);
+		this.fileLength += bytes.length;
 		await this.pace();
 		const { pairs, text } = describe(rows, this.rowCount);
 		const textBytes = encoder.encode(fold(text));
-		await files.write(textPath(this.id, this.written.length), textBytes);
-		this.written.push({ pairs, blockSpans, textDigest: digestWord(await sha256(textBytes)) });
+		await files.write(textPath(this.id, this.parts.length), textBytes);
+		this.parts.push({ pairs, blockSpans, textDigest: digestWord(await sha256(textBytes)) });
 		this.rowCount += rows.length;
+		if (this.rowCount % ROWS_PER_FILE === 0) await this.writeRowsFile();
+	}
+
+	private async writeRowsFile(): Promise<void> {
+		const bytes = new Uint8Array(this.fileLength + 1);
+		let at = 0;
+		for (const piece of [...this.pieces, encoder.encode("]")]) {
+			bytes.set(piece, at);
+			at += piece.length;
+		}
+		this.pieces = [];
+		this.fileLength = 0;
+		await this.ports.files.write(
+			rowsPath(this.id, Math.floor((this.rowCount - 1) / ROWS_PER_FILE)),
+			bytes,
+		);
 	}
 }

@@ -1,7 +1,8 @@
 import { format } from "date-fns/format";
 
 export function wholeNumber(value: number | string): string {
-	return String(value).replace(/\B(?=(\d{3})+$)/g, ",");
+	const digits = String(value);
+	return digits.length <= 3 ? digits : digits.replace(/\B(?=(\d{3})+$)/g, ",");
 }
 
 export function counted(count: number, noun: string): string {

@@ -100,7 +100,7 @@ export class ActiveRead implements Trace {
 	}
 
 	isStoredAs(values: FieldValues): boolean {
-		return FIELD_NAMES.every((name) => this.stored?.[name] === values[name]);
+		return this.stored !== null && FIELD_NAMES.every((name) => this.stored![name] === values[name]);
 	}
 
 	storedAs(values: FieldValues, placement: Placement): void {

@@ -6,7 +6,7 @@ import type { Clock } from "@/core/ports";
 import { shortened } from "@/core/words";
 import { ActiveRead, type Trace } from "./activeRead";
 import { doubtInWords } from "./assess";
-import { Draft, type Edit, NO_TEXTS } from "./draft";
+import { Draft, type Edit, type InputTexts, NO_TEXTS } from "./draft";
 import { type FieldRules, type FieldTexts, firstError, parseFields } from "./fields";
 import { quantityInWords } from "./line";
 import type { Change } from "./log";
@@ -41,6 +41,8 @@ export class Desk {
 	private messages = NO_MESSAGES;
 	private active: ActiveRead | null = null;
 	private lastCard: Card | null = null;
+	/** The texts with which the read on screen was last stored whole. Most reads are never edited. */
+	private storedTexts: InputTexts | null = null;
 	private readonly traces: Trace[] = [];
 
 	constructor(private readonly ports: DeskPorts) {}
@@ -152,7 +154,7 @@ export class Desk {
 	async close(): Promise<void> {
 		const read = this.active;
 		if (!read) return;
-		const { leftOut } = await this.store(false);
+		const leftOut = this.isUntouched ? undefined : (await this.store(false)).leftOut;
 		this.putAway();
 		this.messages = NO_MESSAGES;
 		if (!leftOut) return;
@@ -200,7 +202,12 @@ export class Desk {
 		this.ports.signal("problem");
 	}
 
+	private get isUntouched(): boolean {
+		return this.draft.texts === this.storedTexts;
+	}
+
 	private cardWithTyping(read: ActiveRead): Card {
+		if (this.isUntouched) return cardOf(read);
 		const { values } = read.judge(this.draft.texts, this.fieldRules, false);
 		if (!read.placement || read.isStoredAs(values)) return cardOf(read);
 		return cardOf(read, {
@@ -248,6 +255,7 @@ export class Desk {
 			return { stored: false, leftOut: `Not saved: ${messageOf(failure)}` };
 		}
 		if (!errors.qty) this.draft.set({ qty: "" });
+		if (!error) this.storedTexts = this.draft.texts;
 		return { stored: true, leftOut };
 	}
 

@@ -22,6 +22,7 @@ export class Draft {
 	private readonly queued = new Map<InputName, Edit>();
 
 	shown(): InputTexts {
+		if (this.queued.size === 0) return this.texts;
 		const texts = { ...this.texts };
 		for (const { name, text } of this.queued.values()) texts[name] = text;
 		return texts;

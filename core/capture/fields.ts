@@ -77,6 +77,8 @@ export function parseFields(
 	texts: FieldTexts,
 	rules: FieldRules,
 ): { values: Partial<FieldValues>; errors: FieldErrors } {
+	if (texts.qty + texts.lot + texts.expiry + texts.note === "")
+		return { values: NO_VALUES, errors: {} };
 	const values: Partial<Record<FieldName, unknown>> = {};
 	const errors: FieldErrors = {};
 	for (const name of FIELD_NAMES) {

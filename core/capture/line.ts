@@ -1,7 +1,7 @@
 import type { Unit } from "@/core/catalogue/item";
 import type { Source } from "@/core/codes/rawRead";
 import type { Day } from "@/core/days";
-import { formatDecimal, type Thousandths } from "@/core/decimal";
+import { formatDecimal, ONE, type Thousandths } from "@/core/decimal";
 import { counted, wholeNumber } from "@/core/words";
 
 /** It keeps its own description and unit, so that no change of the catalogue changes it. */
@@ -38,8 +38,9 @@ export interface Totals {
 export const NO_TOTALS: Totals = { lines: 0, pieces: 0, kilograms: 0, notCounted: 0 };
 
 export function numberInWords(qty: Thousandths): string {
+	if (qty % ONE === 0) return wholeNumber(qty / ONE);
 	const [whole, fraction] = formatDecimal(qty, 3).split(".");
-	return wholeNumber(whole) + `.${fraction}`.replace(/\.?0*$/, "");
+	return `${wholeNumber(whole)}.${fraction.replace(/0+$/, "")}`;
 }
 
 export function quantityInWords(qty: Thousandths, unit: Unit): string {

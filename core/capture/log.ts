@@ -15,7 +15,7 @@ type StoredLine = [number, string, string, Unit, 0 | 1, number, Text, Text, Text
 type StoredChange = StoredLine | Exclude<Change, { kind: "line" }>;
 
 /** Each write stores a whole bucket again, so buckets are small. */
-const BUCKET_LENGTH = 6000;
+const BUCKET_LENGTH = 4000;
 /** iOS keeps all shorter values in one file, which it writes whole each time one of them changes. */
 const MIN_VALUE_LENGTH = 1025;
 

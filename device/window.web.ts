@@ -1,4 +1,5 @@
 export const reportsKeyPresses = true;
+export const inputsRace = false;
 
 const WAIT_NOTICE_MS = 1000;
 

@@ -1,4 +1,4 @@
-import type { TextInput } from "react-native";
+import { Keyboard, type TextInput } from "react-native";
 import type { Edit, InputName } from "@/core/capture/draft";
 import { type Ending, KeyStream } from "@/core/capture/keyStream";
 import { reportsKeyPresses } from "@/device/window";
@@ -25,6 +25,7 @@ export class KeyRouter {
 	private focused: InputName | "hidden" | null = null;
 	private focusMoveUntil = 0;
 	private idleTimer: ReturnType<typeof setTimeout> | undefined;
+	private focusTimer: ReturnType<typeof setTimeout> | undefined;
 	private readonly watchers = new Set<() => void>();
 
 	constructor(private readonly listener: KeyListener) {}
@@ -43,13 +44,19 @@ export class KeyRouter {
 	setActive(isActive: boolean): void {
 		this.isActive = isActive;
 		this.focusScanner();
-		if (!isActive) this.reportUnfinished();
+		if (isActive) return;
+		this.setFocused(null);
+		this.reportUnfinished();
 	}
 
 	focusScanner(): void {
 		if (!this.isActive) return;
 		if (this.focused !== "hidden") this.expectFocusMove();
+		// Android would keep a field's soft keyboard up, and type its keys into the hidden input.
+		if (this.focusedField()) Keyboard.dismiss();
 		this.hiddenInput?.focus();
+		clearTimeout(this.focusTimer);
+		this.focusTimer = setTimeout(() => this.insistOnFocus(), FOCUS_MOVE_MS);
 	}
 
 	expectFocusMove(): void {
@@ -102,6 +109,13 @@ export class KeyRouter {
 		const ending = Date.now() < this.focusMoveUntil ? null : this.stream.end(at);
 		if (!ending) return;
 		this.listener.onEnd(name, ending);
+		this.focusScanner();
+	}
+
+	/** A view that is not yet on screen refuses the focus, while React Native believes that it has it. */
+	private insistOnFocus(): void {
+		if (!this.isActive || this.focused !== null) return;
+		this.hiddenInput?.blur();
 		this.focusScanner();
 	}
 

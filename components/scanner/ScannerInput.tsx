@@ -1,8 +1,10 @@
 import { useFocusEffect } from "expo-router";
 import { type ReactElement, useCallback, useEffect, useRef } from "react";
-import { Keyboard, StyleSheet, TextInput, type TextInputChangeEvent } from "react-native";
+import { StyleSheet, TextInput, type TextInputChangeEvent } from "react-native";
 import { insertedText } from "@/core/capture/keyStream";
 import { onForegroundChange } from "@/device/system";
+import { inputsRace } from "@/device/window";
+import { useSoftKeyboard } from "@/hooks/useSoftKeyboard";
 import { keyHandlers } from "./keyHandlers";
 import type { KeyRouter } from "./KeyRouter";
 
@@ -14,8 +16,8 @@ interface ScannerInputProps {
 }
 
 /**
- * The hidden input that a keyboard-wedge scanner types into. Clearing it races the scanner's keys,
- * so it only ever grows during a run of reads, and each change is told from the text before it.
+ * The hidden input that a keyboard-wedge scanner types into. On a phone, clearing it races the
+ * scanner's keys, so it grows during a run of reads, and each change is told from the text before.
  */
 export function ScannerInput({ keys }: ScannerInputProps): ReactElement {
 	const input = useRef<TextInput | null>(null);
@@ -29,14 +31,17 @@ export function ScannerInput({ keys }: ScannerInputProps): ReactElement {
 		useCallback(() => {
 			keys.setActive(true);
 			const stopWatching = onForegroundChange((isActive) => isActive && keys.focusScanner());
-			const hiding = Keyboard.addListener("keyboardDidHide", () => keys.focusScanner());
+
 			return () => {
 				stopWatching();
-				hiding.remove();
+
 				keys.setActive(false);
 			};
 		}, [keys]),
 	);
+	// Android's Back hides the keyboard, but leaves the focus in its field.
+	const hasKeyboard = useSoftKeyboard();
+	useEffect(() => (hasKeyboard ? () => keys.focusScanner() : undefined), [hasKeyboard, keys]);
 	useEffect(() => () => clearTimeout(held.current.timer), []);
 
 	function onChange({ nativeEvent: { text }, timeStamp }: TextInputChangeEvent): void {
@@ -48,10 +53,12 @@ export function ScannerInput({ keys }: ScannerInputProps): ReactElement {
 		state.mayBeCleared &&= !wasCleared;
 		clearTimeout(state.timer);
 		if (text.length < CLEAR_ABOVE_LENGTH) return;
-		state.timer = setTimeout(() => {
+		const clear = (): void => {
 			state.mayBeCleared = true;
 			input.current?.clear();
-		}, CLEAR_AFTER_IDLE_MS);
+		};
+		if (inputsRace) state.timer = setTimeout(clear, CLEAR_AFTER_IDLE_MS);
+		else clear();
 	}
 
 	const attach = useCallback(
@@ -69,6 +76,7 @@ export function ScannerInput({ keys }: ScannerInputProps): ReactElement {
 			testID="scanner-input"
 			aria-label="Scanner input"
 			onChange={onChange}
+			autoFocus
 			showSoftInputOnFocus={false}
 			autoCapitalize="none"
 			autoComplete="off"

@@ -1,9 +1,9 @@
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import type { TextInputChangeEvent } from "react-native";
 import { LineInput, type LineInputProps } from "@/components/LineInput";
 import type { Edit, InputName } from "@/core/capture/draft";
 import { insertedText } from "@/core/capture/keyStream";
-import { reportsKeyPresses } from "@/device/window";
+import { inputsRace } from "@/device/window";
 import { keyHandlers } from "./keyHandlers";
 import type { KeyRouter } from "./KeyRouter";
 
@@ -27,8 +27,11 @@ export function ScannerSafeField({
 }: ScannerSafeFieldProps): ReactElement {
 	const last = useRef({ text: "", at: -Infinity });
 
+	// An input that goes while it has the focus reports no blur.
+	useEffect(() => () => keys.lostFocus(name), [keys, name]);
+
 	function onChange({ nativeEvent: { text }, timeStamp: at }: TextInputChangeEvent): void {
-		const mayRace = !reportsKeyPresses && at - last.current.at < RACE_MS;
+		const mayRace = inputsRace && at - last.current.at < RACE_MS;
 		const inserted =
 			(mayRace ? insertedText(last.current.text, text) : null) ?? insertedText(value, text);
 		keys.typeInField(inserted, at, onEdit(name, text));

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import axios from "axios";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
-import { AppState } from "react-native";
+import { AppState, Keyboard } from "react-native";
 import { useAccount } from "@/stores/account";
 import { useCatalogue } from "@/stores/catalogue";
 import { useLaunch } from "@/stores/launch";
@@ -11,7 +11,7 @@ import { useSync } from "@/stores/sync";
 import { rowsOf, type StandIn, startStandIn } from "@/testing/standIn";
 import { disk } from "./fileSystem";
 import { phone } from "./hardware";
-import { focusedId } from "./textInput";
+import { dismissKeyboard, focusedId } from "./textInput";
 
 const PATIENCE = { timeout: 20_000, interval: 20 };
 const appStateListeners = new Set<(state: string) => void>();
@@ -90,6 +90,7 @@ beforeEach(async () => {
 		appStateListeners.add(listener);
 		return { remove: () => appStateListeners.delete(listener) };
 	};
+	Keyboard.dismiss = dismissKeyboard;
 	axios.interceptors.request.clear();
 	axios.interceptors.request.use((request) => ({
 		...request,

@@ -9,12 +9,14 @@ import {
 	scannerIsReady,
 	sees,
 	sendRows,
+	server,
 	setAppState,
+	setConnected,
 	signIn,
 	until,
 } from "./app";
 import { phone } from "./hardware";
-import { inputWith, loseFocus, tapInput, typeKeys } from "./textInput";
+import { inputWith, loseFocus, showKeyboard, tapInput, typeKeys } from "./textInput";
 
 const [OIL, PASTA, PENNE] = ["8001234567895", "8009990000023", "8009990000030"];
 const hold = () => fireEvent(screen.getByTestId("scan-hold"), "responderGrant");
@@ -106,6 +108,32 @@ test("the hidden input is cleared only when idle, and gets the focus back by its
 	await scannerIsReady();
 	typeKeys(`${PASTA}\n`);
 	expect(await sendRows("qty")).toEqual(["21.000"]);
+});
+
+test("a read is heard and listed when the licence runs out while a field has the focus", async () => {
+	await signIn();
+	await openCapture();
+	tapInput("field-qty");
+	await server.settings({ licenceValidUntil: "2020-01-01T00:00:00Z" });
+	setConnected(false);
+	setConnected(true);
+	await sees(/Licence expired/);
+	await scannerIsReady();
+	typeKeys(`${PASTA}\n`);
+	await sees("1 not counted");
+	await until(() => expect(phone.events).toContain("sound problem"));
+});
+
+test("the soft keyboard takes the pad's place, and gives it back after a read or Back", async () => {
+	await signIn();
+	await openCapture();
+	for (const leave of [() => typeKeys(`${PASTA}\n`), () => showKeyboard(false)]) {
+		tapInput("field-note");
+		expect(screen.queryByTestId("number-pad")).toBeNull();
+		leave();
+		await sees("Hold to scan");
+		await scannerIsReady();
+	}
 });
 
 test("the camera runs only while held, lights its torch once ready, and stops in the background", async () => {

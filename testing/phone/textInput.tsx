@@ -1,9 +1,13 @@
 import { act } from "@testing-library/react-native";
 import { Component, createElement } from "react";
+import { DeviceEventEmitter } from "react-native";
 
 const COMMAND_DELAY_MS = 2;
 const mounted: NativeInput[] = [];
 let focused: NativeInput | null = null;
+/** React Native sends no focus command to the input that it believes to have the focus. */
+let believedFocused: NativeInput | null = null;
+let refusals = 0;
 let eventTime = 0;
 
 /**
@@ -13,11 +17,15 @@ let eventTime = 0;
 export class NativeInput extends Component<Record<string, any>> {
 	text = "";
 	private keys = 0;
+	private isOnScreen = false;
 
 	componentDidMount() {
 		mounted.push(this);
 		this.text = this.props.value ?? "";
-		if (this.props.autoFocus) this.focus();
+		setTimeout(() => {
+			this.isOnScreen = true;
+			if (this.props.autoFocus) moveFocus(this);
+		}, 2 * COMMAND_DELAY_MS);
 	}
 
 	componentDidUpdate() {
@@ -31,7 +39,14 @@ export class NativeInput extends Component<Record<string, any>> {
 	}
 
 	focus() {
-		setTimeout(() => moveFocus(this), COMMAND_DELAY_MS);
+		if (believedFocused === this) return;
+		believedFocused = this;
+		const isRefused = !this.isOnScreen || refusals-- > 0;
+		setTimeout(() => isRefused || moveFocus(this), COMMAND_DELAY_MS);
+	}
+
+	blur() {
+		if (believedFocused === this) believedFocused = null;
 	}
 
 	clear() {
@@ -62,10 +77,26 @@ export class NativeInput extends Component<Record<string, any>> {
 function moveFocus(input: NativeInput | null) {
 	if (focused === input || (input && !mounted.includes(input))) return;
 	const earlier = focused;
-	focused = input;
+	focused = believedFocused = input;
 	earlier?.emit("onBlur");
 	earlier?.emit("onEndEditing");
 	input?.emit("onFocus");
+	if (input && input.props.showSoftInputOnFocus !== false) showKeyboard(true);
+}
+
+/** As on Android, only a dismissal or Back hides it, not a move of the focus. */
+export function showKeyboard(isShown: boolean) {
+	DeviceEventEmitter.emit(isShown ? "keyboardDidShow" : "keyboardDidHide", {
+		endCoordinates: { height: isShown ? 300 : 0, screenY: 500 },
+	});
+}
+
+export function dismissKeyboard() {
+	const input = focused;
+	setTimeout(() => {
+		if (focused === input) moveFocus(null);
+		showKeyboard(false);
+	}, COMMAND_DELAY_MS);
 }
 
 export const inputWith = (testID: string) =>
@@ -80,7 +111,9 @@ export function tapInput(testID: string, afterMs = 500) {
 	});
 }
 
+/** The native side then refuses the next request for the focus, as it does while a screen is coming back. */
 export function loseFocus() {
+	refusals = 1;
 	act(() => moveFocus(null));
 }
 

@@ -9,6 +9,11 @@ export default defineConfig({
 	timeout: 120_000,
 	expect: { timeout: 20_000 },
 	reporter: "list",
+	projects: [
+		{ name: "app", testIgnore: "package.spec.ts" },
+		// These install the committed package twice, which takes minutes and the npm registry.
+		{ name: "package", testMatch: "package.spec.ts" },
+	],
 	use: {
 		viewport: { width: 390, height: 844 },
 		locale: "en-GB",

@@ -33,7 +33,7 @@ function generatedItems(count: number): WireItem[] {
 	}));
 }
 
-export function benchItems(count: number): { items: WireItem[]; name: string } {
+export function sampleCatalogue(count: number): { items: WireItem[]; name: string } {
 	const real = count === 100_000 && hasTestData;
 	const items: WireItem[] = real ? JSON.parse(realProductsJson()) : generatedItems(count);
 	return {

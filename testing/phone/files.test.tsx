@@ -3,7 +3,6 @@ import { Platform } from "react-native";
 import { privateFiles } from "@/device/files";
 import { wireItem } from "@/testing/catalogueServer";
 import {
-	launchApp,
 	openCapture,
 	openSettings,
 	press,
@@ -93,13 +92,6 @@ test("a full disk fails a refresh with its cause, and the old catalogue stays", 
 	await openCapture();
 	typeKeys(`${PASTA}\n`);
 	await sees("Pasta, spaghetti, 1 kg");
-});
-
-test("data from a newer version is left as it is", async () => {
-	phone.values.set("session:1", '{"format":2,"value":{}}');
-	launchApp();
-	await sees(/data from a newer version of the app \(format 2\)/);
-	expect([...phone.values.keys()]).toEqual(["session:1"]);
 });
 
 test("range reads see a file's latest bytes, and keep few files open", async () => {

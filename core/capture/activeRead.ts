@@ -13,17 +13,11 @@ import {
 	parseFields,
 	quantityError,
 } from "./fields";
+import type { Trace } from "./history";
 import { numberInWords } from "./line";
 import type { Match } from "./match";
 import type { Placement, Share } from "./placement";
 import type { ItemResolution } from "./resolve";
-
-/** What a read has left in the sheet, which is all that Undo needs. */
-export interface Trace {
-	what: string;
-	placement: Placement | null;
-	missId: number | null;
-}
 
 export interface Verdict {
 	/** With the valid fields applied. */
@@ -103,10 +97,8 @@ export class ActiveRead implements Trace {
 		return this.stored !== null && FIELD_NAMES.every((name) => this.stored![name] === values[name]);
 	}
 
-	storedAs(values: FieldValues, placement: Placement): void {
+	storedAs(values: FieldValues): void {
 		this.values = this.stored = values;
-		this.placement = placement;
-		this.missId = null;
 	}
 
 	share({ qty, lot, expiry, note }: FieldValues): Share {

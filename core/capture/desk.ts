@@ -4,13 +4,12 @@ import type { Source } from "@/core/codes/rawRead";
 import { messageOf } from "@/core/errors";
 import type { Clock } from "@/core/ports";
 import { shortened } from "@/core/words";
-import { ActiveRead, type Trace } from "./activeRead";
+import { ActiveRead } from "./activeRead";
 import { doubtInWords } from "./assess";
 import { Draft, type Edit, type InputTexts, NO_TEXTS } from "./draft";
 import { type FieldRules, type FieldTexts, firstError, parseFields } from "./fields";
-import { quantityInWords } from "./line";
-import type { Change } from "./log";
-import { place, takeBack } from "./placement";
+import { History, type Trace } from "./history";
+import { place } from "./placement";
 import type { ItemResolution, ReadingRules } from "./resolve";
 import type { Sheet } from "./sheet";
 import { type CaptureView, type Card, cardOf, NO_MESSAGES, qtyHintOf, type Signal } from "./view";
@@ -35,7 +34,7 @@ interface Outcome {
 	leftOut?: string;
 }
 
-/** The read on screen, its fields and the reads before it. Its methods must not overlap. */
+/** The read on screen, its fields and its messages. Its methods must not overlap. */
 export class Desk {
 	readonly draft = new Draft();
 	private messages = NO_MESSAGES;
@@ -43,9 +42,11 @@ export class Desk {
 	private lastCard: Card | null = null;
 	/** The texts with which the read on screen was last stored whole. Most reads are never edited. */
 	private storedTexts: InputTexts | null = null;
-	private readonly traces: Trace[] = [];
+	private readonly history: History;
 
-	constructor(private readonly ports: DeskPorts) {}
+	constructor(private readonly ports: DeskPorts) {
+		this.history = new History(ports.sheet);
+	}
 
 	view(): CaptureView {
 		return {
@@ -53,7 +54,7 @@ export class Desk {
 			card: this.active ? this.cardWithTyping(this.active) : this.lastCard,
 			texts: this.draft.shown(),
 			qtyHint: qtyHintOf(this.active),
-			canUndo: this.traces.length > 0,
+			canUndo: !this.history.isEmpty,
 		};
 	}
 
@@ -79,7 +80,7 @@ export class Desk {
 			lot: typed.lot.trim() || labelled.lot || "",
 			expiry: typed.expiry.trim() || labelled.expiry || "",
 		});
-		this.traces.push((this.active = read));
+		this.history.add((this.active = read));
 		await this.storeAndSignal();
 	}
 
@@ -90,8 +91,8 @@ export class Desk {
 		this.draft.set(NO_TEXTS);
 		this.lastCard = null;
 		const trace: Trace = { what, placement: null, missId: null };
-		this.traces.push(trace);
-		await this.listMiss(trace, why, false);
+		this.history.add(trace);
+		await this.history.listAsMiss(trace, why, false);
 		this.complain(`${why} (${what})`);
 	}
 
@@ -145,7 +146,7 @@ export class Desk {
 		if (!read) return;
 		const { stored, leftOut } = await this.store(false);
 		if (leftOut && read.placement) {
-			await this.listMiss(read, leftOut, true);
+			await this.history.listAsMiss(read, leftOut, true);
 			this.complain(firstError(this.messages.errors) ? null : leftOut);
 		} else if (stored) this.ports.signal("saved");
 	}
@@ -158,7 +159,7 @@ export class Desk {
 		this.putAway();
 		this.messages = NO_MESSAGES;
 		if (!leftOut) return;
-		await this.listMiss(read, leftOut, false);
+		await this.history.listAsMiss(read, leftOut, false);
 		this.complain(read.placement ? `${read.what}: ${leftOut}` : `Not counted: ${read.what}`);
 	}
 
@@ -177,22 +178,12 @@ export class Desk {
 	}
 
 	async undo(): Promise<void> {
-		const { sheet } = this.ports;
-		const trace = this.traces.at(-1);
-		if (!trace) return this.remark("Nothing to undo.");
-		const { placement, missId, what } = trace;
-		if (placement && sheet.line(placement.after.seq) !== placement.after) {
-			this.traces.pop();
-			return this.complain(`Not undone: the line of ${what} was changed in Summary`);
-		}
-		await sheet.commit([...(placement ? [takeBack(placement)] : []), ...dropping(missId)]);
-		this.traces.pop();
+		if (this.history.isEmpty) return this.remark("Nothing to undo.");
+		const { isUndone, words } = await this.history.undo();
+		if (!isUndone) return this.complain(words);
 		if (this.active) this.putAway();
 		this.lastCard = null;
-		const left =
-			placement?.before &&
-			`. Its line is now ${quantityInWords(placement.before.qty, placement.before.unit)}`;
-		this.messages = { ...NO_MESSAGES, remark: `Undone: ${what}${left ?? ""}` };
+		this.messages = { ...NO_MESSAGES, remark: words };
 	}
 
 	/** Sounds the problem, and adds `text` to any that this action has already met. */
@@ -224,7 +215,7 @@ export class Desk {
 		const read = this.active!;
 		const { leftOut } = await this.store(false);
 		if (!leftOut) return this.ports.signal("saved");
-		await this.listMiss(read, leftOut, true);
+		await this.history.listAsMiss(read, leftOut, true);
 		if (this.messages.waiting) this.ports.signal("waiting");
 		else this.complain(firstError(this.messages.errors) ? null : leftOut);
 	}
@@ -244,25 +235,14 @@ export class Desk {
 			return { stored: false, leftOut };
 		try {
 			const placement = place(this.ports.sheet, read.share(values), type, read.placement);
-			const moved = read.placement && read.placement.after.seq !== placement.after.seq;
-			await this.ports.sheet.commit([
-				...(moved ? [takeBack(read.placement!)] : []),
-				{ kind: "line", line: placement.after },
-				...dropping(read.missId),
-			]);
-			read.storedAs(values, placement);
+			await this.history.count(read, placement);
+			read.storedAs(values);
 		} catch (failure) {
 			return { stored: false, leftOut: `Not saved: ${messageOf(failure)}` };
 		}
 		if (!errors.qty) this.draft.set({ qty: "" });
 		if (!error) this.storedTexts = this.draft.texts;
 		return { stored: true, leftOut };
-	}
-
-	private async listMiss(trace: Trace, why: string, waiting: boolean): Promise<void> {
-		const { sheet } = this.ports;
-		trace.missId ??= sheet.newMissId();
-		await sheet.recordMiss({ id: trace.missId, what: trace.what, why, waiting });
 	}
 
 	private putAway(): void {
@@ -283,8 +263,4 @@ export class Desk {
 	private get fieldRules(): FieldRules {
 		return { typeId: this.type.id, monthFirst: this.ports.rules().monthFirst };
 	}
-}
-
-function dropping(missId: number | null): Change[] {
-	return missId === null ? [] : [{ kind: "dropMiss", id: missId }];
 }

@@ -112,7 +112,7 @@ test("search puts the very code first, then word starts, and stops at the limit"
 (hasTestData ? test : test.skip)("each real product is found by its own code", async () => {
 	const products = JSON.parse(realProductsJson());
 	const catalogue = await catalogueWith(products);
-	const latest = new Map(products.map((product) => [product.code, product.description]));
+	const latest = new Map(products.map((product) => [product.code, product.description.trim()]));
 	const missed = [];
 	for (const { code: own } of products) {
 		const found = (await catalogue.lookUp(own)).find((each) => each.code === own);

@@ -26,8 +26,16 @@ test("says in words what a refresh did", async () => {
 
 test("reads items as business systems write them", async () => {
 	const catalogue = await catalogueWith([
-		{ code: 4006381, description: 'a}{"\nb', salePrice: 1.005, stock: -2, unit: " KG", extra: [] },
+		{
+			code: 4006381,
+			description: ' a}{"\nb  ',
+			salePrice: 1.005,
+			stock: -2,
+			unit: " KG",
+			extra: [],
+		},
 		wireItem(" B ", {
+			description: null,
 			salePrice: "6,9",
 			costPrice: "",
 			altCodes: ["", 77],
@@ -40,6 +48,7 @@ test("reads items as business systems write them", async () => {
 	expect(await catalogue.lookUp("t")).toMatchObject([
 		{
 			code: "B",
+			description: "",
 			salePrice: 690,
 			costPrice: null,
 			altCodes: ["77"],

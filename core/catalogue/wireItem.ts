@@ -70,12 +70,13 @@ export function readWireItem(value: unknown): ItemRow {
 	if (typeof value !== "object" || value === null) refuse("an item", "an object", value);
 	const { code, description, salePrice, costPrice, promoPrice, stock, unit, altCodes, packs } =
 		value as Fields;
-	if (typeof description !== "string" || description.length > MAX_DESCRIPTION_LENGTH) {
+	const text = description ?? "";
+	if (typeof text !== "string" || text.length > MAX_DESCRIPTION_LENGTH) {
 		refuse("description", `a text of at most ${MAX_DESCRIPTION_LENGTH} characters`, description);
 	}
 	const row: ItemRow = [
 		readCode("code", code),
-		description,
+		text.trim(),
 		knownCents.get(salePrice) ?? readDecimal("salePrice", salePrice, 2),
 		(costPrice ?? "") === ""
 			? null

@@ -39,6 +39,6 @@ export function RefreshStatus({ testID }: RefreshStatusProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	track: { height: 1, marginVertical: 8, justifyContent: "center" },
+	track: { height: 1, marginVertical: 4, justifyContent: "center" },
 	done: { height: 5 },
 });

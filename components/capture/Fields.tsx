@@ -12,7 +12,7 @@ import type { CaptureType } from "@/core/account/settings";
 import type { InputName } from "@/core/capture/draft";
 import type { Capture } from "@/stores/capture";
 
-const WIDTHS: Record<InputName, number> = { qty: 2, code: 4, lot: 3, expiry: 4, note: 4 };
+const WIDTHS: Record<InputName, number> = { qty: 2, code: 4, lot: 3, expiry: 4, note: 3 };
 
 interface FieldsProps {
 	capture: Capture;

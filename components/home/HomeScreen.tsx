@@ -52,10 +52,12 @@ export function HomeScreen(): ReactElement | null {
 			}
 		>
 			<View style={[styles.status, { paddingHorizontal: margin }]}>
-				<Words testID="home-status" size="label" tone="muted" style={styles.centred}>
+				<Words testID="home-status" size="label" tone="muted">
 					{age} · {counted(queued, "file")} to send
 				</Words>
-				<RefreshStatus testID="refresh-result" />
+				<View style={styles.refresh}>
+					<RefreshStatus testID="refresh-result" />
+				</View>
 				<Notice>{blocked}</Notice>
 				<Notice tone="ink">
 					{closed > 0
@@ -70,6 +72,7 @@ export function HomeScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-	status: { gap: 8 },
-	centred: { textAlign: "center" },
+	status: { gap: 4 },
+	// Always this tall, so that the grid does not move under a thumb when a refresh starts.
+	refresh: { minHeight: 30 },
 });

@@ -68,7 +68,7 @@ export function TypeGrid({ settings, openSessions, margin }: TypeGridProps): Rea
 }
 
 const styles = StyleSheet.create({
-	grid: { flexDirection: "row", flexWrap: "wrap", paddingTop: 12 },
+	grid: { flexDirection: "row", flexWrap: "wrap", paddingTop: 6 },
 	cell: { justifyContent: "flex-start", paddingRight: GUTTER, paddingBottom: 8 },
 	rule: { height: 1, marginBottom: 8, opacity: 0.6 },
 });

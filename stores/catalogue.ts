@@ -7,7 +7,7 @@ import { keyValues } from "@/device/keyValues";
 import { clock, pause, sha256 } from "@/device/system";
 import { api, useAccount } from "./account";
 
-/** After a failure, an automatic refresh waits this long, so that it can't eat a data plan. */
+/** While the old catalogue serves, a download that failed midway waits this long, to spare a data plan. */
 const AUTOMATIC_RETRY_MS = 5 * 60_000;
 
 interface CatalogueState {
@@ -53,7 +53,8 @@ async function download(companyId: string): Promise<void> {
 		result = { text: refreshFailureInWords(error, catalogue.info()), failed: true };
 	}
 	refreshingFor = null;
-	automaticAfter = result.failed && gotPages ? clock() + AUTOMATIC_RETRY_MS : 0;
+	const canWait = catalogue.info()?.damaged === false;
+	automaticAfter = result.failed && gotPages && canWait ? clock() + AUTOMATIC_RETRY_MS : 0;
 	useCatalogue.setState({ info: catalogue.info(), progress: null, result });
 	// Compaction changes no answer, and is tried again after the next refresh.
 	catalogue.compact().catch(() => undefined);

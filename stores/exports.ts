@@ -11,6 +11,7 @@ import { sessions } from "./sessions";
 import { pullSettings, useSync } from "./sync";
 
 let queue: ExportQueue;
+let isOpen = false;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
 function handOverBytes({ companyId, file }: ExportedSession, bytes: Uint8Array): Promise<void> {
@@ -21,6 +22,7 @@ function handOverBytes({ companyId, file }: ExportedSession, bytes: Uint8Array):
 }
 
 export async function openQueue(): Promise<void> {
+	isOpen = true;
 	queue = new ExportQueue({
 		sessions,
 		documents,
@@ -40,12 +42,17 @@ export async function openQueue(): Promise<void> {
 	await queue.recover().catch(() => undefined);
 }
 
+export function closeQueue(): void {
+	isOpen = false;
+	clearTimeout(retryTimer);
+}
+
 /** Tries the files that are due, and those that `isWanted` picks. */
 export async function runQueue(isWanted?: (session: Session) => boolean): Promise<void> {
 	await queue.run(isWanted);
 	clearTimeout(retryTimer);
 	const retryAt = queue.nextRetryAt();
-	if (retryAt !== null && retryAt > clock())
+	if (isOpen && retryAt !== null && retryAt > clock())
 		retryTimer = setTimeout(() => void runQueue(), retryAt - clock());
 }
 

@@ -7,7 +7,7 @@ import { clock, isInForeground, onForegroundChange } from "@/device/system";
 import { claimWindow } from "@/device/window";
 import { loadAccount, useAccount } from "./account";
 import { openCatalogue } from "./catalogue";
-import { openQueue, runQueue } from "./exports";
+import { closeQueue, openQueue, runQueue } from "./exports";
 import { loadPreferences } from "./preferences";
 import { openSessions } from "./sessions";
 import { useNow } from "./standing";
@@ -53,6 +53,7 @@ function keepInTouch(): () => void {
 	obeySettings().catch(ignore);
 	checkIn();
 	return () => {
+		closeQueue();
 		timers.forEach(clearInterval);
 		stops.forEach((stop) => stop());
 	};

@@ -39,7 +39,10 @@ export class Draft {
 	}
 
 	revert(edits: readonly Edit[]): void {
-		for (const { name, previous } of [...edits].reverse()) this.set({ [name]: previous });
+		for (const { name, previous } of [...edits].reverse()) {
+			// An edit of another input, such as the search box, never landed here.
+			if (previous !== undefined) this.set({ [name]: previous });
+		}
 	}
 
 	set(texts: Partial<InputTexts>): void {

@@ -73,6 +73,13 @@ test.each([
 	expect(await typeInto(field, pieces)).toEqual(lines);
 });
 
+test("a burst that began in the search box is a read, and spoils no field", async () => {
+	const rig = await captureRig();
+	const edits = [{ name: "code", text: "4" }];
+	await rig.flow.enter(null, { bursts: [{ text: CRACKERS, edits }], isSure: true });
+	expect([rig.lines(), rig.view().texts.code]).toEqual([[`#1 ${CRACKERS} 1`], ""]);
+});
+
 test("an Enter long after quick keys is a person's", async () => {
 	expect(await typeInto("qty", [["777", 0, 5]], 600)).toEqual([`#1 ${PASSATA} 777`]);
 });

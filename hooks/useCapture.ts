@@ -29,11 +29,10 @@ export function useCapture(type: CaptureType, settings: Settings): CaptureScreen
 		};
 		const router = new KeyRouter({
 			onEnd(name, ending) {
-				// The search box is none of the flow's fields: there is nothing in it to apply or take back.
+				// The search box is none of the flow's fields: only a scanner's Enter in it is the flow's.
 				const isSearching = shown === "search" && name !== null;
 				if (isSearching && !ending?.isSure) return;
-				const bursts = ending?.bursts.map(({ text }) => ({ text, edits: [] })) ?? [];
-				void (isSearching ? flow.enter(null, { bursts, isSure: true }) : flow.enter(name, ending));
+				void flow.enter(isSearching ? null : name, ending);
 				if (shown && ending) showCover((shown = null));
 			},
 			onUnfinished: (text) =>

@@ -14,3 +14,6 @@ export class RefusedError extends Error {
 export function messageOf(error: unknown): string {
 	return error instanceof Error ? error.message : String(error);
 }
+
+/** For a failure that changes nothing for the caller. */
+export const ignore = (): void => undefined;

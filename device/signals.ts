@@ -6,6 +6,7 @@ import {
 	NotificationFeedbackType,
 } from "expo-haptics";
 import type { Signal } from "@/core/capture/view";
+import { ignore } from "@/core/errors";
 
 const SOUNDS: Record<Signal, number> = {
 	saved: require("@/assets/sounds/saved.wav"),
@@ -28,8 +29,7 @@ const players: Partial<Record<Signal, AudioPlayer>> = {};
 let isProblemSounding = false;
 let afterProblem: (() => void) | null = null;
 
-/** A device without a speaker or a vibrator must still count. */
-const ignore = (): void => undefined;
+// A device without a speaker or a vibrator must still count, so their failures are ignored.
 
 export async function prepareSounds(): Promise<void> {
 	for (const signal of Object.keys(SOUNDS) as Signal[]) {

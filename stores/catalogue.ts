@@ -2,6 +2,7 @@ import { create } from "zustand";
 import { Catalogue } from "@/core/catalogue/catalogue";
 import { refreshFailureInWords, refreshInWords } from "@/core/catalogue/report";
 import type { CatalogueInfo, RefreshProgress } from "@/core/catalogue/types";
+import { ignore } from "@/core/errors";
 import { privateFiles } from "@/device/files";
 import { keyValues } from "@/device/keyValues";
 import { clock, pause, sha256 } from "@/device/system";
@@ -57,7 +58,7 @@ async function download(companyId: string): Promise<void> {
 	automaticAfter = result.failed && gotPages && canWait ? clock() + AUTOMATIC_RETRY_MS : 0;
 	useCatalogue.setState({ info: catalogue.info(), progress: null, result });
 	// Compaction changes no answer, and is tried again after the next refresh.
-	catalogue.compact().catch(() => undefined);
+	catalogue.compact().catch(ignore);
 }
 
 /** While one refresh is under way, another call joins it. */

@@ -1,4 +1,5 @@
 import { uploadHeldBecause } from "@/core/account/standing";
+import { ignore } from "@/core/errors";
 import { companyFolder } from "@/core/exports/fileName";
 import { ExportQueue } from "@/core/exports/queue";
 import { type ExportedSession, isExported, type Session } from "@/core/sessions/session";
@@ -35,11 +36,11 @@ export async function openQueue(): Promise<void> {
 		heldBecause: (session) => uploadHeldBecause(session, useAccount.getState().settings),
 		onCopied(session, bytes) {
 			// The app's own two copies are whole, so trouble with the chosen folder holds nothing up.
-			if (cableAccess === "chosenFolder") handOverBytes(session, bytes).catch(() => undefined);
+			if (cableAccess === "chosenFolder") handOverBytes(session, bytes).catch(ignore);
 		},
 	});
 	// A full disk must not keep the app from starting; a run takes a file in any state.
-	await queue.recover().catch(() => undefined);
+	await queue.recover().catch(ignore);
 }
 
 export function closeQueue(): void {

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { messageOf } from "@/core/errors";
+import { ignore, messageOf } from "@/core/errors";
 import { prepareCamera } from "@/device/camera";
 import { onConnectionChange } from "@/device/network";
 import { prepareSounds } from "@/device/signals";
@@ -23,8 +23,6 @@ interface LaunchState {
 }
 
 export const useLaunch = create<LaunchState>(() => ({ isReady: false, notice: null }));
-
-const ignore = (): void => undefined;
 
 function checkIn(): void {
 	useNow.setState(clock(), true);

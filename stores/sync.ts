@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { refreshFailureInWords } from "@/core/catalogue/report";
-import { messageOf } from "@/core/errors";
+import { ignore, messageOf } from "@/core/errors";
 import { api, updateAccount, useAccount } from "./account";
 import { catalogue, followSettings, refreshCatalogue } from "./catalogue";
 import { sessions } from "./sessions";
@@ -42,7 +42,7 @@ async function pull(): Promise<void> {
 		if (isNew && isSameSignIn()) await updateAccount({ appInfo });
 	};
 	// Without an answer the last known versions hold.
-	pullAppInfo().catch(() => undefined);
+	pullAppInfo().catch(ignore);
 	try {
 		const latest = await api.settings(companyId, settings?.company.settingsVersion ?? 0);
 		if (latest && isSameSignIn()) await updateAccount({ settings: latest });

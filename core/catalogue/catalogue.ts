@@ -1,3 +1,4 @@
+import { ignore } from "@/core/errors";
 import { createSerial } from "@/core/serial";
 import { loadStored, saveStored } from "@/core/stored";
 import { firstToMerge, mergeLayers } from "./compaction";
@@ -156,13 +157,13 @@ export class Catalogue {
 		if (!this.manifest || this.manifest.damaged) return;
 		this.manifest.damaged = true;
 		// If this can't be stored, the next read of that file finds the damage again.
-		this.inTurn(() => this.manifest && this.commit(this.manifest)).catch(() => undefined);
+		this.inTurn(() => this.manifest && this.commit(this.manifest)).catch(ignore);
 		this.onDamage();
 	}
 
 	private change<T>(job: () => Promise<T>): Promise<T> {
 		// What can't be removed now is removed after the next change.
-		return this.inTurn(() => job().finally(() => this.removeLeftovers().catch(() => undefined)));
+		return this.inTurn(() => job().finally(() => this.removeLeftovers().catch(ignore)));
 	}
 
 	private async commit(manifest: Manifest): Promise<void> {

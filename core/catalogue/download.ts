@@ -1,4 +1,4 @@
-import { UnreachableError } from "@/core/errors";
+import { ignore, UnreachableError } from "@/core/errors";
 import type { Pause } from "@/core/ports";
 import { counted, wholeNumber } from "@/core/words";
 import { MAX_ITEMS } from "./limits";
@@ -46,7 +46,7 @@ async function* pagesInOrder(download: Download): AsyncGenerator<Page> {
 		while (asked < lastKnown && bodies.length < PAGES_AT_ONCE) {
 			const body = download.source(download.since, ++asked);
 			// Its failure is handled when its turn comes.
-			body.catch(() => undefined);
+			body.catch(ignore);
 			bodies.push(body);
 		}
 		yield page;

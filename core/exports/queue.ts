@@ -1,4 +1,4 @@
-import { messageOf, RefusedError } from "@/core/errors";
+import { ignore, messageOf, RefusedError } from "@/core/errors";
 import type { Clock } from "@/core/ports";
 import { createSerial } from "@/core/serial";
 import {
@@ -90,7 +90,7 @@ export class ExportQueue {
 		const now = this.ports.clock();
 		let settings: Promise<unknown> | undefined;
 		const pullSettings = (): Promise<unknown> =>
-			(settings ??= this.ports.pullSettings().catch(() => undefined));
+			(settings ??= this.ports.pullSettings().catch(ignore));
 		const attemptIfDue = async (id: string): Promise<void> => {
 			// An attempt that is under way may have decided to wait on what has changed since.
 			await this.underWay.get(id);
@@ -145,7 +145,7 @@ export class ExportQueue {
 				retryAt: clock() + retryDelay(attempts),
 			} as const;
 			// If even this can't be stored, the file stays queued and is tried at the next run.
-			await this.note(id, failure).catch(() => undefined);
+			await this.note(id, failure).catch(ignore);
 		}
 	}
 
@@ -196,7 +196,7 @@ export class ExportQueue {
 		await this.copies.leaveOutbox(this.session(id));
 		await this.note(id, { status: "delivered", lastError: null });
 		// Lines that stay behind are freed at the next launch.
-		await sessions.freeLines(id).catch(() => undefined);
+		await sessions.freeLines(id).catch(ignore);
 	}
 
 	private async freeName(

@@ -1,6 +1,7 @@
 import type { CaptureType } from "@/core/account/settings";
 import { LOG_KEY_PREFIX, logKeyPrefix } from "@/core/capture/log";
 import { Sheet } from "@/core/capture/sheet";
+import { ignore } from "@/core/errors";
 import type { Clock, KeyValueStore } from "@/core/ports";
 import { createSerial } from "@/core/serial";
 import { loadStored, saveStored } from "@/core/stored";
@@ -129,7 +130,7 @@ export class Sessions {
 			if (session.state !== "sent") await this.addSheet(session.id).load(keys);
 		}
 		// Tidying must not keep the app from starting on a full disk; it is tried at each launch.
-		await this.tidy(keys).catch(() => undefined);
+		await this.tidy(keys).catch(ignore);
 	}
 
 	private async tidy(keys: readonly string[]): Promise<void> {

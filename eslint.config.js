@@ -10,6 +10,8 @@ function layerRule(layer, allowed, banned = []) {
 	const patterns = [
 		{
 			group: others.map((other) => `@/${other}/*`),
+			// Screens hold no rules, but they pass the rules' values along.
+			allowTypeImports: layer === "app",
 			message: `${layer}/ may import only from: ${[layer, ...allowed].join(", ")}.`,
 		},
 		{ group: ["../*"], message: "Use @/ for anything outside this folder." },

@@ -4,7 +4,7 @@ import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { Column } from "./Column";
 import { Screen } from "./Screen";
 import { WordButton } from "./WordButton";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
 interface ConfirmationProps {
 	question: string;
@@ -36,10 +36,10 @@ export function Confirmation({
 	return (
 		<Screen covers isTab={isTab} title="" onBack={onClose}>
 			<Column>
-				<Words role="alert" size="input">
+				<AppText role="alert" size="input">
 					{question}
-				</Words>
-				{detail && <Words>{detail}</Words>}
+				</AppText>
+				{detail && <AppText>{detail}</AppText>}
 
 				<WordButton testID="confirm" word={verb} tone="problem" onPress={confirm} />
 				<WordButton word="Cancel" onPress={onClose} />

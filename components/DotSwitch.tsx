@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
-import { Tap } from "./Tap";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
+import { PressTarget } from "./PressTarget";
 
 interface DotSwitchProps {
 	label: string;
@@ -13,7 +13,7 @@ interface DotSwitchProps {
 export function DotSwitch({ label, isOn, onChange }: DotSwitchProps): ReactElement {
 	const { ink } = usePalette();
 	return (
-		<Tap
+		<PressTarget
 			role="switch"
 			aria-checked={isOn}
 			aria-label={label}
@@ -24,10 +24,10 @@ export function DotSwitch({ label, isOn, onChange }: DotSwitchProps): ReactEleme
 				<View style={[styles.dot, { borderColor: ink }, isOn && { backgroundColor: ink }]} />
 				<View style={[styles.line, { backgroundColor: ink }]} />
 			</View>
-			<Words size="input" style={styles.label}>
+			<AppText size="input" style={styles.label}>
 				{label}
-			</Words>
-		</Tap>
+			</AppText>
+		</PressTarget>
 	);
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { expiryInWords, hasExpired, parseExpiry } from "@/core/capture/expiry";
+import { formatExpiry, hasExpired, parseExpiry } from "@/core/capture/expiry";
 import { monthFirst } from "@/device/system";
 import { useNow } from "@/stores/standing";
 import { Notice } from "./Notice";
@@ -15,9 +15,7 @@ export function ExpiryEcho({ text }: ExpiryEchoProps): ReactElement | null {
 	if (!expiry) return null;
 	return (
 		<Notice tone={isPast ? "problem" : "ink"}>
-			{isPast
-				? `Expiry ${expiryInWords(expiry)} is in the past`
-				: `Expires ${expiryInWords(expiry)}`}
+			{isPast ? `Expiry ${formatExpiry(expiry)} is in the past` : `Expires ${formatExpiry(expiry)}`}
 		</Notice>
 	);
 }

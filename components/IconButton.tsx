@@ -2,12 +2,12 @@ import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
-import { Tap, type TapProps } from "./Tap";
+import { PressTarget, type PressTargetProps } from "./PressTarget";
 import type { Tone } from "./theme";
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
-export interface IconButtonProps extends TapProps {
+export interface IconButtonProps extends PressTargetProps {
 	icon: IconName;
 	label: string;
 	size?: number;
@@ -24,9 +24,9 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
 	const palette = usePalette();
 	return (
-		<Tap {...rest} aria-label={label} style={[styles.centred, style]}>
+		<PressTarget {...rest} aria-label={label} style={[styles.centred, style]}>
 			<MaterialIcons name={icon} size={size} color={palette[tone]} />
-		</Tap>
+		</PressTarget>
 	);
 }
 

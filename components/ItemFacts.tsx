@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { numberInWords, quantityInWords } from "@/core/capture/line";
+import { formatNumber, formatQuantity } from "@/core/capture/line";
 import type { Item } from "@/core/catalogue/item";
 import { formatDecimal } from "@/core/decimal";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
 interface ItemFactsProps {
 	item: Item;
@@ -13,25 +13,25 @@ interface ItemFactsProps {
 /** An item's codes, prices and stock. */
 export function ItemFacts({ item, isCompact }: ItemFactsProps): ReactElement {
 	const price = (cents: number | null): string => (cents === null ? "–" : formatDecimal(cents, 2));
-	const packs = item.packs.map(({ code, qty }) => `${code} (×${numberInWords(qty)})`);
+	const packs = item.packs.map(({ code, qty }) => `${code} (×${formatNumber(qty)})`);
 	const facts = {
 		[item.unit === "kg" ? "Sale per kg" : "Sale"]: price(item.salePrice),
 		Cost: price(item.costPrice),
 		Promo: price(item.promoPrice),
-		Stock: quantityInWords(item.stock, item.unit),
+		Stock: formatQuantity(item.stock, item.unit),
 	};
 	return (
 		<View style={!isCompact && styles.roomy}>
-			<Words size={isCompact ? "label" : "body"} tone="muted">
+			<AppText size={isCompact ? "label" : "body"} tone="muted">
 				{[item.code, ...item.altCodes, ...packs].join(" · ")}
-			</Words>
+			</AppText>
 			<View style={styles.facts}>
 				{Object.entries(facts).map(([label, value]) => (
 					<View key={label} accessible>
-						<Words size="label" tone="muted">
+						<AppText size="label" tone="muted">
 							{label}
-						</Words>
-						<Words size={isCompact ? "body" : "title"}>{value}</Words>
+						</AppText>
+						<AppText size={isCompact ? "body" : "title"}>{value}</AppText>
 					</View>
 				))}
 			</View>

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useMargin } from "@/hooks/useMargin";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
 interface ListProps<Row> extends FlashListProps<Row> {
 	/** What to do next, for when there are no rows. */
@@ -17,9 +17,9 @@ export function List<Row>({ empty, ...rest }: ListProps<Row>): ReactElement {
 			maintainVisibleContentPosition={{ disabled: true }}
 			contentContainerStyle={{ paddingHorizontal }}
 			ListEmptyComponent={
-				<Words tone="muted" style={styles.empty}>
+				<AppText tone="muted" style={styles.empty}>
 					{empty}
-				</Words>
+				</AppText>
 			}
 			{...rest}
 		/>

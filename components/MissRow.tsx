@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Miss } from "@/core/capture/line";
+import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
-import { Words } from "./Words";
 
 interface MissRowProps {
 	miss: Miss;
@@ -13,8 +13,8 @@ export function MissRow({ miss, onDismiss }: MissRowProps): ReactElement {
 	return (
 		<View testID="not-counted-row" style={styles.row}>
 			<View style={styles.words}>
-				<Words size="title">{miss.what}</Words>
-				<Words tone="problem">{miss.why}</Words>
+				<AppText size="title">{miss.what}</AppText>
+				<AppText tone="problem">{miss.why}</AppText>
 			</View>
 			<IconButton icon="close" size={24} label={`Dismiss ${miss.what}`} onPress={onDismiss} />
 		</View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { Words, type WordsProps } from "./Words";
+import { AppText, type AppTextProps } from "./AppText";
 
-interface NoticeProps extends WordsProps {
+interface NoticeProps extends AppTextProps {
 	children: string | null | undefined;
 }
 
@@ -9,8 +9,13 @@ interface NoticeProps extends WordsProps {
 export function Notice({ children, tone = "problem", ...rest }: NoticeProps): ReactElement | null {
 	if (!children) return null;
 	return (
-		<Words role={tone === "problem" ? "alert" : "status"} aria-live="polite" tone={tone} {...rest}>
+		<AppText
+			role={tone === "problem" ? "alert" : "status"}
+			aria-live="polite"
+			tone={tone}
+			{...rest}
+		>
 			{children}
-		</Words>
+		</AppText>
 	);
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
 import { useCatalogue } from "@/stores/catalogue";
+import { AppText } from "./AppText";
 import { Notice } from "./Notice";
-import { Words } from "./Words";
 
 interface RefreshStatusProps {
 	testID?: string;
@@ -30,7 +30,7 @@ export function RefreshStatus({ testID }: RefreshStatusProps): ReactElement {
 			aria-valuemin={0}
 			aria-valuemax={100}
 		>
-			<Words>Downloading the catalogue, {percent}%</Words>
+			<AppText>Downloading the catalogue, {percent}%</AppText>
 			<View style={[styles.track, { backgroundColor: muted }]}>
 				<View style={[styles.done, { backgroundColor: ink, width: `${percent}%` }]} />
 			</View>

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
-import { Tap } from "./Tap";
+import { PressTarget } from "./PressTarget";
 import { FIXED_ROW_SCALE, TOUCH } from "./theme";
-import { Words } from "./Words";
 
 export interface TitleBarProps {
 	title: string;
@@ -25,9 +25,14 @@ export function TitleBar({
 }: TitleBarProps): ReactElement {
 	const heading = (
 		<>
-			<Words role="heading" size="title" numberOfLines={1} maxFontSizeMultiplier={FIXED_ROW_SCALE}>
+			<AppText
+				role="heading"
+				size="title"
+				numberOfLines={1}
+				maxFontSizeMultiplier={FIXED_ROW_SCALE}
+			>
 				{title}
-			</Words>
+			</AppText>
 			{subtitle}
 		</>
 	);
@@ -41,9 +46,9 @@ export function TitleBar({
 				)}
 			</View>
 			{onTitlePress ? (
-				<Tap onPress={onTitlePress} style={styles.middle}>
+				<PressTarget onPress={onTitlePress} style={styles.middle}>
 					{heading}
-				</Tap>
+				</PressTarget>
 			) : (
 				<View style={styles.middle}>{heading}</View>
 			)}

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { Tap, type TapProps } from "./Tap";
+import { AppText } from "./AppText";
+import { PressTarget, type PressTargetProps } from "./PressTarget";
 import { FIXED_ROW_SCALE, type TextSize, type Tone } from "./theme";
-import { Words } from "./Words";
 
-interface WordButtonProps extends TapProps {
+interface WordButtonProps extends PressTargetProps {
 	word: string;
 	size?: TextSize;
 	tone?: Tone;
@@ -16,15 +16,15 @@ export function WordButton({
 	...rest
 }: WordButtonProps): ReactElement {
 	return (
-		<Tap {...rest}>
-			<Words
+		<PressTarget {...rest}>
+			<AppText
 				size={size}
 				tone={rest.disabled ? "muted" : tone}
 				maxFontSizeMultiplier={FIXED_ROW_SCALE}
 				selectable={false}
 			>
 				{word}
-			</Words>
-		</Tap>
+			</AppText>
+		</PressTarget>
 	);
 }

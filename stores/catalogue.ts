@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { Catalogue } from "@/core/catalogue/catalogue";
-import { refreshFailureInWords, refreshInWords } from "@/core/catalogue/report";
+import { formatRefreshFailure, formatRefresh } from "@/core/catalogue/report";
 import type { CatalogueInfo, RefreshProgress } from "@/core/catalogue/types";
 import { ignore } from "@/core/errors";
 import { privateFiles } from "@/device/files";
@@ -49,9 +49,9 @@ async function download(companyId: string): Promise<void> {
 				useCatalogue.setState({ progress });
 			},
 		);
-		result = { text: refreshInWords(outcome), failed: false };
+		result = { text: formatRefresh(outcome), failed: false };
 	} catch (error) {
-		result = { text: refreshFailureInWords(error, catalogue.info()), failed: true };
+		result = { text: formatRefreshFailure(error, catalogue.info()), failed: true };
 	}
 	refreshingFor = null;
 	const canWait = catalogue.info()?.damaged === false;

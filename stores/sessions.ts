@@ -1,9 +1,9 @@
 import { create } from "zustand";
 import { type Line, type Miss, NO_TOTALS, type Totals } from "@/core/capture/line";
 import type { Sheet } from "@/core/capture/sheet";
+import { truncate } from "@/core/format";
 import type { Session } from "@/core/sessions/session";
 import { Sessions } from "@/core/sessions/sessions";
-import { shortened } from "@/core/words";
 import { keyValues } from "@/device/keyValues";
 import { clock, newId } from "@/device/system";
 import { signal } from "./preferences";
@@ -38,7 +38,7 @@ export function dismissMisses(sheet: Sheet, misses: Miss[]): Promise<void> {
 export async function refuseReadInSummary(sheet: Sheet, text: string): Promise<void> {
 	await sheet.recordMiss({
 		id: sheet.newMissId(),
-		what: shortened(text, 60),
+		what: truncate(text, 60),
 		why: "Scanned while Summary was open",
 		waiting: false,
 	});

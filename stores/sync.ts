@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { refreshFailureInWords } from "@/core/catalogue/report";
+import { formatRefreshFailure } from "@/core/catalogue/report";
 import { ignore, messageOf } from "@/core/errors";
 import { api, updateAccount, useAccount } from "./account";
 import { catalogue, followSettings, refreshCatalogue } from "./catalogue";
@@ -65,7 +65,7 @@ export function pullSettings(): Promise<void> {
 
 export async function refreshSettings(): Promise<void> {
 	await pullSettings().catch((error) => {
-		throw new Error(refreshFailureInWords(error, catalogue.info()));
+		throw new Error(formatRefreshFailure(error, catalogue.info()));
 	});
 }
 

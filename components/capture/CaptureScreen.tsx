@@ -6,8 +6,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Viewfinder } from "@/components/camera/Viewfinder";
 import { Column } from "@/components/Column";
 import { IconButton } from "@/components/IconButton";
-import { Layers } from "@/components/Layers";
 import { Notice } from "@/components/Notice";
+import { Overlay } from "@/components/Overlay";
 import { ScannerInput } from "@/components/scanner/ScannerInput";
 import { Screen } from "@/components/Screen";
 import { MARGINS } from "@/components/theme";
@@ -65,7 +65,7 @@ export function CaptureScreen({ type, settings }: CaptureScreenProps): ReactElem
 	};
 	return (
 		<>
-			<Layers cover={cover && covers[cover]}>
+			<Overlay cover={cover && covers[cover]}>
 				<Screen
 					title={CAPTURE_TYPE_NAMES[type.id]}
 					subtitle={<LineCount sheet={sheet} />}
@@ -103,7 +103,7 @@ export function CaptureScreen({ type, settings }: CaptureScreenProps): ReactElem
 						</View>
 					)}
 				</Screen>
-			</Layers>
+			</Overlay>
 			<ScannerInput keys={keys} />
 		</>
 	);

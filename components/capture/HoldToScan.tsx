@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
 import { FIXED_ROW_SCALE } from "@/components/theme";
-import { Words } from "@/components/Words";
 import { CAMERA_OFF } from "@/hooks/useCameraAccess";
 import type { HeldCamera } from "@/hooks/useHeldCamera";
 import { usePalette } from "@/hooks/usePalette";
@@ -33,7 +33,7 @@ export function HoldToScan({ camera, height }: HoldToScanProps): ReactElement {
 			onResponderTerminate={camera.release}
 			style={[styles.button, fill, { minHeight: height }]}
 		>
-			<Words
+			<AppText
 				size={camera.isDenied ? "body" : "input"}
 				tone={camera.isDenied ? "ink" : "ground"}
 				maxFontSizeMultiplier={FIXED_ROW_SCALE}
@@ -41,7 +41,7 @@ export function HoldToScan({ camera, height }: HoldToScanProps): ReactElement {
 				style={styles.words}
 			>
 				{words}
-			</Words>
+			</AppText>
 		</View>
 	);
 }

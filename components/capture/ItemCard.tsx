@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
 import { useStore } from "zustand";
+import { AppText } from "@/components/AppText";
 import { ExpiryEcho } from "@/components/ExpiryEcho";
 import { ItemFacts } from "@/components/ItemFacts";
 import { Notice } from "@/components/Notice";
 import { ItemRow } from "@/components/search/ItemRow";
-import { Words } from "@/components/Words";
-import { shortened } from "@/core/words";
+import { truncate } from "@/core/format";
 import type { Capture } from "@/stores/capture";
 import { CARD_SIZES, type CardSizes } from "./cardSizes";
 import { Tally } from "./Tally";
@@ -39,15 +39,15 @@ export function ItemCard({ capture: { flow, view }, sizes }: ItemCardProps): Rea
 				{waiting ?? remark}
 			</Notice>
 			{isBlank && (
-				<Words size={size} tone="muted">
+				<AppText size={size} tone="muted">
 					Scan an item: each read is saved at once. To change its quantity, type the number after
 					the read.
-				</Words>
+				</AppText>
 			)}
 			{card && (
-				<Words size={sizes.name} numberOfLines={isCompact ? 2 : 3}>
-					{card.item?.description || shortened(card.code, 80)}
-				</Words>
+				<AppText size={sizes.name} numberOfLines={isCompact ? 2 : 3}>
+					{card.item?.description || truncate(card.code, 80)}
+				</AppText>
 			)}
 			{card?.choices.map((item) => (
 				<ItemRow key={item.code} item={item} onPress={() => flow.choose(item)} />

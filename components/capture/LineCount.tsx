@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
 import { FIXED_ROW_SCALE } from "@/components/theme";
-import { Words } from "@/components/Words";
 import type { Sheet } from "@/core/capture/sheet";
-import { counted, wholeNumber } from "@/core/words";
+import { pluralise, formatCount } from "@/core/format";
 import { useSessionsRevision } from "@/stores/sessions";
 
 interface LineCountProps {
@@ -15,18 +15,18 @@ export function LineCount({ sheet }: LineCountProps): ReactElement {
 	const misses = useSessionsRevision(() => sheet.settledMissCount);
 	return (
 		<View style={styles.row}>
-			<Words testID="line-count" size="label" maxFontSizeMultiplier={FIXED_ROW_SCALE}>
-				{counted(lines, "line")}
-			</Words>
+			<AppText testID="line-count" size="label" maxFontSizeMultiplier={FIXED_ROW_SCALE}>
+				{pluralise(lines, "line")}
+			</AppText>
 			{misses > 0 && (
-				<Words
+				<AppText
 					testID="not-counted"
 					size="label"
 					tone="problem"
 					maxFontSizeMultiplier={FIXED_ROW_SCALE}
 				>
-					{wholeNumber(misses)} not counted
-				</Words>
+					{formatCount(misses)} not counted
+				</AppText>
 			)}
 		</View>
 	);

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
 import { FIXED_ROW_SCALE } from "@/components/theme";
-import { Words } from "@/components/Words";
 import type { Card } from "@/core/capture/view";
 import type { CardSizes } from "./cardSizes";
 
@@ -21,21 +21,26 @@ export function Tally({
 	return (
 		<View accessible aria-live="polite" style={styles.row}>
 			<View>
-				<Words size="label" tone={tone}>
+				<AppText size="label" tone={tone}>
 					{isChanging ? "Saves at the next read" : lineTotal ? "Saved" : "Not saved yet"}
-				</Words>
-				<Words testID="read-added" size={size} tone={tone} maxFontSizeMultiplier={FIXED_ROW_SCALE}>
+				</AppText>
+				<AppText
+					testID="read-added"
+					size={size}
+					tone={tone}
+					maxFontSizeMultiplier={FIXED_ROW_SCALE}
+				>
 					{added}
-				</Words>
+				</AppText>
 			</View>
 			{lineTotal && (
 				<View style={styles.total}>
-					<Words size="label" tone="muted">
+					<AppText size="label" tone="muted">
 						Line total
-					</Words>
-					<Words testID="line-total" size={size} maxFontSizeMultiplier={FIXED_ROW_SCALE}>
+					</AppText>
+					<AppText testID="line-total" size={size} maxFontSizeMultiplier={FIXED_ROW_SCALE}>
 						{lineTotal}
-					</Words>
+					</AppText>
 				</View>
 			)}
 		</View>

@@ -1,13 +1,13 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { Tap } from "@/components/Tap";
+import { AppText } from "@/components/AppText";
+import { PressTarget } from "@/components/PressTarget";
 import { FIXED_ROW_SCALE, MARGINS } from "@/components/theme";
-import { Words } from "@/components/Words";
 import type { Settings } from "@/core/account/settings";
 import { CAPTURE_TYPE_NAMES } from "@/core/capture/captureTypes";
+import { pluralise } from "@/core/format";
 import type { Session } from "@/core/sessions/session";
-import { counted } from "@/core/words";
 import { usePalette } from "@/hooks/usePalette";
 import { sessions } from "@/stores/sessions";
 
@@ -35,32 +35,32 @@ export function TypeGrid({ settings, openSessions, margin }: TypeGridProps): Rea
 			contentContainerStyle={[styles.grid, { paddingLeft: margin, paddingRight: margin - GUTTER }]}
 		>
 			{types.length === 0 && (
-				<Words tone="muted">
+				<AppText tone="muted">
 					No capture types are enabled. Ask your back office to enable one.
-				</Words>
+				</AppText>
 			)}
 			{types.map(({ id }) => {
 				const open = openSessions.find(({ typeId }) => typeId === id);
 				return (
-					<Tap
+					<PressTarget
 						key={id}
 						testID={`type-${id}`}
 						onPress={() => router.navigate(`/capture/${id}`)}
 						style={[styles.cell, cell]}
 					>
 						<View style={[styles.rule, { backgroundColor: muted }]} />
-						<Words
+						<AppText
 							size={margin < MARGINS.wide ? "title" : "input"}
 							maxFontSizeMultiplier={FIXED_ROW_SCALE}
 						>
 							{CAPTURE_TYPE_NAMES[id]}
-						</Words>
+						</AppText>
 						{open && (
-							<Words size="label" tone="saved">
-								Open · {counted(sessions.sheet(open.id)!.lineCount, "line")}
-							</Words>
+							<AppText size="label" tone="saved">
+								Open · {pluralise(sessions.sheet(open.id)!.lineCount, "line")}
+							</AppText>
 						)}
-					</Tap>
+					</PressTarget>
 				);
 			})}
 		</ScrollView>

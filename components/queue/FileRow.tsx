@@ -1,11 +1,11 @@
 import { format } from "date-fns/format";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
 import { Notice } from "@/components/Notice";
 import { WordButton } from "@/components/WordButton";
-import { Words } from "@/components/Words";
+import { pluralise } from "@/core/format";
 import type { ExportedSession } from "@/core/sessions/session";
-import { counted } from "@/core/words";
 import { cableAccess } from "@/device/cable";
 import { handOverFile, runQueue } from "@/stores/exports";
 
@@ -25,15 +25,15 @@ export function FileRow({ session }: FileRowProps): ReactElement {
 	const { name, status, attempts, lastError, retryAt } = session.file;
 	const facts = [
 		STATUS_WORDS[status],
-		counted(attempts, "attempt"),
+		pluralise(attempts, "attempt"),
 		retryAt && `next at ${format(retryAt, "HH:mm")}`,
 	];
 	return (
 		<View testID="file-row" style={styles.row}>
-			<Words size="title">{name}</Words>
-			<Words tone={status === "delivered" ? "saved" : status === "failed" ? "problem" : "ink"}>
+			<AppText size="title">{name}</AppText>
+			<AppText tone={status === "delivered" ? "saved" : status === "failed" ? "problem" : "ink"}>
 				{facts.filter(Boolean).join(" · ")}
-			</Words>
+			</AppText>
 			<Notice>{lastError}</Notice>
 			<View style={styles.actions}>
 				{(status === "failed" || status === "pending") && (

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useRef } from "react";
 import type { TextInputChangeEvent } from "react-native";
-import { LineInput, type LineInputProps } from "@/components/LineInput";
+import { UnderlinedInput, type UnderlinedInputProps } from "@/components/UnderlinedInput";
 import type { Edit, InputName } from "@/core/capture/draft";
 import { insertedText } from "@/core/capture/keyStream";
 import { inputsRace } from "@/device/window";
@@ -10,7 +10,7 @@ import type { KeyRouter } from "./KeyRouter";
 /** For this long after a key, the native text may be ahead of `value`, or have refused it. */
 const RACE_MS = 400;
 
-export interface ScannerSafeFieldProps extends LineInputProps {
+export interface ScannerSafeFieldProps extends UnderlinedInputProps {
 	keys: KeyRouter;
 	name: InputName;
 	value: string;
@@ -39,7 +39,7 @@ export function ScannerSafeField({
 	}
 
 	return (
-		<LineInput
+		<UnderlinedInput
 			testID={name === "code" ? "manual-code" : `field-${name}`}
 			enterKeyHint="done"
 			{...rest}

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { AppText } from "@/components/AppText";
 import { ItemFacts } from "@/components/ItemFacts";
-import { Tap } from "@/components/Tap";
-import { Words } from "@/components/Words";
+import { PressTarget } from "@/components/PressTarget";
 import type { Item } from "@/core/catalogue/item";
 import { formatDecimal } from "@/core/decimal";
 
@@ -14,19 +14,19 @@ interface ItemRowProps {
 
 export function ItemRow({ item, onPress, showsFacts }: ItemRowProps): ReactElement {
 	return (
-		<Tap testID="item-row" onPress={onPress} style={styles.row}>
-			<Words size="input" numberOfLines={showsFacts ? undefined : 2}>
+		<PressTarget testID="item-row" onPress={onPress} style={styles.row}>
+			<AppText size="input" numberOfLines={showsFacts ? undefined : 2}>
 				{item.description}
-			</Words>
+			</AppText>
 			{showsFacts ? (
 				<ItemFacts item={item} />
 			) : (
-				<Words tone="muted">
+				<AppText tone="muted">
 					{item.code} · {formatDecimal(item.salePrice, 2)}
 					{item.unit === "kg" && " per kg"}
-				</Words>
+				</AppText>
 			)}
-		</Tap>
+		</PressTarget>
 	);
 }
 

@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import type { LineInputProps } from "@/components/LineInput";
 import { List } from "@/components/List";
 import { Notice } from "@/components/Notice";
+import type { UnderlinedInputProps } from "@/components/UnderlinedInput";
 import type { Item } from "@/core/catalogue/item";
 import { useMargin } from "@/hooks/useMargin";
 import { SEARCH_LIMIT, useSearch } from "@/hooks/useSearch";
 
 interface SearchPanelProps {
 	renderInput(
-		props: LineInputProps & { value: string; onChangeText(text: string): void },
+		props: UnderlinedInputProps & { value: string; onChangeText(text: string): void },
 	): ReactElement;
 	renderItem(item: Item, isOnly: boolean): ReactElement;
 }

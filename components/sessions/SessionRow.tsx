@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
 import { WordButton } from "@/components/WordButton";
-import { Words } from "@/components/Words";
 import { CAPTURE_TYPE_NAMES } from "@/core/capture/captureTypes";
-import { totalsInWords } from "@/core/capture/line";
+import { formatTotals } from "@/core/capture/line";
+import { formatMoment } from "@/core/format";
 import type { Session } from "@/core/sessions/session";
-import { momentInWords } from "@/core/words";
 import { useAccount } from "@/stores/account";
 import { totalsOf } from "@/stores/sessions";
 
@@ -25,13 +25,13 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
 		state === "open" && settings?.captureTypes.some((type) => type.id === typeId && type.enabled);
 	return (
 		<View testID="session-row" style={styles.row}>
-			<Words size="input">{CAPTURE_TYPE_NAMES[typeId]}</Words>
-			<Words tone={state === "sent" ? "saved" : "ink"}>
-				{STATE_WORDS[state]} · {totalsInWords(totalsOf(session))}
-			</Words>
-			<Words tone="muted">
-				{isOwn ? momentInWords(startedAt) : `${momentInWords(startedAt)} · ${companyName}`}
-			</Words>
+			<AppText size="input">{CAPTURE_TYPE_NAMES[typeId]}</AppText>
+			<AppText tone={state === "sent" ? "saved" : "ink"}>
+				{STATE_WORDS[state]} · {formatTotals(totalsOf(session))}
+			</AppText>
+			<AppText tone="muted">
+				{isOwn ? formatMoment(startedAt) : `${formatMoment(startedAt)} · ${companyName}`}
+			</AppText>
 			<View style={styles.actions}>
 				{canResume && (
 					<WordButton

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { AppText } from "@/components/AppText";
 import { WordButton } from "@/components/WordButton";
-import { Words } from "@/components/Words";
 import { BACKUP_FOLDER, LOCAL_FOLDER } from "@/core/exports/copies";
 import { cableAccess } from "@/device/cable";
 import { chooseCableFolder } from "@/stores/exports";
@@ -18,13 +18,13 @@ export function BackupInfo(): ReactElement {
 	};
 	return (
 		<View>
-			<Words size="label" tone="muted">
+			<AppText size="label" tone="muted">
 				Backup folder
-			</Words>
-			<Words>
+			</AppText>
+			<AppText>
 				Each file is kept in the folders “{LOCAL_FOLDER}” and “{BACKUP_FOLDER}”.{" "}
 				{howToFetch[cableAccess]}
-			</Words>
+			</AppText>
 			{cableAccess === "chosenFolder" && (
 				<WordButton
 					testID="choose-folder"

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { Column } from "@/components/Column";
-import { LineInput } from "@/components/LineInput";
 import { Notice } from "@/components/Notice";
+import { UnderlinedInput } from "@/components/UnderlinedInput";
 import { WordButton } from "@/components/WordButton";
 import { attempt } from "@/hooks/attempt";
 import { pinGate } from "@/stores/account";
@@ -17,20 +17,20 @@ export function PinForm({ pinHash, onUnlock }: PinFormProps): ReactElement {
 	const [refusal, setRefusal] = useState<string | null>(null);
 	const [lock, setLock] = useState<string | null>(null);
 	const now = useNow();
-	useEffect(() => void attempt(() => pinGate.lockInWords().then(setLock)), [now]);
+	useEffect(() => void attempt(() => pinGate.describeLock().then(setLock)), [now]);
 
 	async function submit(): Promise<void> {
 		setPin("");
 		const answer = await pinGate.check(pin, pinHash);
 		if (answer === null) return onUnlock();
-		const locked = await pinGate.lockInWords();
+		const locked = await pinGate.describeLock();
 		setLock(locked);
 		setRefusal(locked ? null : answer);
 	}
 
 	return (
 		<Column>
-			<LineInput
+			<UnderlinedInput
 				testID="pin"
 				label="PIN"
 				inputMode="numeric"

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { AppText } from "@/components/AppText";
 import { Column } from "@/components/Column";
 import { DotSwitch } from "@/components/DotSwitch";
-import { LineInput } from "@/components/LineInput";
 import { RefreshStatus } from "@/components/RefreshStatus";
+import { UnderlinedInput } from "@/components/UnderlinedInput";
 import { WordButton } from "@/components/WordButton";
-import { Words } from "@/components/Words";
-import { licenceInWords } from "@/core/account/licence";
+import { formatLicence } from "@/core/account/licence";
 import type { Settings } from "@/core/account/settings";
 import { appVersion } from "@/device/system";
 import { attempt, showRemark } from "@/hooks/attempt";
@@ -22,7 +22,7 @@ interface SettingsListProps {
 
 export function SettingsList({ settings: { device }, onSignOut }: SettingsListProps): ReactElement {
 	const { beep, vibrate, inverted, scannerSuffix } = usePreferences();
-	const licence = useNow((now) => licenceInWords(device.licenceValidUntil, now));
+	const licence = useNow((now) => formatLicence(device.licenceValidUntil, now));
 	return (
 		<Column>
 			<View>
@@ -47,7 +47,7 @@ export function SettingsList({ settings: { device }, onSignOut }: SettingsListPr
 					onChange={(isOn) => setPreferences({ inverted: isOn })}
 				/>
 			</View>
-			<LineInput
+			<UnderlinedInput
 				testID="scanner-suffix"
 				label="Scanner suffix, before its Enter or Tab"
 				placeholder="none"
@@ -57,11 +57,11 @@ export function SettingsList({ settings: { device }, onSignOut }: SettingsListPr
 			/>
 			<BackupInfo />
 			<View>
-				<Words>{licence}</Words>
-				<Words>
+				<AppText>{licence}</AppText>
+				<AppText>
 					{device.label} ({device.id})
-				</Words>
-				<Words>Version {appVersion}</Words>
+				</AppText>
+				<AppText>Version {appVersion}</AppText>
 			</View>
 			<WordButton word="Sign out" size="input" onPress={onSignOut} />
 		</Column>

@@ -6,7 +6,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { Layers } from "@/components/Layers";
+import { Overlay } from "@/components/Overlay";
 import { FONT, NORMAL } from "@/components/theme";
 import { UPDATE_NEEDED } from "@/core/account/standing";
 import { usePalette } from "@/hooks/usePalette";
@@ -38,9 +38,9 @@ export function AppShell({ children }: AppShellProps): ReactElement {
 	return (
 		<GestureHandlerRootView style={styles.fill}>
 			<StatusBar style={palette === NORMAL ? "light" : "dark"} />
-			<Layers cover={(!canShow || isTooOld) && <Barrier message={message} />}>
+			<Overlay cover={(!canShow || isTooOld) && <Barrier message={message} />}>
 				{canShow && children}
-			</Layers>
+			</Overlay>
 			<Toasts />
 		</GestureHandlerRootView>
 	);

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Actions } from "@/components/Actions";
+import { AppText } from "@/components/AppText";
 import { Column } from "@/components/Column";
 import { Confirmation } from "@/components/Confirmation";
 import { ExpiryEcho } from "@/components/ExpiryEcho";
@@ -10,7 +11,6 @@ import type { KeyRouter } from "@/components/scanner/KeyRouter";
 import { ScannerSafeField } from "@/components/scanner/ScannerSafeField";
 import { Screen } from "@/components/Screen";
 import { WordButton } from "@/components/WordButton";
-import { Words } from "@/components/Words";
 import { nameOf } from "@/core/capture/line";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import type { LineEditing } from "@/hooks/useSummary";
@@ -39,7 +39,7 @@ export function LineEditor({ editing, keys, onDelete }: LineEditorProps): ReactE
 	return (
 		<Screen covers title={`Line ${line.seq}`} onBack={leave}>
 			<Column>
-				<Words size="input">{nameOf(line)}</Words>
+				<AppText size="input">{nameOf(line)}</AppText>
 				{fieldLooks(type).map(({ name, ...look }) => (
 					<View key={name}>
 						<ScannerSafeField

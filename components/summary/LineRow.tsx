@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
-import { Tap } from "@/components/Tap";
-import { Words } from "@/components/Words";
-import { expiryInWords } from "@/core/capture/expiry";
-import { type Line, nameOf, quantityInWords } from "@/core/capture/line";
+import { AppText } from "@/components/AppText";
+import { PressTarget } from "@/components/PressTarget";
+import { formatExpiry } from "@/core/capture/expiry";
+import { type Line, nameOf, formatQuantity } from "@/core/capture/line";
 import { usePalette } from "@/hooks/usePalette";
 
 interface LineRowProps {
@@ -25,7 +25,7 @@ export function LineRow({ line, onEdit, onDelete }: LineRowProps): ReactElement 
 		`#${seq}`,
 		itemKnown ? code : "not in catalogue",
 		lot && `lot ${lot}`,
-		expiry && expiryInWords(expiry),
+		expiry && formatExpiry(expiry),
 		note,
 	];
 	return (
@@ -40,29 +40,29 @@ export function LineRow({ line, onEdit, onDelete }: LineRowProps): ReactElement 
 			}}
 			renderRightActions={() => (
 				<View aria-hidden style={styles.delete}>
-					<Words size="title" tone="problem">
+					<AppText size="title" tone="problem">
 						Delete
-					</Words>
+					</AppText>
 				</View>
 			)}
 		>
 			<View style={{ backgroundColor: ground }}>
-				<Tap
+				<PressTarget
 					testID={`line-${seq}`}
 					accessibilityHint="Edit or delete this line"
 					onPress={() => isSwiping.current || onEdit(line)}
 					style={styles.row}
 				>
 					<View style={styles.words}>
-						<Words size="title" numberOfLines={2}>
+						<AppText size="title" numberOfLines={2}>
 							{nameOf(line)}
-						</Words>
-						<Words size="label" tone="muted">
+						</AppText>
+						<AppText size="label" tone="muted">
 							{details.filter(Boolean).join(" · ")}
-						</Words>
+						</AppText>
 					</View>
-					<Words size="input">{quantityInWords(line.qty, line.unit)}</Words>
-				</Tap>
+					<AppText size="input">{formatQuantity(line.qty, line.unit)}</AppText>
+				</PressTarget>
 			</View>
 		</Swipeable>
 	);

@@ -2,19 +2,19 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Actions } from "@/components/Actions";
+import { AppText } from "@/components/AppText";
 import { Confirmation } from "@/components/Confirmation";
-import { Layers } from "@/components/Layers";
 import { List } from "@/components/List";
 import { MissRow } from "@/components/MissRow";
+import { Overlay } from "@/components/Overlay";
 import { ScannerInput } from "@/components/scanner/ScannerInput";
 import { Screen } from "@/components/Screen";
 import { WordButton } from "@/components/WordButton";
-import { Words } from "@/components/Words";
 import { CAPTURE_TYPE_NAMES } from "@/core/capture/captureTypes";
-import { type Line, type Miss, nameOf, quantityInWords, totalsInWords } from "@/core/capture/line";
+import { type Line, type Miss, nameOf, formatQuantity, formatTotals } from "@/core/capture/line";
 import type { Sheet } from "@/core/capture/sheet";
+import { pluralise, formatCount } from "@/core/format";
 import type { Session } from "@/core/sessions/session";
-import { counted, wholeNumber } from "@/core/words";
 import { showRemark } from "@/hooks/attempt";
 import { goHome } from "@/hooks/goHome";
 import { useSummary } from "@/hooks/useSummary";
@@ -38,7 +38,7 @@ export function SummaryScreen({ session, sheet }: SummaryScreenProps): ReactElem
 		await sendSession(session.id);
 		showRemark(
 			totals.lines > 0
-				? `${counted(totals.lines, "line")} queued for sending`
+				? `${pluralise(totals.lines, "line")} queued for sending`
 				: "The empty session was discarded",
 		);
 		goHome();
@@ -47,7 +47,7 @@ export function SummaryScreen({ session, sheet }: SummaryScreenProps): ReactElem
 	const cover = doomed ? (
 		<Confirmation
 			question={`Delete line ${doomed.seq}?`}
-			detail={`${nameOf(doomed)}, quantity ${quantityInWords(doomed.qty, doomed.unit)}`}
+			detail={`${nameOf(doomed)}, quantity ${formatQuantity(doomed.qty, doomed.unit)}`}
 			verb="Delete"
 			onConfirm={() => deleteLine(sheet, doomed).then(editing?.close)}
 			onClose={() => setDoomed(null)}
@@ -57,17 +57,17 @@ export function SummaryScreen({ session, sheet }: SummaryScreenProps): ReactElem
 	);
 	return (
 		<>
-			<Layers cover={cover}>
+			<Overlay cover={cover}>
 				<Screen
 					title={`${CAPTURE_TYPE_NAMES[session.typeId]} summary`}
 					onBack={() => (router.canGoBack() ? router.back() : goHome())}
 				>
-					<Words testID="totals" style={styles.totals}>
-						{totalsInWords(totals)}
+					<AppText testID="totals" style={styles.totals}>
+						{formatTotals(totals)}
 						{totals.notCounted > 0 && (
-							<Words tone="problem">{`\n${wholeNumber(totals.notCounted)} not counted`}</Words>
+							<AppText tone="problem">{`\n${formatCount(totals.notCounted)} not counted`}</AppText>
 						)}
-					</Words>
+					</AppText>
 					<List
 						testID="summary-list"
 						data={rows}
@@ -87,7 +87,7 @@ export function SummaryScreen({ session, sheet }: SummaryScreenProps): ReactElem
 						<WordButton testID="send" word={totals.lines > 0 ? "Send" : "Discard"} onPress={send} />
 					</Actions>
 				</Screen>
-			</Layers>
+			</Overlay>
 			<ScannerInput keys={keys} />
 		</>
 	);

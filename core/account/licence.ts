@@ -1,13 +1,13 @@
-import { momentInWords } from "@/core/words";
+import { formatMoment } from "@/core/format";
 
 export function hasLicence(validUntil: string, now: number): boolean {
 	return Date.parse(validUntil) > now;
 }
 
 /** An expired licence is shown with the device's date, since a wrong clock can be the cause. */
-export function licenceInWords(validUntil: string, now: number): string {
-	const end = momentInWords(Date.parse(validUntil));
+export function formatLicence(validUntil: string, now: number): string {
+	const end = formatMoment(Date.parse(validUntil));
 	return hasLicence(validUntil, now)
 		? `Licence valid until ${end}`
-		: `Licence expired on ${end}. Ask your reseller to renew it. This device's date is ${momentInWords(now)}`;
+		: `Licence expired on ${end}. Ask your reseller to renew it. This device's date is ${formatMoment(now)}`;
 }

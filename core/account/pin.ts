@@ -1,8 +1,8 @@
 import { compare } from "bcryptjs";
+import { pluralise } from "@/core/format";
 import type { Clock, KeyValueStore } from "@/core/ports";
 import { createSerial } from "@/core/serial";
 import { loadStored, saveStored } from "@/core/stored";
-import { counted } from "@/core/words";
 
 const KEY = "pin";
 const MAX_WRONG_TRIES = 5;
@@ -22,7 +22,7 @@ export class PinGate {
 	) {}
 
 	/** Null while the PIN may be tried. */
-	lockInWords(): Promise<string | null> {
+	describeLock(): Promise<string | null> {
 		return this.inTurn(async () => this.lock(await this.tries()));
 	}
 
@@ -57,6 +57,6 @@ export class PinGate {
 
 	private lock({ wrong, lastAt }: Tries): string | null {
 		const minutes = Math.ceil((lastAt + LOCK_MS - this.clock()) / 60_000);
-		return wrong >= MAX_WRONG_TRIES ? `PIN locked for ${counted(minutes, "minute")}` : null;
+		return wrong >= MAX_WRONG_TRIES ? `PIN locked for ${pluralise(minutes, "minute")}` : null;
 	}
 }

@@ -1,6 +1,6 @@
 import type { CatalogueInfo } from "@/core/catalogue/types";
 import type { Session } from "@/core/sessions/session";
-import { hasLicence, licenceInWords } from "./licence";
+import { hasLicence, formatLicence } from "./licence";
 import type { Settings } from "./settings";
 import type { VersionStanding } from "./version";
 
@@ -29,7 +29,7 @@ export function captureBlockedBecause({
 		return `This device now works for ${settings.company.name}. These lines are kept under Sessions`;
 	}
 	const { licenceValidUntil } = settings.device;
-	if (!hasLicence(licenceValidUntil, now)) return licenceInWords(licenceValidUntil, now);
+	if (!hasLicence(licenceValidUntil, now)) return formatLicence(licenceValidUntil, now);
 	return catalogue?.companyId === settings.company.id
 		? null
 		: `Waiting for the catalogue of ${settings.company.name}`;

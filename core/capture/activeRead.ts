@@ -1,6 +1,6 @@
 import type { CaptureType } from "@/core/account/settings";
 import type { Source } from "@/core/codes/rawRead";
-import { shortened } from "@/core/words";
+import { truncate } from "@/core/format";
 import { assess, type Assessment, type Doubt, totalOf } from "./assess";
 import {
 	FIELD_NAMES,
@@ -14,7 +14,7 @@ import {
 	quantityError,
 } from "./fields";
 import type { Trace } from "./history";
-import { numberInWords } from "./line";
+import { formatNumber } from "./line";
 import type { Match } from "./match";
 import type { Placement, Share } from "./placement";
 import type { ItemResolution } from "./resolve";
@@ -48,7 +48,7 @@ export class ActiveRead implements Trace {
 	}
 
 	get what(): string {
-		const code = shortened(this.resolution.code, 60);
+		const code = truncate(this.resolution.code, 60);
 		return this.match ? `${this.match.item.description} (${code})` : code;
 	}
 
@@ -70,9 +70,7 @@ export class ActiveRead implements Trace {
 		);
 		if (!name) return;
 		const said =
-			name === "qty"
-				? `a quantity of ${numberInWords(labelled.qty!)}`
-				: `${name} ${labelled[name]}`;
+			name === "qty" ? `a quantity of ${formatNumber(labelled.qty!)}` : `${name} ${labelled[name]}`;
 		this.conflict = [
 			{ why: `The label gives ${said}, which is not what you typed`, needs: "saveLine" },
 		];

@@ -108,6 +108,6 @@ const WAYS_OUT: Record<Doubt["needs"], string> = {
 	anotherRead: "Only catalogue items count here.",
 };
 
-export function doubtInWords({ why, needs }: Doubt): string {
+export function formatDoubt({ why, needs }: Doubt): string {
 	return `${why}. ${WAYS_OUT[needs]}`;
 }

@@ -2,10 +2,10 @@ import type { CaptureType } from "@/core/account/settings";
 import type { Gs1Label } from "@/core/codes/gs1/label";
 import type { Source } from "@/core/codes/rawRead";
 import { messageOf } from "@/core/errors";
+import { truncate } from "@/core/format";
 import type { Clock } from "@/core/ports";
-import { shortened } from "@/core/words";
 import { ActiveRead } from "./activeRead";
-import { doubtInWords } from "./assess";
+import { formatDoubt } from "./assess";
 import { Draft, type Edit, type InputTexts, NO_TEXTS } from "./draft";
 import { type FieldRules, type FieldTexts, firstError, parseFields } from "./fields";
 import { History, type Trace } from "./history";
@@ -87,7 +87,7 @@ export class Desk {
 	async refuse(code: string, why: string): Promise<void> {
 		await this.close();
 		const { qty } = this.draft.texts;
-		const what = (qty ? `${shortened(qty, 12)} × ` : "") + shortened(code, 60);
+		const what = (qty ? `${truncate(qty, 12)} × ` : "") + truncate(code, 60);
 		this.draft.set(NO_TEXTS);
 		this.lastCard = null;
 		const trace: Trace = { what, placement: null, missId: null };
@@ -225,7 +225,7 @@ export class Desk {
 		const { type, blocked } = this.ports.rules();
 		const { values, errors, doubt } = read.judge(this.draft.texts, this.fieldRules, confirmed);
 		const error = firstError(errors);
-		this.messages = { ...this.messages, errors, waiting: doubt ? doubtInWords(doubt) : null };
+		this.messages = { ...this.messages, errors, waiting: doubt ? formatDoubt(doubt) : null };
 		if (doubt) return { stored: false, leftOut: doubt.why };
 		if (!read.placement && (blocked ?? error)) return { stored: false, leftOut: blocked ?? error };
 

@@ -1,6 +1,6 @@
 import { parseISO } from "date-fns/parseISO";
 import { type Day, dayAt, dayOf } from "@/core/days";
-import { dayInWords } from "@/core/words";
+import { formatDay } from "@/core/format";
 
 const MONTHS =
 	"january february march april may june july august september october november december".split(
@@ -42,8 +42,8 @@ export function parseExpiry(text: string, monthFirst: boolean): Day | null {
 	return startsWithMonth ? dayFrom(third, first, second) : dayFrom(third, second, first);
 }
 
-export function expiryInWords(expiry: Day): string {
-	return dayInWords(parseISO(expiry));
+export function formatExpiry(expiry: Day): string {
+	return formatDay(parseISO(expiry));
 }
 
 export function hasExpired(expiry: Day, now: number): boolean {

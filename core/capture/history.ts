@@ -1,4 +1,4 @@
-import { quantityInWords } from "./line";
+import { formatQuantity } from "./line";
 import type { Change } from "./log";
 import { type Placement, takeBack } from "./placement";
 import type { Sheet } from "./sheet";
@@ -59,7 +59,7 @@ export class History {
 		if (!isUndone)
 			return { isUndone, words: `Not undone: the line of ${what} was changed in Summary` };
 		const line = placement?.before;
-		const left = line ? `. Its line is now ${quantityInWords(line.qty, line.unit)}` : "";
+		const left = line ? `. Its line is now ${formatQuantity(line.qty, line.unit)}` : "";
 		return { isUndone, words: `Undone: ${what}${left}` };
 	}
 }

@@ -2,7 +2,7 @@ import type { Unit } from "@/core/catalogue/item";
 import type { Source } from "@/core/codes/rawRead";
 import type { Day } from "@/core/days";
 import { formatDecimal, ONE, type Thousandths } from "@/core/decimal";
-import { counted, wholeNumber } from "@/core/words";
+import { pluralise, formatCount } from "@/core/format";
 
 /** It keeps its own description and unit, so that no change of the catalogue changes it. */
 export interface Line {
@@ -37,28 +37,28 @@ export interface Totals {
 
 export const NO_TOTALS: Totals = { lines: 0, pieces: 0, kilograms: 0, notCounted: 0 };
 
-export function numberInWords(qty: Thousandths): string {
-	if (qty % ONE === 0) return wholeNumber(qty / ONE);
+export function formatNumber(qty: Thousandths): string {
+	if (qty % ONE === 0) return formatCount(qty / ONE);
 	const [whole, fraction] = formatDecimal(qty, 3).split(".");
-	return `${wholeNumber(whole)}.${fraction.replace(/0+$/, "")}`;
+	return `${formatCount(whole)}.${fraction.replace(/0+$/, "")}`;
 }
 
-export function quantityInWords(qty: Thousandths, unit: Unit): string {
-	return unit === "kg" ? `${formatDecimal(qty, 3)} kg` : numberInWords(qty);
+export function formatQuantity(qty: Thousandths, unit: Unit): string {
+	return unit === "kg" ? `${formatDecimal(qty, 3)} kg` : formatNumber(qty);
 }
 
 export function nameOf(line: Pick<Line, "code" | "description">): string {
 	return line.description || line.code;
 }
 
-export function totalsInWords({ lines, pieces, kilograms }: Totals): string {
-	const weight = quantityInWords(kilograms, "kg");
-	const sum = numberInWords(pieces + kilograms);
+export function formatTotals({ lines, pieces, kilograms }: Totals): string {
+	const weight = formatQuantity(kilograms, "kg");
+	const sum = formatNumber(pieces + kilograms);
 	const total =
 		kilograms === 0
 			? sum
 			: pieces === 0
 				? weight
-				: `${sum} (${numberInWords(pieces)} pc, ${weight})`;
-	return `${counted(lines, "line")} · total ${total}`;
+				: `${sum} (${formatNumber(pieces)} pc, ${weight})`;
+	return `${pluralise(lines, "line")} · total ${total}`;
 }

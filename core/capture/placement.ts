@@ -1,5 +1,5 @@
 import type { CaptureType } from "@/core/account/settings";
-import { wholeNumber } from "@/core/words";
+import { formatCount } from "@/core/format";
 import { noteIsPrice } from "./captureTypes";
 import { lengthOf, MAX_NOTE_LENGTH, MAX_QTY } from "./fields";
 import type { Line } from "./line";
@@ -52,7 +52,7 @@ export function place(
 	if (earlier && !earlier.before)
 		return { before: null, after: { ...share, seq: earlier.after.seq } };
 	if (!earlier && sheet.lineCount >= MAX_LINES) {
-		throw new Error(`a session holds ${wholeNumber(MAX_LINES)} lines. Send it and start a new one`);
+		throw new Error(`a session holds ${formatCount(MAX_LINES)} lines. Send it and start a new one`);
 	}
 	return { before: null, after: { ...share, seq: sheet.nextSeq } };
 }

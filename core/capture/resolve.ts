@@ -1,9 +1,9 @@
 import type { WeightRule } from "@/core/account/settings";
 import type { Gs1Label } from "@/core/codes/gs1/label";
-import { meaningOf } from "@/core/codes/meaning";
+import { parseCode } from "@/core/codes/parseCode";
 import { cleanRead, MAX_READ_LENGTH, type RawRead } from "@/core/codes/rawRead";
 import type { ScaleLabel } from "@/core/codes/scaleLabel";
-import { wholeNumber } from "@/core/words";
+import { formatCount } from "@/core/format";
 import { equivalentMatches, exactMatches, type LookUp, type Match } from "./match";
 
 export const INVALID_CODE = "Invalid code, scan again";
@@ -47,7 +47,7 @@ export async function resolveRead(
 	now: number,
 ): Promise<Resolution> {
 	if (raw.text.length > MAX_READ_LENGTH) {
-		const why = `${INVALID_CODE}: it has more than ${wholeNumber(MAX_READ_LENGTH)} characters`;
+		const why = `${INVALID_CODE}: it has more than ${formatCount(MAX_READ_LENGTH)} characters`;
 		return { kind: "refused", code: raw.text, why };
 	}
 	const read = cleanRead(raw, rules.scannerSuffix);
@@ -55,7 +55,7 @@ export async function resolveRead(
 	const exact = await exactMatches(lookUp, code);
 	if (exact.length > 0) return { kind: "item", code, matches: exact };
 
-	const meaning = meaningOf(read, rules.weightRules, now);
+	const meaning = parseCode(read, rules.weightRules, now);
 	if (meaning.kind === "text") return { kind: "item", code, matches: [], isPlainText: true };
 	if (meaning.kind === "gs1") {
 		const gs1 = meaning.label;

@@ -1,6 +1,6 @@
+import { pluralise } from "@/core/format";
 import type { KeyValueStore } from "@/core/ports";
 import { createSerial } from "@/core/serial";
-import { counted } from "@/core/words";
 import { type Line, type Miss, NO_TOTALS, type Totals } from "./line";
 import { type Change, Log } from "./log";
 
@@ -38,7 +38,7 @@ export class Sheet {
 	async load(allKeys: readonly string[]): Promise<void> {
 		const unreadable = await this.log.replay(allKeys, (change) => this.apply(change));
 		if (unreadable === 0) return;
-		const why = `${counted(unreadable, "stored part")} can't be read. Check the lines before you send them.`;
+		const why = `${pluralise(unreadable, "stored part")} can't be read. Check the lines before you send them.`;
 		this.apply({
 			kind: "miss",
 			miss: { id: this.newMissId(), what: "Part of this session", why, waiting: false },

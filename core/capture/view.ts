@@ -4,7 +4,7 @@ import type { ActiveRead } from "./activeRead";
 import { totalOf } from "./assess";
 import type { InputTexts } from "./draft";
 import type { FieldErrors } from "./fields";
-import { numberInWords, quantityInWords } from "./line";
+import { formatNumber, formatQuantity } from "./line";
 
 /** The three sounds, each with its vibration. */
 export type Signal = "saved" | "waiting" | "problem";
@@ -39,11 +39,11 @@ export interface CaptureView extends Messages {
 	canUndo: boolean;
 }
 
-function addedInWords(qty: Thousandths | null, pack: Thousandths | null, unit: Unit): string {
-	const total = quantityInWords(totalOf(qty, pack), unit);
+function formatAdded(qty: Thousandths | null, pack: Thousandths | null, unit: Unit): string {
+	const total = formatQuantity(totalOf(qty, pack), unit);
 	return pack === null
 		? `+${total}`
-		: `${numberInWords(totalOf(qty, null))} × ${numberInWords(pack)} = ${total}`;
+		: `${formatNumber(totalOf(qty, null))} × ${formatNumber(pack)} = ${total}`;
 }
 
 /** `pending` is what has been typed for a stored read, but not yet applied. */
@@ -56,13 +56,13 @@ export function cardOf(read: ActiveRead, pending?: Pick<ActiveRead, "values" | "
 		code: resolution.code,
 		item: match?.item ?? null,
 		choices: match ? [] : resolution.matches.map(({ item }) => item),
-		added: isKnown ? addedInWords(values.qty, pack, unit) : null,
-		lineTotal: placement && quantityInWords(placement.after.qty, unit),
+		added: isKnown ? formatAdded(values.qty, pack, unit) : null,
+		lineTotal: placement && formatQuantity(placement.after.qty, unit),
 		isChanging: pending !== undefined,
 	};
 }
 
 export function qtyHintOf(read: ActiveRead | null): string {
-	if (read && read.values.qty !== null) return numberInWords(read.values.qty);
+	if (read && read.values.qty !== null) return formatNumber(read.values.qty);
 	return read?.assessment.doubts.some(({ needs }) => needs === "quantity") ? "" : "1";
 }

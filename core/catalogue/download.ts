@@ -1,6 +1,6 @@
 import { ignore, UnreachableError } from "@/core/errors";
+import { pluralise, formatCount } from "@/core/format";
 import type { Pause } from "@/core/ports";
-import { counted, wholeNumber } from "@/core/words";
 import { MAX_ITEMS } from "./limits";
 import { type Page, PageLimitError, parsePage } from "./page";
 import type { Row } from "./row";
@@ -55,7 +55,7 @@ async function* pagesInOrder(download: Download): AsyncGenerator<Page> {
 
 function checkSkips({ changed, skipped, firstSkipCause }: RefreshResult): void {
 	if (skipped > SKIPS_ALWAYS_ALLOWED && skipped > (changed + skipped) * SKIP_SHARE_ALLOWED) {
-		throw new Error(`${counted(skipped, "item")} can't be read. The first is ${firstSkipCause}`);
+		throw new Error(`${pluralise(skipped, "item")} can't be read. The first is ${firstSkipCause}`);
 	}
 }
 
@@ -80,7 +80,7 @@ export async function downloadPages(
 		totals.skipped += page.skipCauses.length;
 		totals.firstSkipCause ??= page.skipCauses[0] ?? null;
 		if (totals.changed > MAX_ITEMS) {
-			throw new Error(`The catalogue has more than ${wholeNumber(MAX_ITEMS)} items, the limit`);
+			throw new Error(`The catalogue has more than ${formatCount(MAX_ITEMS)} items, the limit`);
 		}
 		if (!full && page.removed.length > 0) {
 			totals.removed += page.removed.length;

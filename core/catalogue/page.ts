@@ -1,5 +1,5 @@
 import { messageOf } from "@/core/errors";
-import { shortened, wholeNumber } from "@/core/words";
+import { truncate, formatCount } from "@/core/format";
 import { MAX_PAGE_CHARACTERS, MAX_PAGE_ITEMS, MAX_PAGES } from "./limits";
 import type { ItemRow } from "./row";
 import { readCode, readWireItem } from "./wireItem";
@@ -21,7 +21,7 @@ export class PageLimitError extends Error {}
 function checkLimit(number: number, size: number, limit: number, what: string): void {
 	if (size <= limit) return;
 	throw new PageLimitError(
-		`Catalogue page ${number} has ${wholeNumber(size)} ${what}; the limit is ${wholeNumber(limit)}`,
+		`Catalogue page ${number} has ${formatCount(size)} ${what}; the limit is ${formatCount(limit)}`,
 	);
 }
 
@@ -33,7 +33,7 @@ function parseBody(text: string, number: number): Record<string, unknown> {
 	try {
 		return JSON.parse(text) ?? {};
 	} catch {
-		return unreadable(number, `it is not JSON ("${shortened(text.slice(0, 99).trim(), 30)}")`);
+		return unreadable(number, `it is not JSON ("${truncate(text.slice(0, 99).trim(), 30)}")`);
 	}
 }
 
@@ -59,7 +59,7 @@ export function parsePage(text: string, number: number): Page {
 			rows.push(readWireItem(items[at]));
 		} catch (error) {
 			const name = items[at]?.code || `${at + 1} of page ${number}`;
-			skipCauses.push(`item ${shortened(String(name), 40)}: ${messageOf(error)}`);
+			skipCauses.push(`item ${truncate(String(name), 40)}: ${messageOf(error)}`);
 		}
 	}
 	return {

@@ -1,7 +1,7 @@
 import { UnreachableError } from "@/core/errors";
 import { cataloguePorts, catalogueWith, pagesOf, wireItem } from "@/testing/catalogueServer";
 import { Catalogue } from "./catalogue";
-import { refreshFailureInWords, refreshInWords } from "./report";
+import { formatRefreshFailure, formatRefresh } from "./report";
 
 const numbered = (count, fields = {}) =>
 	Array.from({ length: count }, (_, at) => wireItem(`C${at}`, fields));
@@ -10,7 +10,7 @@ const descriptions = async (catalogue, code) =>
 
 test("says in words what a refresh did", async () => {
 	const catalogue = await Catalogue.open(cataloguePorts());
-	const words = async (source) => refreshInWords(await catalogue.refresh("acme", source));
+	const words = async (source) => formatRefresh(await catalogue.refresh("acme", source));
 	expect(await words(pagesOf(numbered(1200)))).toBe("1,200 items downloaded");
 	expect(await words(pagesOf(numbered(312), { version: 2, removed: ["a", "b", "c", "d"] }))).toBe(
 		"312 changed, 4 removed",
@@ -19,7 +19,7 @@ test("says in words what a refresh did", async () => {
 	expect(await words(pagesOf([wireItem("X", { salePrice: "free" })], { version: 3 }))).toBe(
 		'1 skipped (item X: salePrice should be a number, but is "free")',
 	);
-	expect(refreshFailureInWords(new UnreachableError(), catalogue.info())).toBe(
+	expect(formatRefreshFailure(new UnreachableError(), catalogue.info())).toBe(
 		"Offline – using catalogue from 4 Jan 2027",
 	);
 });

@@ -1,9 +1,9 @@
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { messageOf, UnreachableError } from "@/core/errors";
-import { counted, dayInWords, wholeNumber } from "@/core/words";
+import { pluralise, formatDay, formatCount } from "@/core/format";
 import type { CatalogueInfo, RefreshResult } from "./types";
 
-export function refreshInWords({
+export function formatRefresh({
 	full,
 	changed,
 	removed,
@@ -11,23 +11,23 @@ export function refreshInWords({
 	firstSkipCause,
 }: RefreshResult): string {
 	const changes = [
-		changed > 0 && `${wholeNumber(changed)} changed`,
-		removed > 0 && `${wholeNumber(removed)} removed`,
+		changed > 0 && `${formatCount(changed)} changed`,
+		removed > 0 && `${formatCount(removed)} removed`,
 	];
 	const parts = [
-		...(full ? [`${counted(changed, "item")} downloaded`] : changes),
-		skipped > 0 && `${wholeNumber(skipped)} skipped (${firstSkipCause})`,
+		...(full ? [`${pluralise(changed, "item")} downloaded`] : changes),
+		skipped > 0 && `${formatCount(skipped)} skipped (${firstSkipCause})`,
 	];
 	return parts.filter(Boolean).join(", ") || "Up to date";
 }
 
-export function refreshFailureInWords(error: unknown, info: CatalogueInfo | null): string {
+export function formatRefreshFailure(error: unknown, info: CatalogueInfo | null): string {
 	return error instanceof UnreachableError && info
-		? `Offline – using catalogue from ${dayInWords(info.refreshedAt)}`
+		? `Offline – using catalogue from ${formatDay(info.refreshedAt)}`
 		: messageOf(error);
 }
 
-export function catalogueAgeInWords(info: CatalogueInfo | null, now: number): string {
+export function formatCatalogueAge(info: CatalogueInfo | null, now: number): string {
 	if (!info) return "No catalogue yet";
 	if (now - info.refreshedAt < 60_000) return "Catalogue just refreshed";
 	return `Catalogue ${formatDistanceStrict(info.refreshedAt, now, { roundingMethod: "floor" })} old`;

@@ -1,5 +1,5 @@
 import { parseDecimal } from "@/core/decimal";
-import { shortened } from "@/core/words";
+import { truncate } from "@/core/format";
 import type { Pack, Unit } from "./item";
 import { MAX_CODE_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_OTHER_CODES } from "./limits";
 import type { ItemRow } from "./row";
@@ -12,7 +12,7 @@ const knownCents = new Map<unknown, number>();
 const knownThousandths = new Map<unknown, number>();
 
 function refuse(field: string, expected: string, value: unknown): never {
-	const came = value === undefined ? "nothing" : shortened(JSON.stringify(value), 40);
+	const came = value === undefined ? "nothing" : truncate(JSON.stringify(value), 40);
 	throw new Error(`${field} should be ${expected}, but is ${came}`);
 }
 

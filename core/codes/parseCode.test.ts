@@ -3,12 +3,12 @@ import * as fc from "fast-check";
 import { NOW } from "@/testing/captureRig";
 import { hasTestData, testDataPath } from "@/testing/testData";
 import { createFrameLatch } from "./cameraFrames";
-import { meaningOf } from "./meaning";
+import { parseCode } from "./parseCode";
 import { cleanRead } from "./rawRead";
 import { expandUpcE, upcEFormsOf } from "./upcE";
 
 const read = (text, rules = [], symbology) =>
-	meaningOf(cleanRead({ text, source: "scanner", symbology }, "#"), rules, NOW);
+	parseCode(cleanRead({ text, source: "scanner", symbology }, "#"), rules, NOW);
 const GTIN = "05901111222334";
 
 test.each([

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-interface LayersProps {
+interface OverlayProps {
 	children: ReactNode;
 	/** A screen that covers the children, which screen readers then skip. */
 	cover: ReactNode;
 }
 
-export function Layers({ children, cover }: LayersProps): ReactElement {
+export function Overlay({ children, cover }: OverlayProps): ReactElement {
 	return (
 		<View style={styles.fill}>
 			<View aria-hidden={Boolean(cover)} collapsable={false} style={styles.fill}>

@@ -3,12 +3,17 @@ import { Text, type TextProps } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
 import { TEXT_SIZES, type TextSize, type Tone, TYPEFACE } from "./theme";
 
-export interface WordsProps extends TextProps {
+export interface AppTextProps extends TextProps {
 	size?: TextSize;
 	tone?: Tone;
 }
 
-export function Words({ size = "body", tone = "ink", style, ...rest }: WordsProps): ReactElement {
+export function AppText({
+	size = "body",
+	tone = "ink",
+	style,
+	...rest
+}: AppTextProps): ReactElement {
 	const palette = usePalette();
 	return (
 		<Text

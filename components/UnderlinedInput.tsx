@@ -8,10 +8,10 @@ import {
 	type ViewStyle,
 } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
+import { AppText } from "./AppText";
 import { FIXED_ROW_SCALE, TEXT_SIZES, type TextSize, TOUCH, TYPEFACE } from "./theme";
-import { Words } from "./Words";
 
-export interface LineInputProps extends Omit<TextInputProps, "style"> {
+export interface UnderlinedInputProps extends Omit<TextInputProps, "style"> {
 	label: string;
 	size?: TextSize;
 	isInvalid?: boolean;
@@ -23,7 +23,7 @@ export interface LineInputProps extends Omit<TextInputProps, "style"> {
 }
 
 /** The label lies over the input, so that the whole line is its touch target. */
-export function LineInput({
+export function UnderlinedInput({
 	label,
 	size = "input",
 	isInvalid,
@@ -31,7 +31,7 @@ export function LineInput({
 	trailing,
 	style,
 	...rest
-}: LineInputProps): ReactElement {
+}: UnderlinedInputProps): ReactElement {
 	const { ink, muted, problem } = usePalette();
 	const borderColor = isInvalid ? problem : isMarked === false ? muted : ink;
 	return (
@@ -49,14 +49,14 @@ export function LineInput({
 				style={[styles.input, { color: ink, fontSize: TEXT_SIZES[size] }]}
 			/>
 			<View aria-hidden style={styles.label}>
-				<Words
+				<AppText
 					size="label"
 					tone={isInvalid ? "problem" : "muted"}
 					numberOfLines={1}
 					maxFontSizeMultiplier={1.15}
 				>
 					{label}
-				</Words>
+				</AppText>
 			</View>
 			{trailing}
 		</View>

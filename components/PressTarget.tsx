@@ -10,7 +10,7 @@ import { attempt } from "@/hooks/attempt";
 import { tapHaptic } from "@/stores/preferences";
 import { TOUCH } from "./theme";
 
-export interface TapProps extends Omit<PressableProps, "onPress" | "style" | "children"> {
+export interface PressTargetProps extends Omit<PressableProps, "onPress" | "style" | "children"> {
 	/** If it fails, the cause is shown. */
 	onPress(): unknown;
 	style?: StyleProp<ViewStyle>;
@@ -18,7 +18,7 @@ export interface TapProps extends Omit<PressableProps, "onPress" | "style" | "ch
 }
 
 /** Never takes the focus, since a scanner's Enter presses whatever has it. */
-export function Tap({ onPress, style, ...rest }: TapProps): ReactElement {
+export function PressTarget({ onPress, style, ...rest }: PressTargetProps): ReactElement {
 	return (
 		<Pressable
 			role="button"

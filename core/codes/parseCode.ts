@@ -7,7 +7,7 @@ import { readScaleLabel, type ScaleLabel } from "./scaleLabel";
 import { expandUpcE } from "./upcE";
 
 /** What a read's text says, before the catalogue is asked. */
-export type Meaning =
+export type ParsedCode =
 	| { kind: "gs1"; label: Gs1Label }
 	/** Eight digits can be valid both as EAN-8 and as UPC-E, so there may be two GTINs. */
 	| { kind: "gtin"; gtins: string[]; scale: ScaleLabel | null }
@@ -21,7 +21,11 @@ function gtinsOf({ text, symbology }: RawRead): string[] {
 }
 
 /** For a read that has been through `cleanRead`. */
-export function meaningOf(read: RawRead, weightRules: readonly WeightRule[], now: number): Meaning {
+export function parseCode(
+	read: RawRead,
+	weightRules: readonly WeightRule[],
+	now: number,
+): ParsedCode {
 	if (read.text === "") return { kind: "invalid", cause: "it holds no data", scale: null };
 	try {
 		const label = readGs1Label(read, now);

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { Confirmation } from "@/components/Confirmation";
+import { CAPTURE_TYPE_NAMES } from "@/core/capture/captureTypes";
+import { pluralise } from "@/core/format";
+import type { Session } from "@/core/sessions/session";
+import { deleteSession } from "@/stores/exports";
+import { totalsOf } from "@/stores/sessions";
+
+interface DeleteSessionQuestionProps {
+	session: Session;
+	onClose(): void;
+}
+
+export function DeleteSessionQuestion({
+	session,
+	onClose,
+}: DeleteSessionQuestionProps): ReactElement {
+	const { lines } = totalsOf(session);
+	return (
+		<Confirmation
+			isTab
+			question={`Delete this ${CAPTURE_TYPE_NAMES[session.typeId]} session with ${pluralise(lines, "line")}?`}
+			detail={
+				session.state === "sent"
+					? "Its file has been delivered, and the backup copy stays."
+					: "Its lines have not been sent, and will be lost."
+			}
+			verb="Delete"
+			onConfirm={() => deleteSession(session.id)}
+			onClose={onClose}
+		/>
+	);
+}

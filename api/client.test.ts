@@ -55,10 +55,20 @@ test("an answer that breaks the contract names the field", async () => {
 test("the stand-in refuses a wrong checksum, other bytes under a name, a path and a stranger's company", async () => {
 	const upload = async (company, name, text, checksum) => {
 		const bytes = new TextEncoder().encode(text);
-		return live.api.upload(company, name, bytes, checksum ?? (await sha256(bytes))).then(
-			() => "stored",
-			({ status }) => status,
-		);
+		return live.api
+			.upload(
+				{
+					id: "1",
+					typeId: "sale",
+					companyId: company,
+					file: { name, checksum: checksum ?? (await sha256(bytes)) },
+				},
+				bytes,
+			)
+			.then(
+				() => "stored",
+				({ status }) => status,
+			);
 	};
 	const answers = [
 		await upload("grocer", "a.csv", "é"),

@@ -1,6 +1,7 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import type { ZodType } from "zod";
 import { RefusedError, UnreachableError } from "@/core/errors";
+import type { ExportedSession } from "@/core/sessions/session";
 import {
 	type AppInfo,
 	appInfoSchema,
@@ -15,6 +16,7 @@ import {
 	type Login,
 	PATHS,
 	refusalSchema,
+	SESSION_HEADERS,
 	type Settings,
 	settingsSchema,
 } from "./contract";
@@ -61,6 +63,20 @@ function accepted(answer: Answer): Answer {
 	throw new RefusedError(said || `The server answered with error ${answer.status}`, answer.status);
 }
 
+function sessionHeaders({
+	id,
+	typeId,
+	reference,
+	leftOver,
+}: ExportedSession): Record<string, string> {
+	return {
+		[SESSION_HEADERS.id]: id,
+		[SESSION_HEADERS.typeId]: typeId,
+		[SESSION_HEADERS.notCounted]: String(leftOver?.counts.uncounted ?? 0),
+		...(reference && { [SESSION_HEADERS.reference]: encodeURIComponent(reference) }),
+	};
+}
+
 export class ApiClient {
 	private renewal: Promise<void> | null = null;
 
@@ -86,18 +102,18 @@ export class ApiClient {
 		).data;
 	}
 
-	async upload(
-		companyId: string,
-		name: string,
-		bytes: Uint8Array,
-		checksum: string,
-	): Promise<void> {
+	async upload(session: ExportedSession, bytes: Uint8Array): Promise<void> {
+		const { companyId, file } = session;
 		const request = {
 			method: "PUT",
-			url: `${PATHS.exports}/${encodeURIComponent(name)}`,
+			url: `${PATHS.exports}/${encodeURIComponent(file.name)}`,
 			// axios sends a view's whole buffer, so the bytes get one of their own.
 			data: new Uint8Array(bytes).buffer,
-			headers: { "Content-Type": CSV_CONTENT_TYPE, [CHECKSUM_HEADER]: checksum },
+			headers: {
+				"Content-Type": CSV_CONTENT_TYPE,
+				[CHECKSUM_HEADER]: file.checksum,
+				...sessionHeaders(session),
+			},
 		};
 		await this.call(companyId, request, TIMEOUT_MS + bytes.length * UPLOAD_MS_PER_BYTE);
 	}

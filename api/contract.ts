@@ -16,6 +16,13 @@ export const PATHS = {
 
 export const COMPANY_HEADER = "X-Company-Id";
 export const CHECKSUM_HEADER = "X-Checksum";
+/** What an upload says of its session, since the CSV has no place for it. All are percent-encoded. */
+export const SESSION_HEADERS = {
+	id: "X-Session-Id",
+	typeId: "X-Capture-Type",
+	reference: "X-Reference",
+	notCounted: "X-Not-Counted",
+} as const;
 export const CSV_CONTENT_TYPE = "text/csv; charset=utf-8";
 
 export const loginSchema = z.object({ email: z.string(), password: z.string() });

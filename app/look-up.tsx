@@ -6,11 +6,13 @@ import { SearchPanel } from "@/components/search/SearchPanel";
 import { goHome } from "@/hooks/goHome";
 
 export default function LookUpScreen(): ReactElement {
+	const [query, setQuery] = useState("");
 	const [openCode, setOpenCode] = useState<string | null>(null);
 	return (
 		<Screen title="Look up" onBack={goHome}>
 			<SearchPanel
-				renderInput={(input) => <LookUpInput {...input} />}
+				query={query}
+				renderInput={(input) => <LookUpInput {...input} onChangeText={setQuery} />}
 				renderItem={(item, isOnly) => (
 					<ItemRow
 						item={item}

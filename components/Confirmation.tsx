@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
-
+import { AppText } from "./AppText";
 import { Column } from "./Column";
 import { Screen } from "./Screen";
 import { WordButton } from "./WordButton";
-import { AppText } from "./AppText";
 
 interface ConfirmationProps {
 	question: string;

@@ -1,28 +1,30 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatNumber, formatQuantity } from "@/core/capture/line";
+import type { CaptureType } from "@/core/account/settings";
+import { formatPrice } from "@/core/capture/fields/price";
+import { formatNumber, formatQuantity } from "@/core/capture/fields/quantity";
 import type { Item } from "@/core/catalogue/item";
-import { formatDecimal } from "@/core/decimal";
 import { AppText } from "./AppText";
 
 interface ItemFactsProps {
 	item: Item;
 	isCompact?: boolean;
+	type?: Pick<CaptureType, "showCost" | "showStock">;
 }
 
 /** An item's codes, prices and stock. */
-export function ItemFacts({ item, isCompact }: ItemFactsProps): ReactElement {
-	const price = (cents: number | null): string => (cents === null ? "–" : formatDecimal(cents, 2));
+export function ItemFacts({ item, isCompact, type }: ItemFactsProps): ReactElement {
+	const price = (cents: number | null): string => (cents === null ? "–" : formatPrice(cents));
 	const packs = item.packs.map(({ code, qty }) => `${code} (×${formatNumber(qty)})`);
 	const facts = {
 		[item.unit === "kg" ? "Sale per kg" : "Sale"]: price(item.salePrice),
-		Cost: price(item.costPrice),
+		...(type?.showCost !== false && { Cost: price(item.costPrice) }),
 		Promo: price(item.promoPrice),
-		Stock: formatQuantity(item.stock, item.unit),
+		...(type?.showStock !== false && { Stock: formatQuantity(item.stock, item.unit) }),
 	};
 	return (
 		<View style={!isCompact && styles.roomy}>
-			<AppText size={isCompact ? "label" : "body"} tone="muted">
+			<AppText size="label" tone="muted" numberOfLines={isCompact ? 1 : undefined}>
 				{[item.code, ...item.altCodes, ...packs].join(" · ")}
 			</AppText>
 			<View style={styles.facts}>
@@ -40,6 +42,6 @@ export function ItemFacts({ item, isCompact }: ItemFactsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	roomy: { gap: 10 },
+	roomy: { gap: 6 },
 	facts: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 12 },
 });

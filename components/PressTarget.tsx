@@ -1,13 +1,15 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import {
 	Pressable,
 	type PressableProps,
 	type StyleProp,
 	StyleSheet,
+	type View,
 	type ViewStyle,
 } from "react-native";
 import { attempt } from "@/hooks/attempt";
 import { tapHaptic } from "@/stores/preferences";
+import { isStrayTap, noteTap } from "./doubleTap";
 import { TOUCH } from "./theme";
 
 export interface PressTargetProps extends Omit<PressableProps, "onPress" | "style" | "children"> {
@@ -19,14 +21,18 @@ export interface PressTargetProps extends Omit<PressableProps, "onPress" | "styl
 
 /** Never takes the focus, since a scanner's Enter presses whatever has it. */
 export function PressTarget({ onPress, style, ...rest }: PressTargetProps): ReactElement {
+	const view = useRef<View>(null);
 	return (
 		<Pressable
 			role="button"
 			{...rest}
+			ref={view}
 			focusable={false}
 			tabIndex={-1}
 			android_disableSound
-			onPress={() => {
+			onPress={(event) => {
+				if (isStrayTap(event, view.current)) return;
+				noteTap(event, view.current);
 				tapHaptic();
 				void attempt(onPress);
 			}}

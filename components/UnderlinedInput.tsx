@@ -9,6 +9,7 @@ import {
 } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
 import { AppText } from "./AppText";
+import { forgetTap } from "./doubleTap";
 import { FIXED_ROW_SCALE, TEXT_SIZES, type TextSize, TOUCH, TYPEFACE } from "./theme";
 
 export interface UnderlinedInputProps extends Omit<TextInputProps, "style"> {
@@ -30,10 +31,12 @@ export function UnderlinedInput({
 	isMarked,
 	trailing,
 	style,
+	onChange,
 	...rest
 }: UnderlinedInputProps): ReactElement {
-	const { ink, muted, problem } = usePalette();
-	const borderColor = isInvalid ? problem : isMarked === false ? muted : ink;
+	const palette = usePalette();
+	const { ink, muted } = palette;
+	const borderColor = palette[isInvalid ? "problem" : isMarked === false ? "muted" : "ink"];
 	return (
 		<View style={[styles.line, { borderColor }, style]}>
 			<TextInput
@@ -46,12 +49,17 @@ export function UnderlinedInput({
 				placeholderTextColor={muted}
 				cursorColor={ink}
 				{...rest}
+				onChange={(event) => {
+					forgetTap();
+					onChange?.(event);
+				}}
 				style={[styles.input, { color: ink, fontSize: TEXT_SIZES[size] }]}
 			/>
 			<View aria-hidden style={styles.label}>
 				<AppText
 					size="label"
-					tone={isInvalid ? "problem" : "muted"}
+					tone={isMarked ? "ground" : isInvalid ? "problem" : "muted"}
+					style={isMarked && [styles.markedLabel, { backgroundColor: borderColor }]}
 					numberOfLines={1}
 					maxFontSizeMultiplier={1.15}
 				>
@@ -59,6 +67,7 @@ export function UnderlinedInput({
 				</AppText>
 			</View>
 			{trailing}
+			{isMarked && <View style={[styles.markedLine, { backgroundColor: borderColor }]} />}
 		</View>
 	);
 }
@@ -75,4 +84,13 @@ const styles = StyleSheet.create({
 		paddingHorizontal: 0,
 	},
 	label: { position: "absolute", top: 2, left: 0, right: 0, pointerEvents: "none" },
+	markedLabel: { paddingHorizontal: 4 },
+	markedLine: {
+		position: "absolute",
+		left: 0,
+		right: 0,
+		bottom: -2,
+		height: 4,
+		pointerEvents: "none",
+	},
 });

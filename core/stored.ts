@@ -1,7 +1,7 @@
 import type { KeyValueStore } from "./ports";
 
 /** The version of everything that the app stores. Raise it only together with a migration. */
-export const STORED_FORMAT = 1;
+export const STORED_FORMAT = 2;
 
 export class NewerFormatError extends Error {
 	constructor(format: number) {

@@ -5,7 +5,7 @@ import {
 	notificationAsync,
 	NotificationFeedbackType,
 } from "expo-haptics";
-import type { Signal } from "@/core/capture/view";
+import type { Signal } from "@/core/capture/machine/state";
 import { ignore } from "@/core/errors";
 
 const SOUNDS: Record<Signal, number> = {

@@ -152,7 +152,7 @@ test("check 10: a company change reloads catalogue and settings, and unsent file
 	await server.settings({ companyId: "hardware" });
 	await page.clock.fastForward("01:00");
 	await app.sees("This device now works for Demo Hardware");
-	await app.button("Back").click();
+	await app.back();
 	await expect(app.all("type-sale")).toHaveCount(0);
 	await expect(app.by("home-status")).toContainText("1 file to send");
 	await expect(app.by("refresh-result")).toContainText("items downloaded");
@@ -186,7 +186,7 @@ test("check 11: all 12 types are reachable on a landscape tablet", async ({ app,
 		await expect(app.by(`type-${id}`)).toBeInViewport({ ratio: 1 });
 		tops.push((await app.by(`type-${id}`).boundingBox()).y);
 		await app.open(id);
-		await app.button("Back").click();
+		await app.back();
 	}
 	expect(tops.filter((top) => top === tops[0])).toHaveLength(1280 / 160);
 });

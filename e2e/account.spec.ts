@@ -31,6 +31,7 @@ test("a first download that fails can be tried again", async ({ app, server, pag
 	await app.button("Try again").click();
 	await app.sees("Catalogue page 1 is unavailable");
 	await server.faults({ cataloguePage: null });
+	await app.lookFirst();
 	await app.button("Try again").click();
 	await expect(app.by("type-inventory")).toBeVisible();
 });
@@ -126,16 +127,16 @@ test("Sessions resumes and deletes, but not a queued one, and the queue gives a 
 	await app.scan(OIL);
 	await app.send();
 	await app.open("check");
-	await app.button("Back").click();
+	await app.back();
 	await app.open("inventory");
 	await app.scan(OIL);
-	await app.button("Back").click();
+	await app.back();
 	await app.tab("Sessions");
 	await expect(app.all("session-row")).toHaveCount(2);
 	await app.button("Resume").click();
 	await app.hasLines(1);
 	await app.scan(PASTA);
-	await app.button("Back").click();
+	await app.back();
 	await app.button("Delete").click();
 	await app.sees("Delete this Inventory session with 2 lines?");
 	await app.by("confirm").click();
@@ -145,6 +146,7 @@ test("Sessions resumes and deletes, but not a queued one, and the queue gives a 
 	await app.tab("Export queue");
 	await app.button("Retry").click();
 	const { fileName, text } = await app.delivered();
+	await app.lookFirst();
 	const [download] = await Promise.all([
 		page.waitForEvent("download"),
 		app.button("Download").click(),

@@ -13,7 +13,7 @@ test("one tap refreshes, a second starts nothing, and captured lines stay as the
 }) => {
 	await app.start();
 	await app.scan(PASTA);
-	await app.button("Back").click();
+	await app.back();
 	await refresh(app, "Up to date");
 	await server.catalogue({
 		items: [wireItem(OIL), wireItem("NEW", { altCodes: ["12345"] })],
@@ -81,7 +81,7 @@ test("a damaged file is said to be so, and is downloaded again", async ({ app, p
 	await app.scan(OIL);
 	await app.sees("The catalogue on this device is damaged");
 	await download;
-	await app.button("Back").click();
+	await app.back();
 	await expect(app.by("refresh-result")).toContainText("items downloaded");
 	await app.open("inventory");
 	await app.scan(OIL);

@@ -1,6 +1,6 @@
-import { sampleCatalogue, seededRandom } from "@/testing/products";
 import { withCheckDigit } from "@/core/codes/gtin";
 import { wireItem } from "@/testing/catalogueServer";
+import { sampleCatalogue, seededRandom } from "@/testing/products";
 import { expect, test } from "./support/fixtures";
 
 // The real products where the public test data is here, and as many generated ones otherwise.
@@ -50,7 +50,7 @@ test("a day's work: the delivered files equal what was scanned", async ({
 			await app.pad("12");
 			await app.by("save-line").click();
 			counts.set(reads.at(-1), counts.get(reads.at(-1)) + 11);
-			await expect(app.by("item-card")).toContainText("Saved+12");
+			await expect(app.by("card-title")).toHaveText("Next item");
 			await app.hasLines(counts.size);
 			if (shelf === 5) {
 				await server.catalogue({ items: all.slice(0, 20_000).map((code) => wireItem(code)) });

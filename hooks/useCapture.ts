@@ -1,59 +1,53 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useState } from "react";
-import { KeyRouter } from "@/components/scanner/KeyRouter";
-import type { CaptureType, Settings } from "@/core/account/settings";
 import { onForegroundChange } from "@/device/system";
-import { type Capture, openCapture } from "@/stores/capture";
+import type { Capture } from "@/stores/capture";
 import { hideToast } from "./attempt";
+import { type SessionScreen, useSessionScreen } from "./useSessionScreen";
 
-type Cover = "search" | "notCounted" | null;
+type Cover = "search" | "entries" | null;
 
 interface CaptureScreenState {
-	capture: Capture;
-	keys: KeyRouter;
+	screen: SessionScreen;
 	cover: Cover;
 	setCover(cover: Cover): void;
 }
 
-/** Joins a session's flow to the screen's keys, its covers and its comings and goings. */
-export function useCapture(type: CaptureType, settings: Settings): CaptureScreenState {
-	const [cover, showCover] = useState<Cover>(null);
-	const [{ capture, keys, setCover }] = useState(() => {
-		const opened = openCapture(type, settings);
-		const { flow } = opened;
-		let shown: Cover = null;
-		const change = (next: Cover): void => {
-			showCover((shown = next));
-			if (next) void flow.pause();
-			if (next !== "search") router.focusScanner();
-		};
-		const router = new KeyRouter({
-			onEnd(name, ending) {
-				// The search box is none of the flow's fields: only a scanner's Enter in it is the flow's.
-				const isSearching = shown === "search" && name !== null;
-				if (isSearching && !ending?.isSure) return;
-				void flow.enter(isSearching ? null : name, ending);
-				if (shown && ending) showCover((shown = null));
-			},
-			onUnfinished: (text) =>
-				void flow.refuse(text, "The scanner sent no Enter or Tab after the code"),
-		});
-		return { capture: opened, keys: router, setCover: change };
-	});
-
+/** Joins a session's flow to the Capture screen's keys, its covers and its comings and goings. */
+export function useCapture(capture: Capture): CaptureScreenState {
 	const { flow } = capture;
-	useEffect(() => {
-		hideToast();
-		void flow.start();
-	}, [flow]);
+	const [cover, showCover] = useState<Cover>(null);
+	const screen = useSessionScreen(capture, () => ({
+		onEnd(name, candidates) {
+			// A short code that is typed quickly into the search box is still a search.
+			if (name === "search" && !candidates?.isSure) return;
+			void flow.enter(name, candidates);
+			if (candidates) showCover(null);
+		},
+		onUnfinished: (text) =>
+			void flow.refuse(text, "The scanner sent no Enter or Tab after the code"),
+	}));
+	const setCover = useCallback(
+		(next: Cover) => {
+			showCover(next);
+			void flow.send({ kind: "idle" });
+			if (next === "search") flow.edit("search", "");
+			else screen.keys.focusScanner();
+		},
+		[flow, screen],
+	);
+
+	useEffect(hideToast, []);
 	useFocusEffect(
 		useCallback(() => {
-			const stopWatching = onForegroundChange((isActive) => isActive || void flow.pause());
+			const stopWatching = onForegroundChange(
+				(isActive) => isActive || void flow.send({ kind: "idle" }),
+			);
 			return () => {
 				stopWatching();
-				void flow.leave();
+				void flow.send({ kind: "leave" });
 			};
 		}, [flow]),
 	);
-	return { capture, keys, cover, setCover };
+	return { screen, cover, setCover };
 }

@@ -17,7 +17,7 @@ export interface HeldCamera {
 }
 
 /** The camera runs from a press until its release or its one read. */
-export function useHeldCamera(flow: CaptureFlow): HeldCamera {
+export function useHeldCamera(flow: CaptureFlow, onRead: () => void): HeldCamera {
 	const { status, ask } = useCameraAccess();
 	const [onFrame, setOnFrame] = useState<HeldCamera["onFrame"]>(null);
 	const [torch, setTorch] = useState(false);
@@ -47,6 +47,7 @@ export function useHeldCamera(flow: CaptureFlow): HeldCamera {
 				// The camera goes first: iOS gives no haptics while it runs.
 				if (presses.current === thisPress) release();
 				void flow.read(read);
+				onRead();
 			},
 		);
 		// A frame that was still being decoded at the release is not the operator's read.

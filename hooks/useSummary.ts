@@ -1,97 +1,112 @@
-import { useMemo, useState } from "react";
-import { KeyRouter } from "@/components/scanner/KeyRouter";
-import type { CaptureType } from "@/core/account/settings";
-import { Draft, type Edit, type InputName } from "@/core/capture/draft";
-import { FIELD_NAMES, type FieldErrors, type FieldTexts } from "@/core/capture/fields";
-import type { Line, Miss, Totals } from "@/core/capture/line";
-import { editableFields, editedLine, textsOf } from "@/core/capture/lineEdit";
-import type { Sheet } from "@/core/capture/sheet";
-import type { Session } from "@/core/sessions/session";
-import { monthFirst } from "@/device/system";
-import { useAccount } from "@/stores/account";
-import { refuseReadInSummary, saveLine, useSessionsRevision } from "@/stores/sessions";
-import { showProblem } from "./attempt";
+import { useIsFocused } from "expo-router";
+import { useEffect, useMemo, useState } from "react";
+import { namesCatalogueItem, type Resolution } from "@/core/capture/resolve";
+import { truncate } from "@/core/format";
+import { findLines } from "@/core/sessions/findLines";
+import type { Line } from "@/core/sessions/line";
+import type { ListEntry } from "@/core/sessions/listEntry";
+import { type Totals, totalsOfLines } from "@/core/sessions/totals";
+import type { Capture } from "@/stores/capture";
+import { signal } from "@/stores/preferences";
+import { itemsWithCode } from "@/stores/reading";
+import { useSessionsRevision } from "@/stores/sessions";
+import { showRemark } from "./attempt";
+import { type SessionScreen, useSessionScreen, useView } from "./useSessionScreen";
 
-export interface LineEditing {
-	line: Line;
-	type: Pick<CaptureType, "id" | "fields">;
-	texts: FieldTexts;
-	errors: FieldErrors;
-	isChanged: boolean;
-	edit(name: InputName, text: string): Edit;
-	save(): Promise<void>;
-	close(): void;
+/** What a scan in Summary looks for. */
+export interface Scanned {
+	name: string;
+	codes: string[];
 }
 
-interface Summary {
-	/** The "not counted" list, and then the lines. */
-	rows: (Miss | Line)[];
+export interface Summary {
+	screen: SessionScreen;
+	/** The list to check and all lines, or only the lines that were looked for. */
+	rows: (ListEntry | Line)[];
 	totals: Totals;
-	keys: KeyRouter;
-	editing: LineEditing | null;
-	startEditing(line: Line): void;
+	/** Of the lines that were looked for. */
+	found: Totals | null;
+	scanned: Scanned | null;
+	showAll(): void;
 }
 
-export function useSummary({ typeId }: Session, sheet: Sheet): Summary {
-	const revision = useSessionsRevision();
-	const contents = useMemo(
-		() => ({ revision, rows: [...sheet.misses(), ...sheet.lines()], totals: sheet.totals() }),
-		[sheet, revision],
-	);
-	const configured = useAccount(({ settings }) =>
-		settings?.captureTypes.find(({ id }) => id === typeId),
-	);
-	const [draft] = useState(() => new Draft());
-	const [texts, setTexts] = useState(draft.texts);
-	const [errors, setErrors] = useState<FieldErrors>({});
-	const [line, setLine] = useState<Line | null>(null);
-	const [keys] = useState(() => {
-		const refuse = (text: string): void => {
-			void refuseReadInSummary(sheet, text);
-			showProblem("Not counted: go back from Summary to scan");
-		};
-		return new KeyRouter({
-			onUnfinished: refuse,
-			onEnd(_name, ending) {
-				if (!ending?.isSure) return;
-				draft.revert(ending.bursts[0].edits);
-				setTexts(draft.texts);
-				refuse(ending.bursts[0].text);
-			},
-		});
-	});
+const NO_CODES: string[] = [];
 
-	function startEditing(chosen: Line): void {
-		draft.set(textsOf(chosen));
-		setTexts(draft.texts);
-		setErrors({});
-		setLine(chosen);
-	}
+function scannedBy(resolution: Resolution): Scanned {
+	if (!namesCatalogueItem(resolution))
+		return { name: truncate(resolution.code, 60), codes: [resolution.code] };
+	const items = resolution.matches.map(({ item }) => item);
+	return { name: items[0].description, codes: items.map(({ code }) => code) };
+}
 
-	function close(): void {
-		setLine(null);
-		keys.focusScanner();
-	}
+/** A typed barcode finds its item's lines, though they are kept under another code. */
+function useCodesOf(query: string): string[] {
+	const [answer, setAnswer] = useState({ query: "", codes: NO_CODES });
+	useEffect(() => {
+		let isWanted = true;
+		itemsWithCode(query)
+			.catch(() => [])
+			.then(
+				(items) =>
+					isWanted &&
+					items.length > 0 &&
+					setAnswer({ query, codes: items.map(({ code }) => code) }),
+			);
+		return () => void (isWanted = false);
+	}, [query]);
+	return answer.query === query ? answer.codes : NO_CODES;
+}
 
-	const editing: LineEditing | null = line && {
-		line,
-		type: { id: typeId, fields: editableFields(line, configured) },
-		texts,
-		errors,
-		isChanged: FIELD_NAMES.some((name) => texts[name] !== textsOf(line)[name]),
-		close,
-		edit(name, text) {
-			const edit = { name, text };
-			draft.land(edit);
-			setTexts(draft.texts);
-			return edit;
-		},
-		async save() {
-			const outcome = editedLine(line, texts, { typeId, monthFirst });
-			if ("errors" in outcome) return setErrors(outcome.errors);
-			await saveLine(sheet, outcome.line);
-			close();
-		},
+export function useSummary(capture: Capture): Summary {
+	const { flow, lines, view } = capture;
+	const [lastScan, setLastScan] = useState<Scanned | null>(null);
+	const showAll = (): void => {
+		setLastScan(null);
+		flow.edit("search", "");
 	};
-	return { ...contents, keys, editing, startEditing };
+	const screen = useSessionScreen(capture, () => {
+		function goToLines(resolution: Resolution): void {
+			const scanned = scannedBy(resolution);
+			flow.edit("search", "");
+			setLastScan(scanned);
+			signal(
+				scanned.codes.some((code) => lines.index.holding(code).lines.length > 0)
+					? "waiting"
+					: "problem",
+			);
+			if (view.getState().cardKind === "editor") showRemark("A scan in Summary adds nothing");
+		}
+		return {
+			onEnd: (name, candidates) => void flow.enter(name, candidates, goToLines),
+			onUnfinished: (text) =>
+				void flow.enter(null, { bursts: [{ text, edits: [] }], isSure: true }, goToLines),
+		};
+	});
+	useEffect(() => {
+		flow.edit("search", "");
+		return () => void flow.send({ kind: "cancelEdit" });
+	}, [flow]);
+
+	const query = useView(capture, ({ texts }) => texts.search.trim());
+	const scanned = query === "" ? lastScan : null;
+	const typedCodes = useCodesOf(query);
+	const codes = scanned?.codes ?? typedCodes;
+	const isFocused = useIsFocused();
+	const revision = useSessionsRevision((latest) => isFocused && latest);
+	const all = useMemo(
+		() => ({
+			revision,
+			entries: lines.entries(),
+			lines: lines.lines(),
+			totals: totalsOfLines(lines.index.all),
+		}),
+		[lines, revision],
+	);
+	const listed = useMemo(() => {
+		const matching = findLines(all.lines, query, codes);
+		return matching === all.lines
+			? { rows: [...all.entries, ...all.lines], found: null }
+			: { rows: matching, found: totalsOfLines(matching) };
+	}, [all, query, codes]);
+	return { screen, ...listed, totals: all.totals, scanned, showAll };
 }

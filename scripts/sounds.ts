@@ -1,5 +1,5 @@
 import fs from "node:fs";
-import type { Signal } from "@/core/capture/view";
+import type { Signal } from "@/core/capture/machine/state";
 
 const RATE = 22_050;
 

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from "zustand";
 import type { CaptureType, Settings } from "@/core/account/settings";
-import type { CaptureRules } from "@/core/capture/desk";
-import { CaptureFlow } from "@/core/capture/flow";
-import type { Sheet } from "@/core/capture/sheet";
-import type { CaptureView } from "@/core/capture/view";
+import { CaptureFlow, type FlowView } from "@/core/capture/flow";
+import type { CaptureRules } from "@/core/capture/machine/state";
+import type { Session } from "@/core/sessions/session";
+import type { SessionLines } from "@/core/sessions/sessionLines";
 import { clock, monthFirst } from "@/device/system";
 import { useAccount } from "./account";
 import { signal } from "./preferences";
@@ -11,38 +11,67 @@ import { lookUp, readingRules } from "./reading";
 import { sessions } from "./sessions";
 import { captureBlock } from "./standing";
 
+/** A session's capture. Its Capture and Summary screens share it, and so share one Undo. */
 export interface Capture {
 	sessionId: string;
-	sheet: Sheet;
+	lines: SessionLines;
 	flow: CaptureFlow;
-	view: StoreApi<CaptureView>;
+	view: StoreApi<FlowView>;
+	/** For a screen to call when it opens. Gives what to call when it closes. */
+	attach(): () => void;
 }
 
-function rulesFor(opened: CaptureType, companyId: string): CaptureRules {
-	const { settings } = useAccount.getState();
-	const own = settings?.company.id === companyId ? settings : null;
-	return {
-		type: own?.captureTypes.find(({ id }) => id === opened.id) ?? opened,
-		...readingRules(),
-		monthFirst,
-		blocked: captureBlock(companyId),
+const captures = new WeakMap<SessionLines, Capture>();
+
+/** The type's latest settings, or the last known ones once the company or the type has gone. */
+function rulesSource({ typeId, companyId, filePrefix }: Session): () => CaptureRules {
+	let type: CaptureType = {
+		id: typeId,
+		enabled: false,
+		fields: { qty: true, note: false, lot: false, expiry: false },
+		allowUnknown: false,
+		repeatAdds: true,
+		filePrefix,
 	};
+	return () => {
+		const { settings } = useAccount.getState();
+		const own = settings?.company.id === companyId ? settings : null;
+		type = own?.captureTypes.find(({ id }) => id === typeId) ?? type;
+		return { type, ...readingRules(), monthFirst, blocked: captureBlock(companyId) };
+	};
+}
+
+function createCapture(session: Session, lines: SessionLines): Capture {
+	const show = (): void => view.setState(flow.view(), true);
+	const rules = rulesSource(session);
+	const flow: CaptureFlow = new CaptureFlow(
+		{ lines, rules, lookUp, clock, signal, onChange: show },
+		session.reference,
+	);
+	const view = createStore<FlowView>(() => flow.view());
+	let screens = 0;
+	function attach(): () => void {
+		if (screens++ === 0) void flow.send({ kind: "open" });
+		const stopWatching = useAccount.subscribe(show);
+		return () => {
+			screens--;
+			stopWatching();
+		};
+	}
+	return { sessionId: session.id, lines, flow, view, attach };
+}
+
+/** Null once the session has been sent or deleted. */
+export function captureOf(sessionId: string): Capture | null {
+	const [session, lines] = [sessions.get(sessionId), sessions.linesOf(sessionId)];
+	if (!session || !lines || session.file) return null;
+	if (!captures.has(lines)) captures.set(lines, createCapture(session, lines));
+	return captures.get(lines)!;
 }
 
 /** Resumes the type's open session, or starts one. */
 export function openCapture(type: CaptureType, { company, device }: Settings): Capture {
 	const userId = useAccount.getState().grant?.userId ?? "";
 	const owner = { companyId: company.id, companyName: company.name, deviceId: device.id, userId };
-	const sessionId = sessions.openFor(type, owner).id;
-	const sheet = sessions.sheet(sessionId)!;
-	const flow: CaptureFlow = new CaptureFlow({
-		sheet,
-		clock,
-		signal,
-		rules: () => rulesFor(type, company.id),
-		lookUp,
-		onView: (latest) => view.setState(latest),
-	});
-	const view = createStore<CaptureView>(() => flow.view());
-	return { sessionId, sheet, flow, view };
+	return captureOf(sessions.openFor(type, owner).id)!;
 }

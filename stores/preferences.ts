@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import type { Signal } from "@/core/capture/view";
+import type { Signal } from "@/core/capture/machine/state";
 import { loadStored, saveStored } from "@/core/stored";
 import { keyValues } from "@/device/keyValues";
 import { giveSignal, giveTapHaptic } from "@/device/signals";

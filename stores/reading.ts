@@ -15,15 +15,15 @@ export function readingRules(): ReadingRules {
 	};
 }
 
+/** The items that a read of this text would count. */
+export async function itemsWithCode(text: string): Promise<Item[]> {
+	if (text.trim() === "") return [];
+	const read = await resolveRead({ text, source: "manual" }, readingRules(), lookUp, clock());
+	return namesCatalogueItem(read) ? read.matches.map(({ item }) => item) : [];
+}
+
 /** A whole code finds what a read of it would, so a scale or GS1 label can be looked up too. */
 export async function findItems(request: SearchRequest): Promise<Item[]> {
 	const found = await catalogue.search(request);
-	if (found.length > 0 || request.query.trim() === "") return found;
-	const read = await resolveRead(
-		{ text: request.query, source: "manual" },
-		readingRules(),
-		lookUp,
-		clock(),
-	);
-	return namesCatalogueItem(read) ? read.matches.map(({ item }) => item) : [];
+	return found.length > 0 ? found : itemsWithCode(request.query);
 }

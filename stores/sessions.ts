@@ -1,12 +1,11 @@
 import { create } from "zustand";
-import { type Line, type Miss, NO_TOTALS, type Totals } from "@/core/capture/line";
-import type { Sheet } from "@/core/capture/sheet";
-import { truncate } from "@/core/format";
-import type { Session } from "@/core/sessions/session";
+import type { EntryCounts } from "@/core/sessions/listEntry";
+import { type Session, tidyReference } from "@/core/sessions/session";
 import { Sessions } from "@/core/sessions/sessions";
+import { type Totals, totalsOfLines } from "@/core/sessions/totals";
 import { keyValues } from "@/device/keyValues";
 import { clock, newId } from "@/device/system";
-import { signal } from "./preferences";
+import { useAccount } from "./account";
 
 /** Goes up with every change to a session or a line. */
 export const useSessionsRevision = create<number>(() => 0);
@@ -19,28 +18,25 @@ export async function openSessions(): Promise<void> {
 }
 
 export function totalsOf(session: Session): Totals {
-	return session.totals ?? sessions.sheet(session.id)?.totals() ?? NO_TOTALS;
+	return session.totals ?? totalsOfLines(sessions.linesOf(session.id)?.index.all ?? []);
 }
 
-export function saveLine(sheet: Sheet, line: Line): Promise<void> {
-	return sheet.commit([{ kind: "line", line }]);
+export function entryCountsOf({ id, file, leftOver }: Session): EntryCounts {
+	return (
+		(file ? leftOver?.counts : sessions.linesOf(id)?.entryCounts) ?? { uncounted: 0, unapplied: 0 }
+	);
 }
 
-export function deleteLine(sheet: Sheet, { seq }: Line): Promise<void> {
-	return sheet.commit([{ kind: "dropLine", seq }]);
+export function useCanResume(session: Session | undefined): boolean {
+	return useAccount(
+		({ settings }) =>
+			session?.state === "open" &&
+			(settings?.captureTypes.some(({ id, enabled }) => id === session.typeId && enabled) ?? false),
+	);
 }
 
-export function dismissMisses(sheet: Sheet, misses: Miss[]): Promise<void> {
-	return sheet.commit(misses.map(({ id }) => ({ kind: "dropMiss", id })));
-}
-
-/** A read can't count while lines are being reviewed, but it must not vanish. */
-export async function refuseReadInSummary(sheet: Sheet, text: string): Promise<void> {
-	await sheet.recordMiss({
-		id: sheet.newMissId(),
-		what: truncate(text, 60),
-		why: "Scanned while Summary was open",
-		waiting: false,
-	});
-	signal("problem");
+export async function saveReference(id: string, typed: string): Promise<void> {
+	const [session, reference] = [sessions.get(id), tidyReference(typed)];
+	if (session && !session.file && session.reference !== reference)
+		await sessions.update(id, (latest) => ({ ...latest, reference }));
 }

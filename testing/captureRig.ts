@@ -19,7 +19,7 @@ export const [PASSATA, CASE, CRACKERS, CHEESE] = [
 
 export const ITEMS = [
 	wireItem(PASSATA, { description: "Passata", packs: [{ code: CASE, qty: "12" }] }),
-	wireItem(CRACKERS, { description: "Crackers", altCodes: ["77"] }),
+	wireItem(CRACKERS, { description: "Crackers", altCodes: ["77", "4711"] }),
 	wireItem(CHEESE, {
 		description: "Cheese",
 		unit: "kg",
@@ -45,7 +45,21 @@ export function openSessions(keyValues, clock = () => NOW) {
 	return Sessions.open({ keyValues, clock, newId: () => `id-${Math.random()}`, onChange() {} });
 }
 
-/** A capture flow on the real catalogue and sessions, over storage that can be made to fail. */
+/** The storage of one run of the app. Once that is killed, nothing that it still attempts happens. */
+function mortal(keyValues) {
+	let isDead = false;
+	const guard =
+		(name) =>
+		(...args) =>
+			isDead ? new Promise(() => undefined) : keyValues[name](...args);
+	const [get, set, remove, keys] = ["get", "set", "remove", "keys"].map(guard);
+	return { get, set, remove, keys, kill: () => (isDead = true) };
+}
+
+/**
+ * A capture flow on the real catalogue and sessions, over storage that can be made to fail.
+ * It needs jest's fake timers, which also are its clock.
+ */
 export async function captureRig({ type = {}, items = ITEMS, ...ruleChanges } = {}) {
 	const faults = new Faults();
 	const keyValues = memoryKeyValues(faults);
@@ -58,40 +72,63 @@ export async function captureRig({ type = {}, items = ITEMS, ...ruleChanges } = 
 		blocked: null,
 		...ruleChanges,
 	};
+	let storage;
+	const send = (kind, fields = {}) => rig.flow.send({ kind, ...fields });
 	const rig = {
 		faults,
 		keyValues,
 		rules,
 		signals: [],
-		sheet: null,
+		stored: null,
 		flow: null,
+		send,
+		/** Kills the app where it stands, and starts it again. */
 		async launch() {
+			storage?.kill();
+			jest.clearAllTimers();
 			faults.heal();
-			const sessions = await openSessions(keyValues);
-			rig.sheet = sessions.sheet(sessions.openFor(rules.type, OWNER).id);
-			rig.flow = new CaptureFlow({
-				sheet: rig.sheet,
+			const sessions = await openSessions((storage = mortal(keyValues)));
+			rig.stored = sessions.linesOf(sessions.openFor(rules.type, OWNER).id);
+			const flow = new CaptureFlow({
+				lines: rig.stored,
 				rules: () => rules,
 				lookUp: (code) => catalogue.lookUp(code),
-				clock: () => NOW,
-				signal: (signal) => rig.signals.push(signal),
-				onView() {},
+				clock: () => Date.now(),
+				signal: (signal) => rig.flow === flow && rig.signals.push(signal),
+				onChange() {},
 			});
-			await rig.flow.start();
+			rig.flow = flow;
+			await send("open");
+		},
+		/** Lets the queue run dry, and then this much time pass. */
+		async wait(ms = 0) {
+			await rig.flow.enter(null, null);
+			jest.advanceTimersByTime(ms);
+			await rig.flow.enter(null, null);
 		},
 		scan: (...codes) =>
 			Promise.all(codes.map((text) => rig.flow.read({ text, source: "scanner" }))),
 		type: (texts) => Object.entries(texts).forEach(([name, text]) => rig.flow.edit(name, text)),
+		pad: (keys) => Promise.all([...keys].map((key) => rig.flow.pressKey(key))),
+		save: () => rig.flow.saveLine(),
+		undo: () => send("undo"),
+		leave: () => send("leave"),
 		view: () => rig.flow.view(),
+		choose(label) {
+			const { cardId, question, itemView } = rig.view();
+			const choices = [...(question?.choices ?? []), itemView?.lastLot];
+			const { answer } = choices.find((choice) => choice?.label === label);
+			return send("answer", { cardId, answer });
+		},
 		lines: () =>
-			rig.sheet
+			rig.stored
 				.lines()
 				.map(({ seq, code, qty, lot, expiry, note }) =>
 					[`#${seq}`, code, qty / 1000, lot, expiry, note]
 						.filter((part) => part !== null)
 						.join(" "),
 				),
-		misses: () => rig.sheet.misses().map(({ what, why }) => `${what}: ${why}`),
+		entries: () => rig.stored.entries().map(({ title, why }) => `${title}: ${why}`),
 	};
 	await rig.launch();
 	return rig;

@@ -1,25 +1,33 @@
 import { type ReactElement, useState } from "react";
+import { KeptEntries } from "@/components/entries/KeptEntries";
 import { List } from "@/components/List";
 import { Overlay } from "@/components/Overlay";
 import { Screen } from "@/components/Screen";
 import { DeleteSessionQuestion } from "@/components/sessions/DeleteSessionQuestion";
 import { SessionRow } from "@/components/sessions/SessionRow";
-import type { Session } from "@/core/sessions/session";
 import { useSessions } from "@/hooks/useSessions";
+
+const COVERS = { delete: DeleteSessionQuestion, leftOver: KeptEntries };
 
 export default function SessionsScreen(): ReactElement {
 	const all = useSessions();
-	const [doomed, setDoomed] = useState<Session | null>(null);
-	const cover = doomed && (
-		<DeleteSessionQuestion session={doomed} onClose={() => setDoomed(null)} />
-	);
+	const [shown, setShown] = useState<{ cover: keyof typeof COVERS; id: string } | null>(null);
+	const session = shown && all.find(({ id }) => id === shown.id);
+	const Cover = shown && COVERS[shown.cover];
 	return (
-		<Overlay cover={cover}>
+		<Overlay cover={Cover && session && <Cover session={session} onClose={() => setShown(null)} />}>
 			<Screen isTab title="Sessions">
 				<List
 					data={all}
 					keyExtractor={({ id }) => id}
-					renderItem={({ item }) => <SessionRow session={item} onDelete={() => setDoomed(item)} />}
+					renderItem={({ item }) => (
+						<SessionRow
+							key={item.id}
+							session={item}
+							onDelete={() => setShown({ cover: "delete", id: item.id })}
+							onShowLeftOver={() => setShown({ cover: "leftOver", id: item.id })}
+						/>
+					)}
 					empty="No sessions yet. Choose a capture type on Home to start one."
 				/>
 			</Screen>

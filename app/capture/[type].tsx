@@ -1,16 +1,78 @@
-import { Redirect, useLocalSearchParams } from "expo-router";
+import { useKeepAwake } from "expo-keep-awake";
+import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
+import { CaptureBody } from "@/components/capture/CaptureBody";
+import { CaptureSearch } from "@/components/capture/CaptureSearch";
+import { LineCount } from "@/components/capture/LineCount";
+import { Column } from "@/components/Column";
+import { OpenEntries } from "@/components/entries/OpenEntries";
+import { IconButton } from "@/components/IconButton";
+import { Notice } from "@/components/Notice";
+import { Overlay } from "@/components/Overlay";
+import { ScannerInput } from "@/components/scanner/ScannerInput";
+import { Screen } from "@/components/Screen";
+import { goHome } from "@/hooks/goHome";
+import { useCapture } from "@/hooks/useCapture";
+import { useView } from "@/hooks/useSessionScreen";
 import { useAccount } from "@/stores/account";
-import { CaptureScreen } from "@/components/capture/CaptureScreen";
+import { type Capture, openCapture } from "@/stores/capture";
+import { useCaptureBlock } from "@/stores/standing";
+
+interface CaptureScreenProps {
+	capture: Capture;
+	companyId: string;
+}
+
+function CaptureScreen({ capture, companyId }: CaptureScreenProps): ReactElement {
+	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+	const { screen, cover, setCover } = useCapture(capture);
+	const title = useView(capture, ({ typeName }) => typeName);
+	const blocked = useCaptureBlock(companyId);
+
+	async function openSummary(): Promise<void> {
+		await capture.flow.send({ kind: "leave" });
+		router.navigate(`/summary/${capture.sessionId}`);
+	}
+
+	const covers = {
+		search: <CaptureSearch screen={screen} onClose={() => setCover(null)} />,
+		entries: <OpenEntries screen={screen} canPutBack={!blocked} onClose={() => setCover(null)} />,
+	};
+	return (
+		<>
+			<Overlay cover={cover && covers[cover]}>
+				<Screen
+					title={title}
+					subtitle={<LineCount capture={capture} />}
+					onTitlePress={() => setCover("entries")}
+					onBack={goHome}
+					action={
+						<IconButton testID="open-summary" icon="check" label="Summary" onPress={openSummary} />
+					}
+				>
+					{blocked ? (
+						<Column>
+							<Notice size="title">{blocked}</Notice>
+						</Column>
+					) : (
+						<CaptureBody screen={screen} onSearch={() => setCover("search")} />
+					)}
+				</Screen>
+			</Overlay>
+			<ScannerInput keys={screen.keys} />
+		</>
+	);
+}
 
 export default function CaptureRoute(): ReactElement {
 	const { type: typeId } = useLocalSearchParams<{ type: string }>();
-	const settings = useAccount((account) => account.settings);
-	const latest = settings?.captureTypes.find(({ id }) => id === typeId);
 	// A type that is switched off meanwhile stays open: the operator may be scanning, and not looking.
-	const [opened] = useState(latest?.enabled && settings ? { type: latest, settings } : null);
-	if (!opened) return <Redirect href="/" />;
-	const type =
-		settings?.company.id === opened.settings.company.id ? (latest ?? opened.type) : opened.type;
-	return <CaptureScreen type={type} settings={opened.settings} />;
+	const [opened] = useState(() => {
+		const { settings } = useAccount.getState();
+		const type = settings?.captureTypes.find(({ id, enabled }) => id === typeId && enabled);
+		return (
+			settings && type && { capture: openCapture(type, settings), companyId: settings.company.id }
+		);
+	});
+	return opened ? <CaptureScreen {...opened} /> : <Redirect href="/" />;
 }

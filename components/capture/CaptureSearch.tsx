@@ -1,41 +1,55 @@
 import type { ReactElement } from "react";
-import type { KeyRouter } from "@/components/scanner/KeyRouter";
+import { AppText } from "@/components/AppText";
 import { ScannerSafeField } from "@/components/scanner/ScannerSafeField";
 import { Screen } from "@/components/Screen";
 import { ItemRow } from "@/components/search/ItemRow";
 import { SearchPanel } from "@/components/search/SearchPanel";
-import type { CaptureFlow } from "@/core/capture/flow";
+import { formatNumber } from "@/core/capture/fields/quantity";
+import { packSearchedFor } from "@/core/capture/searchPick";
+import { formatHolding } from "@/core/capture/view/lineText";
 import type { Item } from "@/core/catalogue/item";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { type SessionScreen, useView } from "@/hooks/useSessionScreen";
 
 interface CaptureSearchProps {
-	flow: CaptureFlow;
-	keys: KeyRouter;
+	screen: SessionScreen;
 	onClose(): void;
 }
 
-/** For loose goods and torn labels. */
-export function CaptureSearch({ flow, keys, onClose }: CaptureSearchProps): ReactElement {
+/** For loose goods and torn labels, and for "Did I count this?". */
+export function CaptureSearch({ screen, onClose }: CaptureSearchProps): ReactElement {
 	useHardwareBack(onClose);
-	function pick(item: Item): void {
-		void flow.pick(item);
-		onClose();
+	const { flow, keys, lines } = screen;
+	const [query, type] = useView(screen, (view) => [view.texts.search, view.type] as const);
+
+	function renderItem(item: Item): ReactElement {
+		const held = formatHolding(lines.index.holding(item.code), type);
+		const pack = packSearchedFor(item, query);
+		const pick = (): void => {
+			void flow.pick(item, query);
+			onClose();
+		};
+		return (
+			<ItemRow item={item} onPress={pick}>
+				{pack && <AppText>Case of {formatNumber(pack.qty)}</AppText>}
+				{held && <AppText tone="saved">In this session: {held}</AppText>}
+			</ItemRow>
+		);
 	}
+
 	return (
 		<Screen covers title="Search" onBack={onClose}>
 			<SearchPanel
-				renderInput={({ onChangeText, ...input }) => (
+				query={query}
+				renderInput={(input) => (
 					<ScannerSafeField
 						{...input}
 						keys={keys}
-						name="code"
-						onEdit={(name, text) => {
-							onChangeText(text);
-							return { name, text };
-						}}
+						name="search"
+						onEdit={(name, text) => flow.edit(name, text)}
 					/>
 				)}
-				renderItem={(item) => <ItemRow item={item} onPress={() => pick(item)} />}
+				renderItem={renderItem}
 			/>
 		</Screen>
 	);

@@ -1,69 +1,47 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
-import { fieldLooks } from "@/components/fieldLooks";
+import { CardField } from "@/components/fields/CardField";
 import { IconButton } from "@/components/IconButton";
-import type { KeyRouter } from "@/components/scanner/KeyRouter";
-import {
-	ScannerSafeField,
-	type ScannerSafeFieldProps,
-} from "@/components/scanner/ScannerSafeField";
-import type { CaptureType } from "@/core/account/settings";
-import type { InputName } from "@/core/capture/draft";
-import type { Capture } from "@/stores/capture";
+import type { CardInput } from "@/core/capture/inputs";
+import { type SessionScreen, useView } from "@/hooks/useSessionScreen";
 
-const WIDTHS: Record<InputName, number> = { qty: 2, code: 4, lot: 3, expiry: 4, note: 3 };
+const WIDTHS: Record<CardInput, number> = { qty: 7, code: 9, lot: 8, expiry: 9, note: 6 };
 
 interface FieldsProps {
-	capture: Capture;
-	type: CaptureType;
-	keys: KeyRouter;
-	padTarget: InputName;
+	screen: SessionScreen;
 }
 
-/** The first field shares a row with the typed code, and the others have the next. */
-export function Fields({
-	capture: { flow, view },
-	type,
-	keys,
-	padTarget,
-}: FieldsProps): ReactElement {
-	const { texts, errors, qtyHint } = useStore(view);
-	const common = (name: InputName): Omit<ScannerSafeFieldProps, "label"> => ({
-		keys,
-		name,
-		value: texts[name],
-		isMarked: name === padTarget,
-		onEdit: flow.edit.bind(flow),
-	});
-	const [first, ...others] = fieldLooks(type).map(({ name, ...look }, at) => (
-		<ScannerSafeField
+/** The job's own number shares a row with the typed code, and the other fields have the next. */
+export function Fields({ screen }: FieldsProps): ReactElement {
+	const names = useView(screen, ({ fields }) => fields);
+	const hasCode = useView(screen, ({ texts }) => texts.code !== "");
+	const [first, ...others] = names.map((name, at) => (
+		<CardField
 			key={name}
-			{...look}
-			{...common(name)}
-			{...(name === "qty" && { placeholder: qtyHint, showSoftInputOnFocus: false })}
+			screen={screen}
+			name={name}
+			hasPad
 			size={at === 0 ? "input" : "body"}
-			isInvalid={name in errors}
 			style={{ flex: WIDTHS[name] }}
 		/>
 	));
-	const submit = texts.code !== "" && (
+	const submit = hasCode && (
 		<IconButton
 			icon="arrow-forward"
 			size={24}
 			label="Read this code"
-			onPress={() => keys.end("code", Infinity)}
+			onPress={() => screen.keys.end("code", Infinity)}
 		/>
 	);
 	return (
 		<View style={styles.rows}>
 			<View style={styles.row}>
 				{first}
-				<ScannerSafeField
-					{...common("code")}
-					label="Type a code"
-					size="title"
-					enterKeyHint="go"
+				<CardField
+					screen={screen}
+					name="code"
+					hasPad
+					size="body"
 					trailing={submit}
 					style={{ flex: WIDTHS.code }}
 				/>
@@ -74,6 +52,6 @@ export function Fields({
 }
 
 const styles = StyleSheet.create({
-	rows: { gap: 2 },
-	row: { flexDirection: "row", gap: 12 },
+	rows: { gap: 2, paddingTop: 4 },
+	row: { flexDirection: "row", alignItems: "flex-end", gap: 12 },
 });

@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
+import { isStrayTap } from "@/components/doubleTap";
 import { FIXED_ROW_SCALE } from "@/components/theme";
 import { CAMERA_OFF } from "@/hooks/useCameraAccess";
 import type { HeldCamera } from "@/hooks/useHeldCamera";
@@ -13,6 +14,7 @@ interface HoldToScanProps {
 
 /** A plain responder: Pressable delays both ends of a short press, and lets go when the thumb drifts. */
 export function HoldToScan({ camera, height }: HoldToScanProps): ReactElement {
+	const view = useRef<View>(null);
 	const { ink, muted } = usePalette();
 	const words = camera.isDenied ? CAMERA_OFF : camera.onFrame ? "Aim at the code" : "Hold to scan";
 	const fill = camera.isDenied
@@ -20,13 +22,14 @@ export function HoldToScan({ camera, height }: HoldToScanProps): ReactElement {
 		: { borderColor: ink, backgroundColor: camera.onFrame ? muted : ink };
 	return (
 		<View
+			ref={view}
 			testID="scan-hold"
 			accessible
 			accessibilityRole="button"
 			accessibilityLabel={words}
 			accessibilityHint={camera.isDenied ? undefined : "Double-tap and hold to run the camera"}
 			tabIndex={-1}
-			onStartShouldSetResponder={() => true}
+			onStartShouldSetResponder={(event) => !isStrayTap(event, view.current)}
 			onResponderTerminationRequest={() => false}
 			onResponderGrant={camera.press}
 			onResponderRelease={camera.release}

@@ -1,60 +1,66 @@
-import { type ReactElement, useEffect, useRef } from "react";
-import { ScrollView } from "react-native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "@/components/AppText";
-import { ExpiryEcho } from "@/components/ExpiryEcho";
+import { QuestionBlock } from "@/components/fields/QuestionBlock";
 import { ItemFacts } from "@/components/ItemFacts";
 import { Notice } from "@/components/Notice";
-import { ItemRow } from "@/components/search/ItemRow";
-import { truncate } from "@/core/format";
-import type { Capture } from "@/stores/capture";
-import { CARD_SIZES, type CardSizes } from "./cardSizes";
-import { Tally } from "./Tally";
+import type { Choice } from "@/core/capture/view/question";
+import type { SessionScreen } from "@/hooks/useSessionScreen";
+import { Figures } from "./Figures";
+import type { CardSizes } from "./layout";
+import { LineDetails } from "./LineDetails";
 
 interface ItemCardProps {
-	capture: Capture;
+	screen: SessionScreen;
 	sizes: CardSizes;
 }
 
-/** The read on screen. What needs the operator comes first, and what is only good to know comes last. */
-export function ItemCard({ capture: { flow, view }, sizes }: ItemCardProps): ReactElement {
-	const { card, problem, waiting, remark, errors, texts } = useStore(view);
-	const scroller = useRef<ScrollView>(null);
-	useEffect(
-		() => scroller.current?.scrollTo({ y: 0, animated: false }),
-		[card?.code, problem, waiting],
-	);
-	const size = sizes.message;
-	const isCompact = sizes === CARD_SIZES.compact;
-	const isBlank = !card && !problem && !waiting && !remark;
+/** Whose the fields are. What needs the operator comes first, and what is only good to know comes last. */
+export function ItemCard({ screen, sizes }: ItemCardProps): ReactElement {
+	const view = useStore(screen.view);
+	const { cardId, title, itemView, typedAhead, question, prompt, problem, remark, errors } = view;
+	const choose = ({ answer }: Choice): Promise<void> =>
+		screen.press({ kind: "answer", cardId, answer });
 	return (
-		<ScrollView
-			ref={scroller}
-			testID="item-card"
-			keyboardShouldPersistTaps="always"
-			contentContainerStyle={{ gap: sizes.gap, paddingVertical: sizes.gap }}
-		>
-			<Notice size={size}>{[problem, ...Object.values(errors)].filter(Boolean).join("\n")}</Notice>
-			<Notice size={size} tone="ink">
-				{waiting ?? remark}
+		<View testID="item-card" style={{ gap: sizes.gap, paddingVertical: sizes.gap }}>
+			<Notice size={sizes.message}>{problem}</Notice>
+			<Notice tone="ink" numberOfLines={2}>
+				{remark}
 			</Notice>
-			{isBlank && (
-				<AppText size={size} tone="muted">
-					Scan an item: each read is saved at once. To change its quantity, type the number after
-					the read.
+			<AppText testID="card-title" size={sizes.name} numberOfLines={2}>
+				{title}
+			</AppText>
+			{!itemView && typedAhead && (
+				<AppText
+					testID="typed-ahead"
+					size={typedAhead.length > 9 ? sizes.longFigure : sizes.figure}
+				>
+					{typedAhead}
 				</AppText>
 			)}
-			{card && (
-				<AppText size={sizes.name} numberOfLines={isCompact ? 2 : 3}>
-					{card.item?.description || truncate(card.code, 80)}
+			<Notice size={sizes.message}>{Object.values(errors).join("\n")}</Notice>
+			{question && <QuestionBlock question={question} size={sizes.question} onChoose={choose} />}
+			{itemView && (
+				<Figures
+					view={view}
+					itemView={itemView}
+					sizes={sizes}
+					onRecount={(seq) => screen.press(() => screen.flow.recall(seq, "recount"))}
+				/>
+			)}
+			{prompt && !question && (
+				<AppText
+					size={itemView ? "body" : sizes.message}
+					tone={prompt.isUrgent ? "problem" : itemView ? "ink" : "muted"}
+				>
+					{prompt.text}
 				</AppText>
 			)}
-			{card?.choices.map((item) => (
-				<ItemRow key={item.code} item={item} onPress={() => flow.choose(item)} />
-			))}
-			{card && <Tally card={card} sizes={sizes} />}
-			<ExpiryEcho text={texts.expiry} />
-			{card?.item && <ItemFacts item={card.item} isCompact={isCompact} />}
-		</ScrollView>
+			{itemView && <LineDetails itemView={itemView} texts={view.texts} onChoose={choose} />}
+			{itemView?.item && (
+				<ItemFacts item={itemView.item} type={view.type} isCompact={sizes.isCompact} />
+			)}
+		</View>
 	);
 }

@@ -2,30 +2,38 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { FIXED_ROW_SCALE } from "@/components/theme";
-import type { Sheet } from "@/core/capture/sheet";
-import { pluralise, formatCount } from "@/core/format";
-import { useSessionsRevision } from "@/stores/sessions";
+import { formatCount, pluralise } from "@/core/format";
+import { formatEntryCounts } from "@/core/sessions/listEntry";
+import { useView } from "@/hooks/useSessionScreen";
+import type { Capture } from "@/stores/capture";
 
 interface LineCountProps {
-	sheet: Sheet;
+	capture: Capture;
 }
 
-export function LineCount({ sheet }: LineCountProps): ReactElement {
-	const lines = useSessionsRevision(() => sheet.lineCount);
-	const misses = useSessionsRevision(() => sheet.settledMissCount);
+export function LineCount({ capture }: LineCountProps): ReactElement {
+	const { lineCount, ...counts } = useView(capture, (view) => ({
+		lineCount: view.lineCount,
+		...view.entryCounts,
+	}));
+	const { uncounted, unapplied } = counts;
+	const toCheck =
+		uncounted > 0 && unapplied > 0
+			? `${formatCount(uncounted + unapplied)} to check`
+			: formatEntryCounts(counts);
 	return (
 		<View style={styles.row}>
 			<AppText testID="line-count" size="label" maxFontSizeMultiplier={FIXED_ROW_SCALE}>
-				{pluralise(lines, "line")}
+				{pluralise(lineCount, "line")}
 			</AppText>
-			{misses > 0 && (
+			{toCheck !== "" && (
 				<AppText
 					testID="not-counted"
 					size="label"
 					tone="problem"
 					maxFontSizeMultiplier={FIXED_ROW_SCALE}
 				>
-					{formatCount(misses)} not counted
+					{toCheck}
 				</AppText>
 			)}
 		</View>

@@ -2,24 +2,25 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { WordButton } from "@/components/WordButton";
-import { ERASE_KEY } from "@/core/capture/flow";
+import type { CaptureFlow } from "@/core/capture/flow";
+import { ERASE_KEY } from "@/core/capture/inputs";
 
 const TALL_ROWS = ["123", "456", "789", `.0${ERASE_KEY}`];
 const SHORT_ROWS = [`12345${ERASE_KEY}`, "67890."];
 
 interface NumberPadProps {
 	isShort: boolean;
-	onKey(key: string): unknown;
+	flow: CaptureFlow;
 }
 
 /** Always there, since iOS hides its own keyboard while a Bluetooth scanner is paired. */
-export const NumberPad = memo(function NumberPad({ isShort, onKey }: NumberPadProps): ReactElement {
+export const NumberPad = memo(function NumberPad({ isShort, flow }: NumberPadProps): ReactElement {
 	return (
 		<View testID="number-pad">
 			{(isShort ? SHORT_ROWS : TALL_ROWS).map((row) => (
 				<View key={row} style={styles.row}>
 					{[...row].map((key) => {
-						const shared = { onPress: () => onKey(key), style: styles.key };
+						const shared = { onPress: () => flow.pressKey(key), style: styles.key };
 						return key === ERASE_KEY ? (
 							<IconButton key={key} icon="backspace" size={22} label="Erase" {...shared} />
 						) : (

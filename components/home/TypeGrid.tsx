@@ -57,7 +57,7 @@ export function TypeGrid({ settings, openSessions, margin }: TypeGridProps): Rea
 						</AppText>
 						{open && (
 							<AppText size="label" tone="saved">
-								Open · {pluralise(sessions.sheet(open.id)!.lineCount, "line")}
+								Open · {pluralise(sessions.linesOf(open.id)!.lineCount, "line")}
 							</AppText>
 						)}
 					</PressTarget>

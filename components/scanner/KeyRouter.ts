@@ -1,6 +1,6 @@
 import { Keyboard, type TextInput } from "react-native";
-import type { Edit, InputName } from "@/core/capture/draft";
-import { type Ending, KeyStream } from "@/core/capture/keyStream";
+import type { Edit, InputName } from "@/core/capture/inputs";
+import { type BurstCandidates, KeyStream } from "@/core/capture/keyStream";
 import { reportsKeyPresses } from "@/device/window";
 
 const UNFINISHED_AFTER_MS = 2000;
@@ -11,9 +11,11 @@ const UNKEYED_CHARACTER = /^[^ -~]$/;
 
 export interface KeyListener {
 	/** An Enter or Tab, in a field or (null) in the hidden input. */
-	onEnd(name: InputName | null, ending: Ending | null): void;
+	onEnd(name: InputName | null, candidates: BurstCandidates | null): void;
 	/** Keys that no Enter or Tab followed. */
 	onUnfinished(text: string): void;
+	/** The visible input that has the focus, if one has. */
+	onFocus(name: InputName | null): void;
 }
 
 /** Gathers the keys from all of a screen's inputs, and keeps the focus in one of them. */
@@ -26,19 +28,11 @@ export class KeyRouter {
 	private focusMoveUntil = 0;
 	private idleTimer: ReturnType<typeof setTimeout> | undefined;
 	private focusTimer: ReturnType<typeof setTimeout> | undefined;
-	private readonly watchers = new Set<() => void>();
 
 	constructor(private readonly listener: KeyListener) {}
 
 	readonly attachHiddenInput = (input: TextInput | null): void => {
 		this.hiddenInput = input;
-	};
-
-	readonly focusedField = (): InputName | null => (this.focused === "hidden" ? null : this.focused);
-
-	readonly watchFocus = (watcher: () => void): (() => void) => {
-		this.watchers.add(watcher);
-		return () => this.watchers.delete(watcher);
 	};
 
 	setActive(isActive: boolean): void {
@@ -53,7 +47,7 @@ export class KeyRouter {
 		if (!this.isActive) return;
 		if (this.focused !== "hidden") this.expectFocusMove();
 		// Android would keep a field's soft keyboard up, and type its keys into the hidden input.
-		if (this.focusedField()) Keyboard.dismiss();
+		if (this.focusedField) Keyboard.dismiss();
 		this.hiddenInput?.focus();
 		clearTimeout(this.focusTimer);
 		this.focusTimer = setTimeout(() => this.insistOnFocus(), FOCUS_MOVE_MS);
@@ -106,9 +100,9 @@ export class KeyRouter {
 
 	/** On a phone, a Tab shows only as the end of editing. So does a tap elsewhere, which ends no read. */
 	endedEditing(name: InputName | null, at: number): void {
-		const ending = Date.now() < this.focusMoveUntil ? null : this.stream.end(at);
-		if (!ending) return;
-		this.listener.onEnd(name, ending);
+		const candidates = Date.now() < this.focusMoveUntil ? null : this.stream.end(at);
+		if (!candidates) return;
+		this.listener.onEnd(name, candidates);
 		this.focusScanner();
 	}
 
@@ -125,8 +119,13 @@ export class KeyRouter {
 		if (text.trim() !== "") this.listener.onUnfinished(text);
 	}
 
+	private get focusedField(): InputName | null {
+		return this.focused === "hidden" ? null : this.focused;
+	}
+
 	private setFocused(focused: KeyRouter["focused"]): void {
+		const earlier = this.focusedField;
 		this.focused = focused;
-		this.watchers.forEach((watcher) => watcher());
+		if (this.focusedField !== earlier) this.listener.onFocus(this.focusedField);
 	}
 }

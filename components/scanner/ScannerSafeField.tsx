@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect, useRef } from "react";
-import type { TextInputChangeEvent } from "react-native";
+import { type FocusEvent, type TextInputChangeEvent, View } from "react-native";
+import { isStrayTap } from "@/components/doubleTap";
 import { UnderlinedInput, type UnderlinedInputProps } from "@/components/UnderlinedInput";
-import type { Edit, InputName } from "@/core/capture/draft";
+import type { Edit, InputName } from "@/core/capture/inputs";
 import { insertedText } from "@/core/capture/keyStream";
 import { inputsRace } from "@/device/window";
 import { keyHandlers } from "./keyHandlers";
@@ -23,9 +24,14 @@ export function ScannerSafeField({
 	name,
 	value,
 	onEdit,
+	style,
 	...rest
 }: ScannerSafeFieldProps): ReactElement {
 	const last = useRef({ text: "", at: -Infinity });
+
+	const frame = useRef<View>(null);
+	const wasTappedAstray = useRef(false);
+	const handlers = keyHandlers(keys, name);
 
 	// An input that goes while it has the focus reports no blur.
 	useEffect(() => () => keys.lostFocus(name), [keys, name]);
@@ -38,15 +44,32 @@ export function ScannerSafeField({
 		last.current = { text, at };
 	}
 
+	// No platform lets a tap on an input be refused, so the focus is handed back.
+	function onFocus(event: FocusEvent): void {
+		handlers.onFocus?.(event);
+		if (wasTappedAstray.current) keys.focusScanner();
+		wasTappedAstray.current = false;
+	}
+
 	return (
-		<UnderlinedInput
-			testID={name === "code" ? "manual-code" : `field-${name}`}
-			enterKeyHint="done"
-			{...rest}
-			{...keyHandlers(keys, name)}
-			value={value}
-			onChange={onChange}
-			onPressIn={() => keys.expectFocusMove()}
-		/>
+		<View
+			ref={frame}
+			style={style}
+			onStartShouldSetResponderCapture={(event) => {
+				wasTappedAstray.current = !rest.autoFocus && isStrayTap(event, frame.current);
+				return false;
+			}}
+		>
+			<UnderlinedInput
+				testID={name === "code" ? "manual-code" : `field-${name}`}
+				enterKeyHint="done"
+				{...rest}
+				{...handlers}
+				value={value}
+				onChange={onChange}
+				onFocus={onFocus}
+				onPressIn={() => keys.expectFocusMove()}
+			/>
+		</View>
 	);
 }

@@ -1,5 +1,5 @@
 import type { TextInputProps } from "react-native";
-import type { InputName } from "@/core/capture/draft";
+import type { InputName } from "@/core/capture/inputs";
 import { GROUP_SEPARATOR } from "@/core/codes/rawRead";
 import { reportsKeyPresses } from "@/device/window";
 import type { KeyRouter } from "./KeyRouter";

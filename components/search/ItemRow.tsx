@@ -1,18 +1,19 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { ItemFacts } from "@/components/ItemFacts";
 import { PressTarget } from "@/components/PressTarget";
+import { formatPrice } from "@/core/capture/fields/price";
 import type { Item } from "@/core/catalogue/item";
-import { formatDecimal } from "@/core/decimal";
 
 interface ItemRowProps {
 	item: Item;
 	onPress(): unknown;
 	showsFacts?: boolean;
+	children?: ReactNode;
 }
 
-export function ItemRow({ item, onPress, showsFacts }: ItemRowProps): ReactElement {
+export function ItemRow({ item, onPress, showsFacts, children }: ItemRowProps): ReactElement {
 	return (
 		<PressTarget testID="item-row" onPress={onPress} style={styles.row}>
 			<AppText size="input" numberOfLines={showsFacts ? undefined : 2}>
@@ -22,10 +23,11 @@ export function ItemRow({ item, onPress, showsFacts }: ItemRowProps): ReactEleme
 				<ItemFacts item={item} />
 			) : (
 				<AppText tone="muted">
-					{item.code} · {formatDecimal(item.salePrice, 2)}
+					{item.code} · {formatPrice(item.salePrice)}
 					{item.unit === "kg" && " per kg"}
 				</AppText>
 			)}
+			{children}
 		</PressTarget>
 	);
 }

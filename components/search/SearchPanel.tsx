@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { List } from "@/components/List";
 import { Notice } from "@/components/Notice";
@@ -8,14 +8,12 @@ import { useMargin } from "@/hooks/useMargin";
 import { SEARCH_LIMIT, useSearch } from "@/hooks/useSearch";
 
 interface SearchPanelProps {
-	renderInput(
-		props: UnderlinedInputProps & { value: string; onChangeText(text: string): void },
-	): ReactElement;
+	query: string;
+	renderInput(props: UnderlinedInputProps & { value: string }): ReactElement;
 	renderItem(item: Item, isOnly: boolean): ReactElement;
 }
 
-export function SearchPanel({ renderInput, renderItem }: SearchPanelProps): ReactElement {
-	const [query, setQuery] = useState("");
+export function SearchPanel({ query, renderInput, renderItem }: SearchPanelProps): ReactElement {
 	const { items, failure, answered } = useSearch(query);
 	const hint = "Type words of the description, in any order, or part of a code.";
 	return (
@@ -25,7 +23,6 @@ export function SearchPanel({ renderInput, renderItem }: SearchPanelProps): Reac
 					testID: "search-query",
 					label: "Words or code",
 					value: query,
-					onChangeText: setQuery,
 					autoFocus: true,
 					enterKeyHint: "search",
 				})}

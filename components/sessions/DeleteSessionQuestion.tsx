@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 import { Confirmation } from "@/components/Confirmation";
 import { CAPTURE_TYPE_NAMES } from "@/core/capture/captureTypes";
 import { pluralise } from "@/core/format";
+import { formatEntryCounts } from "@/core/sessions/listEntry";
 import type { Session } from "@/core/sessions/session";
 import { deleteSession } from "@/stores/exports";
-import { totalsOf } from "@/stores/sessions";
+import { entryCountsOf, totalsOf } from "@/stores/sessions";
 
 interface DeleteSessionQuestionProps {
 	session: Session;
@@ -15,11 +16,14 @@ export function DeleteSessionQuestion({
 	session,
 	onClose,
 }: DeleteSessionQuestionProps): ReactElement {
-	const { lines } = totalsOf(session);
+	const contents = [
+		pluralise(totalsOf(session).lines, "line"),
+		formatEntryCounts(entryCountsOf(session)),
+	];
 	return (
 		<Confirmation
 			isTab
-			question={`Delete this ${CAPTURE_TYPE_NAMES[session.typeId]} session with ${pluralise(lines, "line")}?`}
+			question={`Delete this ${CAPTURE_TYPE_NAMES[session.typeId]} session with ${contents.filter(Boolean).join(" and ")}?`}
 			detail={
 				session.state === "sent"
 					? "Its file has been delivered, and the backup copy stays."

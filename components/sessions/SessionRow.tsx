@@ -4,31 +4,36 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { WordButton } from "@/components/WordButton";
 import { CAPTURE_TYPE_NAMES } from "@/core/capture/captureTypes";
-import { formatTotals } from "@/core/capture/line";
 import { formatMoment } from "@/core/format";
+import { formatEntryCounts } from "@/core/sessions/listEntry";
 import type { Session } from "@/core/sessions/session";
+import { formatTotals } from "@/core/sessions/totals";
 import { useAccount } from "@/stores/account";
-import { totalsOf } from "@/stores/sessions";
+import { entryCountsOf, totalsOf, useCanResume } from "@/stores/sessions";
 
 const STATE_WORDS = { open: "Open", closed: "Closed, not sent", queued: "Queued", sent: "Sent" };
 
 interface SessionRowProps {
 	session: Session;
 	onDelete(): void;
+	onShowLeftOver(): void;
 }
 
-export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement {
-	const { id, typeId, state, startedAt, companyId, companyName } = session;
+export function SessionRow({ session, onDelete, onShowLeftOver }: SessionRowProps): ReactElement {
+	const { id, typeId, state, startedAt, companyId, companyName, reference, leftOver } = session;
 	const settings = useAccount((account) => account.settings);
 	const isOwn = companyId === settings?.company.id;
-	const canResume =
-		state === "open" && settings?.captureTypes.some((type) => type.id === typeId && type.enabled);
+	const canResume = useCanResume(session);
+	const toCheck = formatEntryCounts(entryCountsOf(session));
 	return (
 		<View testID="session-row" style={styles.row}>
-			<AppText size="input">{CAPTURE_TYPE_NAMES[typeId]}</AppText>
+			<AppText size="input">
+				{[CAPTURE_TYPE_NAMES[typeId], reference].filter(Boolean).join(" · ")}
+			</AppText>
 			<AppText tone={state === "sent" ? "saved" : "ink"}>
 				{STATE_WORDS[state]} · {formatTotals(totalsOf(session))}
 			</AppText>
+			{toCheck !== "" && <AppText tone="problem">{toCheck}</AppText>}
 			<AppText tone="muted">
 				{isOwn ? formatMoment(startedAt) : `${formatMoment(startedAt)} · ${companyName}`}
 			</AppText>
@@ -47,6 +52,7 @@ export function SessionRow({ session, onDelete }: SessionRowProps): ReactElement
 						onPress={() => router.navigate(`/summary/${id}`)}
 					/>
 				)}
+				{leftOver && <WordButton word="Show list" size="title" onPress={onShowLeftOver} />}
 				{state !== "queued" && <WordButton word="Delete" size="title" onPress={onDelete} />}
 			</View>
 		</View>

@@ -1,31 +1,35 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { Actions } from "@/components/Actions";
 import { AppText } from "@/components/AppText";
 import { Column } from "@/components/Column";
 import { Confirmation } from "@/components/Confirmation";
-import { ExpiryEcho } from "@/components/ExpiryEcho";
-import { fieldLooks } from "@/components/fieldLooks";
+import { CardField } from "@/components/fields/CardField";
+import { ExpiryEcho } from "@/components/fields/ExpiryEcho";
+import { QuestionBlock } from "@/components/fields/QuestionBlock";
 import { Notice } from "@/components/Notice";
-import type { KeyRouter } from "@/components/scanner/KeyRouter";
-import { ScannerSafeField } from "@/components/scanner/ScannerSafeField";
 import { Screen } from "@/components/Screen";
 import { WordButton } from "@/components/WordButton";
-import { nameOf } from "@/core/capture/line";
+import type { Line } from "@/core/sessions/line";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
-import type { LineEditing } from "@/hooks/useSummary";
+import type { SessionScreen } from "@/hooks/useSessionScreen";
 
 interface LineEditorProps {
-	editing: LineEditing;
-	keys: KeyRouter;
-	onDelete(): void;
+	screen: SessionScreen;
+	onDelete(line: Line): void;
 }
 
-export function LineEditor({ editing, keys, onDelete }: LineEditorProps): ReactElement {
-	const { line, type, texts, errors, isChanged, edit, save, close } = editing;
+export function LineEditor({ screen, onDelete }: LineEditorProps): ReactElement | null {
+	const { cardId, title, itemView, fields, texts, errors, question, prompt, isUnstored } = useStore(
+		screen.view,
+	);
 	const [isLeaving, setIsLeaving] = useState(false);
-	const leave = (): void => (isChanged ? setIsLeaving(true) : close());
+	const close = (): Promise<void> => screen.press({ kind: "cancelEdit" });
+	const leave = (): void => (isUnstored ? setIsLeaving(true) : void close());
 	useHardwareBack(leave);
+	const line = itemView?.line;
+	if (!line) return null;
 	if (isLeaving) {
 		return (
 			<Confirmation
@@ -39,22 +43,26 @@ export function LineEditor({ editing, keys, onDelete }: LineEditorProps): ReactE
 	return (
 		<Screen covers title={`Line ${line.seq}`} onBack={leave}>
 			<Column>
-				<AppText size="input">{nameOf(line)}</AppText>
-				{fieldLooks(type).map(({ name, ...look }) => (
+				<AppText size="input">{title}</AppText>
+				{question && (
+					<QuestionBlock
+						question={question}
+						size="title"
+						onChoose={({ answer }) => screen.press({ kind: "answer", cardId, answer })}
+					/>
+				)}
+				{fields.map((name) => (
 					<View key={name}>
-						<ScannerSafeField
-							{...look}
-							keys={keys}
-							name={name}
-							value={texts[name]}
-							onEdit={edit}
-							isInvalid={name in errors}
-						/>
-						<Notice>{errors[name]}</Notice>
+						<CardField screen={screen} name={name} />
+						<Notice>{errors[name] ?? (name === "qty" ? prompt?.text : null)}</Notice>
 						{name === "expiry" && <ExpiryEcho text={texts.expiry} />}
 					</View>
 				))}
-				<WordButton testID="save-line" word="Save line" onPress={save} />
+				<WordButton
+					testID="save-line"
+					word="Save line"
+					onPress={() => screen.press({ kind: "saveLine" })}
+				/>
 			</Column>
 			<Actions>
 				<WordButton
@@ -62,7 +70,7 @@ export function LineEditor({ editing, keys, onDelete }: LineEditorProps): ReactE
 					word="Delete"
 					size="input"
 					tone="problem"
-					onPress={onDelete}
+					onPress={() => onDelete(line)}
 				/>
 			</Actions>
 		</Screen>

@@ -26,6 +26,9 @@ export const captureTypeSchema = z.object({
 	allowUnknown: z.boolean(),
 	repeatAdds: z.boolean().default(true),
 	filePrefix: z.string(),
+	/** Both are shown unless they are false. */
+	showStock: z.boolean().optional(),
+	showCost: z.boolean().optional(),
 });
 
 export const weightRuleSchema = z.object({

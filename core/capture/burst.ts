@@ -1,4 +1,4 @@
-import type { Burst, Ending } from "./keyStream";
+import type { Burst, BurstCandidates } from "./keyStream";
 import { namesCatalogueItem, type Resolution } from "./resolve";
 
 /** Keys that a person typed just before a scan won't make a code of this length by chance. */
@@ -10,7 +10,7 @@ export interface ResolvedBurst extends Burst {
 
 /** Which keys the scanner sent, or null when a quick person may have typed them. */
 export async function pickBurst(
-	{ bursts, isSure }: Ending,
+	{ bursts, isSure }: BurstCandidates,
 	resolve: (text: string) => Promise<Resolution>,
 ): Promise<ResolvedBurst | null> {
 	let unbroken: ResolvedBurst | undefined;

@@ -1,58 +1,90 @@
 import type { Item } from "@/core/catalogue/item";
-import type { RawRead, Source } from "@/core/codes/rawRead";
+import type { RawRead } from "@/core/codes/rawRead";
 import { messageOf } from "@/core/errors";
+import type { Clock } from "@/core/ports";
 import { createSerial } from "@/core/serial";
+import type { SessionLines } from "@/core/sessions/sessionLines";
 import { pickBurst } from "./burst";
-import { Desk, type DeskPorts } from "./desk";
-import type { Edit, InputName } from "./draft";
-import type { Ending } from "./keyStream";
-import type { LookUp } from "./match";
-import { namesCatalogueItem, type Resolution, resolveRead } from "./resolve";
-import type { CaptureView } from "./view";
+import { type Edit, type InputName, isCardInput } from "./inputs";
+import { InputTexts } from "./inputTexts";
+import type { BurstCandidates } from "./keyStream";
+import type { CaptureEvent, ReadEvent } from "./machine/events";
+import {
+	type CaptureRules,
+	type CaptureState,
+	openingState,
+	type RecalledLine,
+	type Signal,
+} from "./machine/state";
+import { step } from "./machine/step";
+import type { SessionContext } from "./machine/turn";
+import { textIn } from "./machine/typing";
+import { exactMatches, type LookUp } from "./match";
+import { type ItemResolution, namesCatalogueItem, type Resolution, resolveRead } from "./resolve";
+import { resolvePick } from "./searchPick";
+import { type CaptureView, viewOf } from "./view/view";
 
-export interface FlowPorts extends DeskPorts {
+/** Typing is stored this long after its last key, by when a scanner would have sent its Enter. */
+export const IDLE_MS = 700;
+const CODE_LIKE_QUANTITY = /^\d{4,6}$/;
+
+export type FlowView = CaptureView & { texts: Record<InputName, string> };
+
+export interface FlowPorts {
+	lines: SessionLines;
+	rules(): CaptureRules;
 	lookUp: LookUp;
-	onView(view: CaptureView): void;
+	clock: Clock;
+	signal(signal: Signal): void;
+	onChange(): void;
 }
 
-export const ERASE_KEY = "⌫";
-
-/** One Capture screen. Reads, edits and presses join one queue, and are handled in that order. */
+/**
+ * One session's capture. Reads, edits and presses join one queue. Each is given what the catalogue
+ * says of it, and becomes a step, whose changes are stored before anything is shown or sounded.
+ */
 export class CaptureFlow {
-	private readonly desk: Desk;
+	private state: CaptureState;
+	private readonly inputs: InputTexts;
 	private readonly inTurn = createSerial();
+	private readonly codeLikeQuantities = new Map<string, ItemResolution>();
+	private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
-	constructor(private readonly ports: FlowPorts) {
-		this.desk = new Desk(ports);
+	constructor(
+		private readonly ports: FlowPorts,
+		reference = "",
+	) {
+		this.inputs = new InputTexts(reference);
+		this.state = openingState(ports.lines.nextItem);
 	}
 
-	view(): CaptureView {
-		return this.desk.view();
+	view(): FlowView {
+		const view = viewOf(this.state, this.context(null));
+		return { ...view, texts: this.inputs.shown(view.texts) };
 	}
 
-	/** Lists the reads that were waiting when the app was killed. */
-	start(): Promise<void> {
-		return this.act(async () => {
-			for (const miss of this.ports.sheet.misses().filter(({ waiting }) => waiting)) {
-				await this.ports.sheet.recordMiss({ ...miss, waiting: false });
-				this.desk.complain(`Not counted: ${miss.what}`);
-			}
-		});
+	/** For an event that needs nothing from the catalogue. */
+	send(event: CaptureEvent): Promise<void> {
+		return this.run(() => this.apply(event));
 	}
 
 	read(raw: RawRead): Promise<void> {
-		return this.act(async () => this.handle(await this.resolve(raw), raw.source));
-	}
-
-	/** A search result counts as a typed read. */
-	pick(item: Item): Promise<void> {
-		return this.act(() =>
-			this.handle({ kind: "item", code: item.code, matches: [{ item, pack: null }] }, "manual"),
+		return this.run(async () =>
+			this.apply({ kind: "read", raw, resolution: await this.resolve(raw) }),
 		);
 	}
 
+	pick(item: Item, query: string): Promise<void> {
+		return this.run(async () => {
+			const asRead = await this.resolve({ text: query, source: "manual" });
+			const { text, resolution } = resolvePick(item, query, asRead);
+			await this.apply({ kind: "read", raw: { text, source: "manual" }, resolution });
+		});
+	}
+
 	refuse(text: string, why: string): Promise<void> {
-		return this.act(() => this.desk.refuse(text, why));
+		const resolution: Resolution = { kind: "refused", code: text, why };
+		return this.send({ kind: "read", raw: { text, source: "scanner" }, resolution });
 	}
 
 	/** Whether a camera read may count after one frame. */
@@ -62,76 +94,93 @@ export class CaptureFlow {
 	}
 
 	edit(name: InputName, text: string): Edit {
-		const edit = { name, text };
-		this.desk.draft.show(edit);
-		this.ports.onView(this.view());
-		void this.run(() => this.desk.land(edit));
+		const [edit, at] = [{ name, text }, this.ports.clock()];
+		this.inputs.queue(edit);
+		this.ports.onChange();
+		void this.run(async () => {
+			if (name === "qty") await this.lookUpQuantity(text);
+			if (isCardInput(name))
+				await this.apply({ kind: "edit", edit: edit as Edit & { name: typeof name }, at });
+			this.inputs.land(edit);
+		});
 		return edit;
 	}
 
-	pressKey(name: InputName, key: string): Promise<void> {
-		return this.run(() => {
-			const text = this.desk.draft.texts[name];
-			this.desk.land({
-				name,
-				text: key === ERASE_KEY ? [...text].slice(0, -1).join("") : text + key,
-			});
+	pressKey(key: string): Promise<void> {
+		const at = this.ports.clock();
+		return this.run(async () => {
+			await this.lookUpQuantity(this.textIn("qty") + key);
+			await this.apply({ kind: "padKey", key, at });
 		});
 	}
 
-	/** An Enter or Tab, in a field or (null) in the hidden input, and the keys that led up to it. */
-	enter(name: InputName | null, ending: Ending | null): Promise<void> {
-		if (!name && !ending) return Promise.resolve();
-		return this.act(async () => {
-			const { draft } = this.desk;
-			const burst =
-				ending && (await pickBurst(ending, (text) => this.resolve({ text, source: "scanner" })));
-			if (name === "code" && (!burst || burst.text === draft.texts.code))
-				return this.readTypedCode();
-			if (!burst) return this.desk.apply();
-			draft.revert(burst.edits);
-			const { resolution } = burst;
-			const isLot = name === "lot" && resolution.kind !== "details" && resolution.isPlainText;
-			await (isLot
-				? this.desk.fillFields({ lot: resolution.code })
-				: this.handle(resolution, "scanner"));
+	/**
+	 * An Enter or Tab, in an input or (null) in the hidden one, and the keys that led up to it.
+	 * A scan is a read, unless `onScan` takes it.
+	 */
+	enter(
+		name: InputName | null,
+		candidates: BurstCandidates | null,
+		onScan?: (scanned: Resolution) => void,
+	): Promise<void> {
+		return this.run(async () => {
+			const scan = (text: string): Promise<Resolution> => this.resolve({ text, source: "scanner" });
+			const burst = candidates && (await pickBurst(candidates, scan));
+			const isTypedCode =
+				!burst || (burst.text === this.textIn("code") && burst.resolution.kind !== "details");
+			if (name === "code" && isTypedCode) return this.submit("enter");
+			if (!burst) return isCardInput(name) ? this.apply({ kind: "enter" }) : undefined;
+
+			const { text, resolution } = burst;
+			const isPlainText = resolution.kind !== "details" && resolution.isPlainText;
+			if (name === "reference" && isPlainText) return;
+			this.inputs.takeBack(burst.edits);
+			const edits = burst.edits.filter((edit) => isCardInput(edit.name));
+			const followsTakeBack = edits.length > 0;
+			if (followsTakeBack) await this.apply({ kind: "takeBack", edits });
+			if (name === "lot" && isPlainText)
+				await this.apply({ kind: "scannedLot", lot: resolution.code });
+			else if (onScan) onScan(resolution);
+			else
+				await this.apply({
+					kind: "read",
+					raw: { text, source: "scanner" },
+					resolution,
+					followsTakeBack,
+				});
 		});
 	}
 
 	saveLine(): Promise<void> {
-		return this.act(() =>
-			this.desk.draft.texts.code.trim() ? this.readTypedCode() : this.desk.saveLine(),
+		return this.run(() => this.submit("saveLine"));
+	}
+
+	recall(seq: number, purpose: RecalledLine["purpose"]): Promise<void> {
+		return this.run(async () =>
+			this.apply({ kind: "recall", seq, purpose, item: await this.itemOfLine(seq) }),
 		);
 	}
 
-	choose(item: Item): Promise<void> {
-		return this.act(() => this.desk.choose(item.code));
+	putBack(id: number): Promise<void> {
+		return this.run(async () => {
+			const entry = this.ports.lines.entry(id);
+			if (!entry) return;
+			await this.lookUpQuantity(entry.typed.texts.qty ?? "");
+			const resolution = entry.read && (await this.resolve(entry.read));
+			const item = entry.kind === "unapplied" ? await this.itemOfLine(entry.seq) : null;
+			await this.apply({ kind: "putBack", id, resolution, item });
+		});
 	}
 
-	times(): Promise<void> {
-		return this.act(() => this.desk.times());
+	/** With a typed code, both keys read it. */
+	private async submit(key: NonNullable<ReadEvent["submittedBy"]>): Promise<void> {
+		const raw: RawRead = { text: this.textIn("code"), source: "manual" };
+		if (raw.text.trim() === "") return this.apply({ kind: key });
+		await this.apply({ kind: "read", raw, resolution: await this.resolve(raw), submittedBy: key });
 	}
 
-	undo(): Promise<void> {
-		return this.act(() => this.desk.undo());
-	}
-
-	/** For going to the background or to Search: the read stays on screen. */
-	pause(): Promise<void> {
-		return this.run(() => this.desk.apply());
-	}
-
-	/** For leaving the screen. */
-	leave(): Promise<void> {
-		return this.run(() => this.desk.close());
-	}
-
-	private async readTypedCode(): Promise<void> {
-		const text = this.desk.draft.texts.code;
-		this.desk.draft.set({ code: "" });
-		await (text.trim()
-			? this.handle(await this.resolve({ text, source: "manual" }), "manual")
-			: this.desk.apply());
+	private textIn(name: "qty" | "code"): string {
+		return textIn(this.state, name, this.ports.rules().type);
 	}
 
 	private resolve(raw: RawRead): Promise<Resolution> {
@@ -143,30 +192,59 @@ export class CaptureFlow {
 		}));
 	}
 
-	private handle(resolution: Resolution, source: Source): Promise<void> {
-		const { blocked } = this.ports.rules();
-		if (blocked) return this.desk.refuse(resolution.code, blocked);
-		if (resolution.kind === "refused") return this.desk.refuse(resolution.code, resolution.why);
-		if (resolution.kind === "details") return this.desk.fill(resolution.code, resolution.gs1);
-		return this.desk.take(resolution, source);
+	/** A damaged catalogue refuses reads, but must not keep anyone from mending a line. */
+	private matchesOf(code: string): Promise<ItemResolution["matches"]> {
+		return exactMatches(this.ports.lookUp, code).catch(() => []);
 	}
 
-	/** An action of the operator's, which takes the last one's messages off the screen. */
-	private act(job: () => Promise<void>): Promise<void> {
-		return this.run(() => {
-			this.desk.clearMessages();
-			return job();
-		});
+	private async itemOfLine(seq: number | null): Promise<Item | null> {
+		const line = seq === null ? null : this.ports.lines.index.get(seq);
+		const matches = line ? await this.matchesOf(line.code) : [];
+		return matches.find(({ item }) => item.code === line!.code)?.item ?? null;
 	}
 
-	private run(job: () => Promise<void> | void): Promise<void> {
+	private async lookUpQuantity(text: string): Promise<void> {
+		const code = text.trim();
+		if (!CODE_LIKE_QUANTITY.test(code)) return;
+		const matches = await this.matchesOf(code);
+		if (matches.length > 0) this.codeLikeQuantities.set(code, { kind: "item", code, matches });
+		else this.codeLikeQuantities.delete(code);
+	}
+
+	private readonly itemWithCode = (text: string): ItemResolution | undefined =>
+		this.codeLikeQuantities.get(text);
+
+	private context(failure: string | null): SessionContext {
+		const { lines, rules, clock } = this.ports;
+		return { lines, rules: rules(), now: clock(), itemWithCode: this.itemWithCode, failure };
+	}
+
+	private async apply(event: CaptureEvent): Promise<void> {
+		const { lines, signal } = this.ports;
+		let outcome = step(this.state, event, this.context(null));
+		try {
+			if (outcome.changes.length > 0) await lines.commit(outcome.changes);
+		} catch (error) {
+			outcome = step(this.state, event, this.context(`Not saved: ${messageOf(error)}`));
+			lines.defer(outcome.changes);
+		}
+		this.state = outcome.state;
+		for (const kind of outcome.signals) signal(kind);
+		if (event.kind !== "edit" && event.kind !== "padKey") return;
+		clearTimeout(this.idleTimer);
+		this.idleTimer = setTimeout(() => void this.send({ kind: "idle" }), IDLE_MS);
+	}
+
+	private run(job: () => Promise<void>): Promise<void> {
 		return this.inTurn(async () => {
 			try {
 				await job();
 			} catch (error) {
-				this.desk.complain(`Not saved: ${messageOf(error)}`);
+				// The operator may be scanning, and not looking.
+				this.state = { ...this.state, problem: `Not saved: ${messageOf(error)}` };
+				this.ports.signal("problem");
 			}
-			this.ports.onView(this.view());
+			this.ports.onChange();
 		});
 	}
 }

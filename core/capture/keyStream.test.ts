@@ -1,6 +1,8 @@
 import { captureRig, CRACKERS, PASSATA } from "@/testing/captureRig";
 import { insertedText, KeyStream } from "./keyStream";
 
+jest.useFakeTimers();
+
 /** Types each [text, ms before it, ms between its keys] into a field, and then Enter. */
 async function typeInto(name, pieces, enterAfterMs = 10) {
 	const rig = await captureRig();
@@ -9,10 +11,11 @@ async function typeInto(name, pieces, enterAfterMs = 10) {
 	let [text, at] = ["", 0];
 	for (const [keys, pause, gap] of pieces) {
 		at += pause;
+		await rig.wait(pause);
 		for (const key of keys) stream.press(key, (at += gap), rig.flow.edit(name, (text += key)));
 	}
 	await rig.flow.enter(name, stream.end(at + enterAfterMs));
-	return rig.lines();
+	return [...rig.lines(), ...rig.entries()];
 }
 
 const both = (first) => [`#1 ${PASSATA} ${first}`, `#2 ${CRACKERS} 1`];
@@ -64,10 +67,31 @@ test.each([
 		"a burst after half a typed code is a read",
 		"code",
 		[
-			["59", 0, 200],
+			["40", 0, 200],
 			[CRACKERS, 900, 5],
 		],
 		both(1),
+	],
+	[
+		"another item's typed code is listed",
+		"code",
+		[
+			["59", 0, 200],
+			[CRACKERS, 900, 5],
+		],
+		[...both(1), "59: Typed, but not saved"],
+	],
+	[
+		"a lot label in the code field fills the card",
+		"code",
+		[["(10)K7", 0, 5]],
+		[`#1 ${PASSATA} 1 K7`],
+	],
+	[
+		"a misread in the lot field is no lot",
+		"lot",
+		[["5901111222335", 0, 5]],
+		[`#1 ${PASSATA} 1`, "5901111222335: Invalid code, scan again: its check digit is wrong"],
 	],
 ])("%s", async (_name, field, pieces, lines) => {
 	expect(await typeInto(field, pieces)).toEqual(lines);
@@ -75,9 +99,38 @@ test.each([
 
 test("a burst that began in the search box is a read, and spoils no field", async () => {
 	const rig = await captureRig();
-	const edits = [{ name: "code", text: "4" }];
+	rig.type({ search: "rye" });
+	const edits = [rig.flow.edit("search", "rye4")];
 	await rig.flow.enter(null, { bursts: [{ text: CRACKERS, edits }], isSure: true });
-	expect([rig.lines(), rig.view().texts.code]).toEqual([[`#1 ${CRACKERS} 1`], ""]);
+	expect([rig.lines(), rig.view().texts]).toEqual([
+		[`#1 ${CRACKERS} 1`],
+		expect.objectContaining({ search: "rye", code: "" }),
+	]);
+});
+
+test("a scanner's keys that were stored during a stall leave nothing behind, not even for Undo", async () => {
+	const rig = await captureRig();
+	await rig.scan(PASSATA);
+	const edits = [rig.flow.edit("qty", "400")];
+	await rig.wait(1000);
+	expect(rig.lines()).toEqual([`#1 ${PASSATA} 400`]);
+	edits.push(rig.flow.edit("qty", CRACKERS));
+	await rig.flow.enter("qty", { bursts: [{ text: CRACKERS, edits }], isSure: true });
+	expect(rig.lines()).toEqual(both(1));
+	await Promise.all([rig.undo(), rig.undo()]);
+	expect(rig.lines()).toEqual([]);
+});
+
+test("a press in mid-scan that keeps the scanner's keys from being taken back is a problem", async () => {
+	const rig = await captureRig();
+	await rig.scan(PASSATA);
+	const edits = [rig.flow.edit("qty", "400")];
+	await rig.save();
+	await rig.flow.enter(null, { bursts: [{ text: CRACKERS, edits }], isSure: true });
+	expect([rig.view().problem, rig.signals.slice(-2)]).toEqual([
+		expect.stringContaining("A scan ran into what you typed"),
+		["problem", "saved"],
+	]);
 });
 
 test("an Enter long after quick keys is a person's", async () => {

@@ -1,4 +1,4 @@
-import type { Edit } from "./draft";
+import type { Edit } from "./inputs";
 
 /** Scanners type a key every 1 to 40 ms; people don't keep up 80. */
 const KEY_GAP_MS = 80;
@@ -21,7 +21,7 @@ export interface Burst {
 	edits: Edit[];
 }
 
-export interface Ending {
+export interface BurstCandidates {
 	/** The unbroken burst, and then that burst with each earlier piece that a stall may have cut off. */
 	bursts: Burst[];
 	/** No person types like this. */
@@ -49,7 +49,7 @@ export class KeyStream {
 	}
 
 	/** At an Enter or Tab. Null when a person pressed it. */
-	end(at: number): Ending | null {
+	end(at: number): BurstCandidates | null {
 		const { keys } = this;
 		const last = keys[keys.length - 1];
 		if (!last || (last.edit !== null && at - last.at > ENTER_GAP_MS)) {

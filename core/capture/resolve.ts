@@ -55,10 +55,10 @@ export async function resolveRead(
 	const exact = await exactMatches(lookUp, code);
 	if (exact.length > 0) return { kind: "item", code, matches: exact };
 
-	const meaning = parseCode(read, rules.weightRules, now);
-	if (meaning.kind === "text") return { kind: "item", code, matches: [], isPlainText: true };
-	if (meaning.kind === "gs1") {
-		const gs1 = meaning.label;
+	const parsed = parseCode(read, rules.weightRules, now);
+	if (parsed.kind === "text") return { kind: "item", code, matches: [], isPlainText: true };
+	if (parsed.kind === "gs1") {
+		const gs1 = parsed.label;
 		if (!gs1.gtin) return { kind: "details", code, gs1 };
 		return {
 			kind: "item",
@@ -68,19 +68,20 @@ export async function resolveRead(
 		};
 	}
 
-	const wrongCheckDigit = meaning.kind === "invalid";
-	const equivalent = wrongCheckDigit ? [] : await equivalentMatches(lookUp, meaning.gtins);
-	if (equivalent.length === 0 && meaning.scale) {
-		const matches = await scaleMatches(lookUp, meaning.scale);
+	const wrongCheckDigit = parsed.kind === "invalid";
+	const equivalent = wrongCheckDigit ? [] : await equivalentMatches(lookUp, parsed.gtins);
+	if (equivalent.length === 0 && parsed.scale) {
+		const matches = await scaleMatches(lookUp, parsed.scale);
 		if (matches.length > 0)
-			return { kind: "item", code, matches, scale: meaning.scale, wrongCheckDigit };
+			return { kind: "item", code, matches, scale: parsed.scale, wrongCheckDigit };
 	}
 	if (!wrongCheckDigit) return { kind: "item", code, matches: equivalent };
 	return {
 		kind: "refused",
 		code,
-		why: `${INVALID_CODE}: ${meaning.cause}`,
-		isPlainText: /^\d{8,14}$/.test(code),
+		why: `${INVALID_CODE}: ${parsed.cause}`,
+		// Eight digits may be a lot, such as a date; twelve or more are a misread.
+		isPlainText: /^\d{8}$/.test(code),
 	};
 }
 

@@ -1,5 +1,5 @@
-import type { Line } from "@/core/capture/line";
 import { formatDecimal } from "@/core/decimal";
+import type { Line } from "@/core/sessions/line";
 
 const HEADER = "seq;code;qty;note;lot;expiry;scannedAt;source";
 

@@ -1,4 +1,7 @@
+import axios from "axios";
 import { uploadHeldBecause } from "@/core/account/standing";
+import { remarkEntry } from "@/core/sessions/listEntry";
+import { tidyReference } from "@/core/sessions/session";
 import { captureType, NOW, openSessions, OWNER } from "@/testing/captureRig";
 import { liveServer, shortenTimeouts } from "@/testing/liveServer";
 import { Faults, memoryFiles, memoryKeyValues, sha256 } from "@/testing/memoryStores";
@@ -12,6 +15,7 @@ const LINE = {
 	description: "",
 	unit: "pc",
 	itemKnown: true,
+	salePrice: 200,
 	qty: 2000,
 	note: null,
 	lot: null,
@@ -66,7 +70,9 @@ async function deviceRig() {
 		},
 		async capture(lines = [LINE], type = {}) {
 			const { id } = rig.sessions.openFor(captureType(type), OWNER);
-			await rig.sessions.sheet(id).commit(lines.map((line) => ({ kind: "line", line })));
+			await rig.sessions
+				.linesOf(id)
+				.commit(lines.map((line) => ({ kind: "line", key: line.seq, value: line })));
 			return id;
 		},
 		async send(...args) {
@@ -126,7 +132,7 @@ describe.each([false, "refuse", "hang", "html", "dropAnswer", "wrongChecksum"])(
 					expect(["uploading", "verifying"]).not.toContain(file?.status);
 					if (state === "sent") expect([fault, received()]).toEqual([false, [CSV]]);
 					if (state === "open")
-						expect([rig.sessions.sheet(id).lineCount, received()]).toEqual([1, []]);
+						expect([rig.sessions.linesOf(id).lineCount, received()]).toEqual([1, []]);
 					live.backend.faults.exports = false;
 					rig.now += 60 * MINUTE;
 					await rig.queue.send(id);
@@ -280,13 +286,15 @@ test("a file goes to the company that it was captured for, or waits and says why
 test("a session without lines is discarded, and a sent one takes no more", async () => {
 	const rig = await deviceRig();
 	const empty = await rig.capture();
-	await rig.sessions.sheet(empty).commit([{ kind: "dropLine", seq: 1 }]);
+	await rig.sessions.linesOf(empty).commit([{ kind: "line", key: 1, value: null }]);
 	await rig.queue.send(empty);
 	expect(rig.keyValues.values.size).toBe(0);
 	const id = await rig.capture();
-	const sheet = rig.sessions.sheet(id);
+	const lines = rig.sessions.linesOf(id);
 	await Promise.all([rig.queue.send(id), rig.queue.send(id)]);
-	await expect(sheet.commit([{ kind: "dropLine", seq: 1 }])).rejects.toThrow("has been sent");
+	await expect(lines.commit([{ kind: "line", key: 1, value: null }])).rejects.toThrow(
+		"has been sent",
+	);
 	await rig.queue.run();
 	expect(received()).toEqual([CSV]);
 });
@@ -312,4 +320,29 @@ test("any text comes back through an independent parser, and none is a formula o
 	const expected = texts.map((text, at) => Array(3).fill(at < 4 ? text : `'${text}`));
 	expect(rowsOf(received()[0]).map(({ code, note, lot }) => [code, note, lot])).toEqual(expected);
 	expect(live.backend.exports()[0].fileName).toBe("---Gro-e-1_device-01_20270106100000.csv");
+});
+
+test("a sent session keeps its list to check, and its upload names it", async () => {
+	const rig = await deviceRig();
+	const id = await rig.capture();
+	const entry = remarkEntry(1, "8710000999885", "Item not in catalogue");
+	await rig.sessions.linesOf(id).commit([{ kind: "entry", key: 1, value: entry }]);
+	await rig.sessions.update(id, (session) => ({
+		...session,
+		reference: tidyReference(" Gang 4 – Müsli\r\n\ud83c"),
+	}));
+	const request = jest.spyOn(axios, "request");
+	await rig.queue.send(id);
+	await rig.queue.run();
+	await rig.launch();
+	expect(rig.sessions.get(id)).toMatchObject({
+		state: "sent",
+		leftOver: { entries: [{ title: entry.title, why: entry.why }] },
+	});
+	expect(request.mock.calls[0][0].headers).toMatchObject({
+		"X-Session-Id": id,
+		"X-Capture-Type": "inventory",
+		"X-Reference": "Gang%204%20%E2%80%93%20M%C3%BCsli",
+		"X-Not-Counted": "1",
+	});
 });

@@ -1,13 +1,17 @@
 import { ignore, messageOf, RefusedError } from "@/core/errors";
 import type { Clock } from "@/core/ports";
 import { createSerial } from "@/core/serial";
+import { entryText } from "@/core/sessions/listEntry";
 import {
 	type ExportedSession,
 	type ExportFile,
 	isExported,
+	MAX_KEPT_ENTRIES,
 	type Session,
 } from "@/core/sessions/session";
+import type { SessionLines } from "@/core/sessions/sessionLines";
 import type { Sessions } from "@/core/sessions/sessions";
+import { totalsOfLines } from "@/core/sessions/totals";
 import { BACKUP_FOLDER, Copies, type CopyPorts, LOCAL_FOLDER } from "./copies";
 import { csvOf } from "./csv";
 import { freeFileName } from "./fileName";
@@ -17,7 +21,7 @@ const NAME_TAKEN = 409;
 const MAX_RENAMES_PER_ATTEMPT = 5;
 
 export interface ExportServer {
-	upload(companyId: string, name: string, bytes: Uint8Array, checksum: string): Promise<void>;
+	upload(session: ExportedSession, bytes: Uint8Array): Promise<void>;
 	storedMeta(companyId: string, name: string): Promise<{ size: number; checksum: string }>;
 }
 
@@ -31,6 +35,15 @@ export interface QueuePorts extends CopyPorts {
 	heldBecause(session: Session): string | null;
 	/** The copies are whole. This must not throw. */
 	onCopied(session: ExportedSession, bytes: Uint8Array): void;
+}
+
+function leftOverOf(lines: SessionLines, { typeId }: Session): Session["leftOver"] {
+	const entries = lines.entries().slice(-MAX_KEPT_ENTRIES);
+	if (entries.length === 0) return undefined;
+	return {
+		counts: { ...lines.entryCounts },
+		entries: entries.map((entry) => entryText(entry, typeId)),
+	};
 }
 
 export class ExportQueue {
@@ -57,13 +70,13 @@ export class ExportQueue {
 	/** Queues the session with one write, or discards it if it has no lines. */
 	async send(id: string): Promise<void> {
 		const { sessions, sha256, clock } = this.ports;
-		const sheet = sessions.sheet(id);
-		await sheet?.inTurn(() =>
+		const lines = sessions.linesOf(id);
+		await lines?.inTurn(() =>
 			this.naming(async () => {
 				const session = sessions.get(id);
 				if (!session || isExported(session)) return;
-				if (sheet.lineCount === 0) return sessions.remove(id);
-				const bytes = csvOf(sheet.lines());
+				if (lines.lineCount === 0) return sessions.remove(id);
+				const bytes = csvOf(lines.lines());
 				const file: ExportFile = {
 					...(await this.freeName(session, clock())),
 					size: bytes.length,
@@ -78,7 +91,8 @@ export class ExportQueue {
 					...latest,
 					state: "queued",
 					closedAt,
-					totals: sheet.totals(),
+					totals: totalsOfLines(lines.index.all),
+					leftOver: leftOverOf(lines, session),
 					file,
 				}));
 			}),
@@ -153,7 +167,7 @@ export class ExportQueue {
 	private async wholeBytes(session: ExportedSession): Promise<Uint8Array> {
 		const { sessions, sha256, onCopied } = this.ports;
 		const bytes =
-			(await this.copies.read(session)) ?? csvOf(sessions.sheet(session.id)?.lines() ?? []);
+			(await this.copies.read(session)) ?? csvOf(sessions.linesOf(session.id)?.lines() ?? []);
 		if ((await sha256(bytes)) !== session.file.checksum)
 			throw new Error("Both copies of the file are damaged");
 		await this.copies.ensure(session, bytes);
@@ -163,9 +177,8 @@ export class ExportQueue {
 
 	private async upload(id: string, bytes: Uint8Array): Promise<void> {
 		for (let renames = 0; ; renames++) {
-			const { companyId, file } = this.session(id);
 			try {
-				return await this.ports.server.upload(companyId, file.name, bytes, file.checksum);
+				return await this.ports.server.upload(this.session(id), bytes);
 			} catch (error) {
 				const isTaken = error instanceof RefusedError && error.status === NAME_TAKEN;
 				if (!isTaken || renames === MAX_RENAMES_PER_ATTEMPT) throw error;

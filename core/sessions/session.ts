@@ -1,5 +1,10 @@
 import type { CaptureTypeId } from "@/core/account/settings";
-import type { Totals } from "@/core/capture/line";
+import type { EntryCounts, EntryText } from "./listEntry";
+import type { Totals } from "./totals";
+
+export const MAX_REFERENCE_LENGTH = 100;
+/** A session is one stored value, and Android takes about 2 MB. */
+export const MAX_KEPT_ENTRIES = 2000;
 
 export type ExportStatus = "pending" | "uploading" | "verifying" | "delivered" | "failed";
 
@@ -32,6 +37,10 @@ export interface Session extends Owner {
 	state: "open" | "closed" | "queued" | "sent";
 	startedAt: number;
 	closedAt: number | null;
+	/** The operator's own word for it: an aisle, a supplier or a delivery note. */
+	reference?: string;
+	/** From Send on, unless there were none: the list to check, as it stood. */
+	leftOver?: { counts: EntryCounts; entries: EntryText[] };
 	/** Both are there from Send on. */
 	totals?: Totals;
 	file?: ExportFile;
@@ -41,4 +50,10 @@ export type ExportedSession = Session & Required<Pick<Session, "totals" | "file"
 
 export function isExported(session: Session): session is ExportedSession {
 	return session.file !== undefined;
+}
+
+/** A text that was cut in the middle of an emoji could not be sent in a header. */
+export function tidyReference(typed: string): string | undefined {
+	const characters = [...typed].filter((character) => !/^[\ud800-\udfff]$/.test(character));
+	return characters.slice(0, MAX_REFERENCE_LENGTH).join("").trim() || undefined;
 }

@@ -1,11 +1,11 @@
 import type { CaptureType } from "@/core/account/settings";
-import { LOG_KEY_PREFIX, logKeyPrefix } from "@/core/capture/log";
-import { Sheet } from "@/core/capture/sheet";
 import { ignore } from "@/core/errors";
 import type { Clock, KeyValueStore } from "@/core/ports";
 import { createSerial } from "@/core/serial";
 import { loadStored, saveStored } from "@/core/stored";
+import { LOG_KEY_PREFIX, logKeyPrefix } from "./log";
 import { isExported, type Owner, type Session } from "./session";
+import { SessionLines } from "./sessionLines";
 
 const KEY_PREFIX = "session:";
 
@@ -17,10 +17,10 @@ export interface SessionPorts {
 	onChange(): void;
 }
 
-/** Every session on the device, with the sheets of those that are not yet sent. */
+/** Every session on the device, with the lines of those that are not yet sent. */
 export class Sessions {
 	private readonly sessions = new Map<string, Session>();
-	private readonly sheets = new Map<string, Sheet>();
+	private readonly linesById = new Map<string, SessionLines>();
 	/** A new session is stored together with its first read. */
 	private readonly unstored = new Set<string>();
 	private readonly inTurn = createSerial();
@@ -36,7 +36,7 @@ export class Sessions {
 	/** Those with something in them, the newest first. */
 	all(): Session[] {
 		return [...this.sessions.values()]
-			.filter((session) => isExported(session) || !this.sheet(session.id)!.isEmpty)
+			.filter((session) => isExported(session) || !this.linesOf(session.id)!.isEmpty)
 			.sort((a, b) => b.startedAt - a.startedAt);
 	}
 
@@ -44,8 +44,8 @@ export class Sessions {
 		return this.sessions.get(id);
 	}
 
-	sheet(id: string): Sheet | undefined {
-		return this.sheets.get(id);
+	linesOf(id: string): SessionLines | undefined {
+		return this.linesById.get(id);
 	}
 
 	/** The type's open session, or a new one. */
@@ -67,7 +67,7 @@ export class Sessions {
 		};
 		this.sessions.set(id, session);
 		this.unstored.add(id);
-		if (!open) this.addSheet(id);
+		if (!open) this.addLines(id);
 		return session;
 	}
 
@@ -110,7 +110,7 @@ export class Sessions {
 	}
 
 	async freeLines(id: string): Promise<void> {
-		this.sheets.delete(id);
+		this.linesById.delete(id);
 		const { keyValues } = this.ports;
 		for (const key of await keyValues.keys()) {
 			if (key.startsWith(logKeyPrefix(id))) await keyValues.remove(key);
@@ -127,7 +127,7 @@ export class Sessions {
 		);
 		for (const session of stored as Session[]) {
 			this.sessions.set(session.id, session);
-			if (session.state !== "sent") await this.addSheet(session.id).load(keys);
+			if (session.state !== "sent") await this.addLines(session.id).load(keys);
 		}
 		// Tidying must not keep the app from starting on a full disk; it is tried at each launch.
 		await this.tidy(keys).catch(ignore);
@@ -136,25 +136,25 @@ export class Sessions {
 	private async tidy(keys: readonly string[]): Promise<void> {
 		for (const key of keys) {
 			const id = key.startsWith(LOG_KEY_PREFIX) && key.split(":")[1];
-			if (id && !this.sheets.has(id)) await this.ports.keyValues.remove(key);
+			if (id && !this.linesById.has(id)) await this.ports.keyValues.remove(key);
 		}
-		for (const [id, sheet] of [...this.sheets]) {
-			if (sheet.isEmpty && !isExported(this.sessions.get(id)!)) await this.remove(id);
+		for (const [id, lines] of [...this.linesById]) {
+			if (lines.isEmpty && !isExported(this.sessions.get(id)!)) await this.remove(id);
 		}
 	}
 
-	private addSheet(id: string): Sheet {
+	private addLines(id: string): SessionLines {
 		const beforeWrite = (): Promise<void> | void => {
 			const session = this.sessions.get(id);
 			if (!session || isExported(session)) throw new Error("this session has been sent or deleted");
 			if (this.unstored.has(id)) return this.update(id, (latest) => latest);
 		};
-		const sheet = new Sheet(this.ports.keyValues, id, {
+		const lines = new SessionLines(this.ports.keyValues, id, {
 			beforeWrite,
 			onChange: this.ports.onChange,
 		});
-		this.sheets.set(id, sheet);
-		return sheet;
+		this.linesById.set(id, lines);
+		return lines;
 	}
 
 	private async store(session: Session): Promise<void> {

@@ -1,7 +1,7 @@
 import { test as base, expect } from "@playwright/test";
+import { type StandIn, startStandIn } from "@/testing/standIn";
 import { installCamera } from "./camera";
 import { Operator } from "./operator";
-import { type StandIn, startStandIn } from "@/testing/standIn";
 
 export { expect };
 
@@ -9,6 +9,8 @@ export { expect };
 export const OIL = "8001234567895";
 export const PASTA = "8009990000023";
 export const PENNE = "8009990000030";
+/** Twelve of "Pasta, spaghetti, 500 g". */
+export const CASE = "18009990000013";
 export const UNKNOWN = "8710000999885";
 
 export const ALL_FIELDS = { qty: true, note: true, lot: true, expiry: true };

@@ -25,6 +25,21 @@ export class Operator {
 		return expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 	}
 
+	/** A tap that comes any sooner, on a control that has just taken another's place, is half a double tap. */
+	lookFirst() {
+		return this.page.waitForTimeout(550);
+	}
+
+	async back() {
+		await this.lookFirst();
+		await this.button("Back").click();
+	}
+
+	async openSummary() {
+		await this.by("open-summary").click();
+		await this.by("totals").waitFor();
+	}
+
 	async submitSignIn(password = "demo") {
 		await this.by("email").fill(" Demo@Example.com ");
 		await this.by("password").fill(password);
@@ -40,6 +55,7 @@ export class Operator {
 	async open(type: string) {
 		await this.by(`type-${type}`).click();
 		await this.by("line-count").waitFor();
+		await this.lookFirst();
 	}
 
 	async start(type = "inventory") {
@@ -113,9 +129,12 @@ export class Operator {
 		await this.by("unlock").click();
 	}
 
+	/** Says yes if it is asked first. */
 	async send() {
-		if (!this.page.url().includes("/summary/")) await this.by("open-summary").click();
+		if (!this.page.url().includes("/summary/")) await this.openSummary();
 		await this.by("send").click();
+		await this.by("refresh-catalogue").or(this.by("confirm")).waitFor();
+		if (await this.by("confirm").isVisible()) await this.by("confirm").click();
 		await this.by("refresh-catalogue").waitFor();
 	}
 

@@ -41,6 +41,8 @@ export function demoCaptureTypes(enabled?: CaptureTypeId[]): CaptureType[] {
 		allowUnknown,
 		repeatAdds: true,
 		filePrefix,
+		// That screen is held up in someone else's shop.
+		showCost: id !== "competitorPrice",
 	}));
 }
 

@@ -3,6 +3,7 @@ import axios from "axios";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { AppState, Keyboard } from "react-native";
+import { IDLE_MS } from "@/core/capture/flow";
 import { useAccount } from "@/stores/account";
 import { useCatalogue } from "@/stores/catalogue";
 import { useLaunch } from "@/stores/launch";
@@ -44,6 +45,15 @@ export function launchApp() {
 	for (const store of [useAccount, useCatalogue, useLaunch, usePreferences, useSync])
 		store.setState(store.getInitialState());
 	render(<ExpoRoot context={routes} location="/" />);
+}
+
+/** Whatever the app still stores as it goes is lost, as it is when the system ends it. */
+export async function killApp() {
+	const stored = [...phone.values];
+	screen.unmount();
+	await new Promise((resolve) => setTimeout(resolve, IDLE_MS + 100));
+	phone.values.clear();
+	for (const [key, value] of stored) phone.values.set(key, value);
 }
 
 export async function signIn() {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Linking, Platform } from "react-native";
+import { Linking, Platform, View } from "react-native";
 import {
+	killApp,
 	launchApp,
 	openCapture,
 	openSettings,
@@ -39,11 +40,12 @@ test("sign in, read by camera, scanner and keyboard, survive a kill, edit and se
 	typeKeys("12345\n", 200);
 	await sees("3 lines");
 
-	screen.unmount();
+	await killApp();
 	launchApp();
 	await openCapture();
 	await press("open-summary");
 	await press("line-2");
+	await sees("Line 2");
 	tapInput("field-qty");
 	typeKeys("2", 200);
 	await press("save-line");
@@ -198,4 +200,45 @@ test("no button can take the focus, and every control has a name", async () => {
 		expect(button.props.tabIndex).toBe(-1);
 		expect(button).toHaveAccessibleName();
 	}
+});
+
+test("typing is stored within a second, and so outlives an abrupt kill", async () => {
+	await signIn();
+	await openCapture("goodsIn");
+	typeKeys(`${PASTA}\n`);
+	await sees("Saved");
+	await pressLabel("7");
+	tapInput("field-lot");
+	typeKeys("K1", 200);
+	tapInput("field-expiry");
+	typeKeys("31.2.27", 200);
+	await new Promise((resolve) => setTimeout(resolve, 1000));
+	await killApp();
+
+	launchApp();
+	await openCapture("goodsIn");
+	await sees(/The expiry was not applied/);
+	await sees("lot K1");
+	await press("open-summary");
+	await press("send");
+	await sees("1 change was not applied.");
+	await press("confirm");
+	await until(async () =>
+		expect((await server.exports())[0].text).toContain(`${PASTA};7.000;;K1;;`),
+	);
+});
+
+test("the second tap of a double tap presses no key and starts no camera that have just appeared", async () => {
+	// Every control lies under the finger here, and a phone's touch has its time in `timestamp`.
+	View.prototype.getBoundingClientRect = () => ({ left: 0, top: 0, right: 390, bottom: 700 });
+	const touch = (timestamp) => ({ nativeEvent: { pageX: 100, pageY: 400, timestamp } });
+	await signIn();
+	fireEvent.press(screen.getByTestId("type-inventory"), touch(1000));
+	await scannerIsReady();
+	expect(screen.getByTestId("scan-hold").props.onStartShouldSetResponder(touch(1200))).toBe(false);
+	fireEvent.press(screen.getByLabelText("9"), touch(1250));
+	fireEvent.press(screen.getByLabelText("4"), touch(2000));
+	fireEvent.press(screen.getByLabelText("4"), touch(2100));
+	typeKeys(`${PASTA}\n`);
+	expect(await sendRows("qty")).toEqual(["44.000"]);
 });

@@ -25,6 +25,8 @@ test("a device's data in format 1 opens whole", async () => {
 	await press("item-row");
 	await press("open-summary");
 	await press("send");
+	await sees("1 read was not counted.");
+	await press("confirm");
 	await until(async () => expect(await server.exports()).toHaveLength(2));
 	await sees(/0 files to send/);
 	const rows = (await server.exports()).flatMap(({ text }) => rowsOf(text));
@@ -34,8 +36,8 @@ test("a device's data in format 1 opens whole", async () => {
 });
 
 test("data from a newer version is left as it is", async () => {
-	phone.values.set("session:1", '{"format":2,"value":{}}');
+	phone.values.set("session:1", '{"format":3,"value":{}}');
 	launchApp();
-	await sees(/data from a newer version of the app \(format 2\)/);
+	await sees(/data from a newer version of the app \(format 3\)/);
 	expect([...phone.values.keys()]).toEqual(["session:1"]);
 });

@@ -6,6 +6,8 @@ export interface Elements {
 	elements: Element[];
 	/** The last field seems to have swallowed the next, as when a scanner drops the separator. */
 	runsOn?: boolean;
+	/** Among what ran together is a count, which can't be told from its neighbour. */
+	lostCount?: boolean;
 }
 
 /** What scanners are set to type for the separator. GS1 data itself has none of these. */
@@ -20,13 +22,20 @@ export function splitBracketed(data: string): Elements {
 	return { elements };
 }
 
+const isCount = (ai: string): boolean => ai === "30" || ai === "37";
+
+function swallowedCount(value: string, earlier: Element[]): boolean {
+	return earlier.some(({ ai }) => ai === "02") && /.37\d{1,8}$/.test(value);
+}
+
 function seemsToRunOn({ ai, value }: Element, earlier: Element[], now: number): boolean {
+	if (isCount(ai) && /^\d{1,8}$/.test(value)) return false;
 	const date = /.1[57](\d{6})$/.exec(value)?.[1];
 	return (
 		(date !== undefined && readGs1Date(date, now) !== null) ||
 		/.310[0-5]\d{6}$/.test(value) ||
-		(earlier.some((element) => element.ai === "02") && /.37\d{1,8}$/.test(value)) ||
-		((ai === "30" || ai === "37") && /^\d{1,8}10./.test(value))
+		swallowedCount(value, earlier) ||
+		(isCount(ai) && /^\d{1,8}10./.test(value))
 	);
 }
 
@@ -43,7 +52,11 @@ export function splitElementString(text: string, now: number): Elements {
 			};
 			if (!isFixed && groups.length === 1 && seemsToRunOn(element, elements, now)) {
 				// A lot that ran on is shown for the operator to mend; a count that did means nothing.
-				return { elements: format.digitsOnly ? elements : [...elements, element], runsOn: true };
+				return {
+					elements: format.digitsOnly ? elements : [...elements, element],
+					runsOn: true,
+					lostCount: isCount(ai) || swallowedCount(element.value, elements),
+				};
 			}
 			elements.push(checked(element));
 			rest = rest.slice(ai.length + element.value.length);

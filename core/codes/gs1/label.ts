@@ -11,10 +11,12 @@ export interface Gs1Label {
 	gtin?: string;
 	lot?: string;
 	expiry?: Day;
+	serial?: string;
 	weight?: Thousandths;
 	count?: Thousandths;
 	/** A separator seems to be missing, so a field may hold the next one too. */
 	runsOn: boolean;
+	lostCount?: boolean;
 }
 
 /** A looser test than this would take thousands of plain codes for lots. */
@@ -49,8 +51,10 @@ export function readGs1Label(read: RawRead, now: number): Gs1Label | null {
 		gtin: (fields.has("37") ? fields.get("02") : undefined) ?? fields.get("01") ?? fields.get("02"),
 		lot: fields.get("10"),
 		expiry,
+		serial: fields.get("21"),
 		weight: weight && divideRounded(Number(weight.value) * ONE, 10 ** Number(weight.ai[3])),
 		count: count === undefined ? undefined : Number(count) * ONE,
 		runsOn: parts.runsOn ?? false,
+		lostCount: parts.lostCount,
 	};
 }

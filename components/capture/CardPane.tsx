@@ -1,0 +1,36 @@
+import { type ReactElement, useEffect, useRef } from "react";
+import { ScrollView } from "react-native";
+import type { SessionScreen } from "@/hooks/useSessionScreen";
+import { ItemCard } from "./ItemCard";
+import { LatestLines } from "./LatestLines";
+import type { CardSizes } from "./layout";
+
+interface CardPaneProps {
+	screen: SessionScreen;
+	sizes: CardSizes;
+}
+
+/** The only part of Capture that scrolls. Whatever happens brings the card back into view. */
+export function CardPane({ screen, sizes }: CardPaneProps): ReactElement {
+	const scroller = useRef<ScrollView>(null);
+	const isScrolled = useRef(false);
+	useEffect(
+		() =>
+			screen.view.subscribe(
+				() => isScrolled.current && scroller.current?.scrollTo({ y: 0, animated: false }),
+			),
+		[screen],
+	);
+	return (
+		<ScrollView
+			ref={scroller}
+			testID="card-pane"
+			keyboardShouldPersistTaps="always"
+			scrollEventThrottle={50}
+			onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+		>
+			<ItemCard screen={screen} sizes={sizes} />
+			<LatestLines screen={screen} />
+		</ScrollView>
+	);
+}

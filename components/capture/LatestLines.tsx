@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { LineSummary } from "@/components/LineSummary";
+import { PressTarget } from "@/components/PressTarget";
+import type { CaptureType } from "@/core/account/settings";
+import type { Line } from "@/core/sessions/line";
+import { usePalette } from "@/hooks/usePalette";
+import { type SessionScreen, useView } from "@/hooks/useSessionScreen";
+
+interface LatestLinesProps {
+	screen: SessionScreen;
+}
+
+interface LatestLineProps extends LatestLinesProps {
+	line: Line;
+	type: CaptureType;
+}
+
+const LatestLine = memo(function LatestLine({ screen, line, type }: LatestLineProps): ReactElement {
+	return (
+		<PressTarget
+			testID="latest-line"
+			accessibilityHint="Puts this line back on the card"
+			onPress={() => screen.press(() => screen.flow.recall(line.seq, "recall"))}
+		>
+			<LineSummary line={line} type={type} isBrief />
+		</PressTarget>
+	);
+});
+
+export function LatestLines({ screen }: LatestLinesProps): ReactElement | null {
+	const latest = useView(screen, (view) => view.latest);
+	const type = useView(screen, (view) => view.type);
+	const { muted } = usePalette();
+	if (latest.length === 0) return null;
+	return (
+		<View style={[styles.list, { borderColor: muted }]}>
+			{latest.map((line) => (
+				<LatestLine key={line.seq} screen={screen} line={line} type={type} />
+			))}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	list: { borderTopWidth: StyleSheet.hairlineWidth, marginTop: 4 },
+});

@@ -1,0 +1,40 @@
+import { type ReactElement, useEffect, useState } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+import { ScannerSafeField } from "@/components/scanner/ScannerSafeField";
+import { IDLE_MS } from "@/core/capture/flow";
+import { MAX_REFERENCE_LENGTH } from "@/core/sessions/session";
+import { attempt } from "@/hooks/attempt";
+import { type SessionScreen, useView } from "@/hooks/useSessionScreen";
+import { saveReference } from "@/stores/sessions";
+
+interface ReferenceFieldProps {
+	screen: SessionScreen;
+	style: StyleProp<ViewStyle>;
+}
+
+export function ReferenceField({ screen, style }: ReferenceFieldProps): ReactElement {
+	const { flow, keys, sessionId } = screen;
+	const text = useView(screen, ({ texts }) => texts.reference);
+	const [save] = useState(
+		() => () => void attempt(() => saveReference(sessionId, flow.view().texts.reference)),
+	);
+	useEffect(() => {
+		const timer = setTimeout(save, IDLE_MS);
+		return () => clearTimeout(timer);
+	}, [text, save]);
+	useEffect(() => save, [save]);
+	const isTooLong = [...text].length > MAX_REFERENCE_LENGTH;
+	return (
+		<ScannerSafeField
+			keys={keys}
+			name="reference"
+			label={isTooLong ? `Only ${MAX_REFERENCE_LENGTH} characters` : "Reference"}
+			placeholder="Aisle, supplier…"
+			size="body"
+			isInvalid={isTooLong}
+			value={text}
+			onEdit={(name, typed) => flow.edit(name, typed)}
+			style={style}
+		/>
+	);
+}

@@ -1,0 +1,137 @@
+import type { CaptureType } from "@/core/account/settings";
+import { MAX_QTY, totalOf } from "@/core/capture/fields/quantity";
+import type { Match } from "@/core/capture/match";
+import { INVALID_CODE, type ItemResolution } from "@/core/capture/resolve";
+import type { Unit } from "@/core/catalogue/item";
+import type { ScaleLabel } from "@/core/codes/scaleLabel";
+import { divideRounded, ONE, type Thousandths } from "@/core/decimal";
+import type { PendingLines } from "./pendingLines";
+
+/** Why saving a read would be a guess, and what the operator can do about it. */
+export interface HoldReason {
+	why: string;
+	needs:
+		| "choice"
+		| "quantity"
+		| "saveLine"
+		| "numberOrSaveLine"
+		/** A yes or no to what was typed ahead. */
+		| "owner"
+		| "anotherRead"
+		| "retry";
+}
+
+export interface Assessment {
+	unit: Unit;
+	/** What the label says: pieces, kilograms or packs. */
+	labelledQty: Thousandths | null;
+	/** What one counts for, when the quantity counts packs. */
+	pack: Thousandths | null;
+	/** Set for a serial number that is new to the session. */
+	serialKey: string | null;
+	holds: HoldReason[];
+}
+
+interface Labelled {
+	qty: Thousandths | null;
+	isWeight?: boolean;
+	/** Why the label's quantity can't be used. */
+	fault?: string;
+}
+
+function scaleQuantity(
+	{ kind, value, decimals }: ScaleLabel,
+	{ item }: Match,
+	type: CaptureType,
+): Labelled {
+	const amount = divideRounded(value * ONE, 10 ** decimals);
+	if (kind === "price") {
+		return item.salePrice === 0
+			? { qty: null, fault: "The label gives a price, but the item has no sale price" }
+			: { qty: divideRounded(value * 100 * ONE, item.salePrice * 10 ** decimals), isWeight: true };
+	}
+	if ((kind === "weight") === (item.unit === "kg"))
+		return { qty: amount, isWeight: kind === "weight" };
+	const fault =
+		kind === "weight" && type.fields.qty
+			? "The label gives a weight, but the item is counted in pieces"
+			: undefined;
+	return { qty: null, fault };
+}
+
+function labelledQuantity(
+	{ gs1, scale }: ItemResolution,
+	match: Match | null,
+	unit: Unit,
+	type: CaptureType,
+): Labelled {
+	if (scale && match) return scaleQuantity(scale, match, type);
+	if (unit === "kg" && gs1?.weight !== undefined) return { qty: gs1.weight, isWeight: true };
+	const countsUnits = unit === "pc" || Boolean(match?.pack);
+	return { qty: countsUnits ? (gs1?.count ?? null) : null };
+}
+
+function itemHold(
+	{ code, matches }: ItemResolution,
+	type: CaptureType,
+	lines: PendingLines,
+): HoldReason | null {
+	if (matches.length > 0)
+		return { why: `${matches.length} items share this code`, needs: "choice" };
+	if (type.allowUnknown && lines.countsAsUnknown(code)) return null;
+	return {
+		why: "Item not in catalogue",
+		needs: type.allowUnknown ? "numberOrSaveLine" : "anotherRead",
+	};
+}
+
+function quantityDoubt(
+	labelled: Labelled,
+	isUsable: boolean,
+	needsWeight: boolean,
+): string | undefined {
+	if (labelled.fault) return labelled.fault;
+	if (labelled.qty === 0) return "The label's value is zero";
+	if (labelled.qty !== null && !isUsable) return "The label's quantity is too large";
+	return !isUsable && needsWeight ? "This item is counted by weight" : undefined;
+}
+
+/** `match` is null while the item is unknown or not yet chosen. */
+export function assess(
+	resolution: ItemResolution,
+	match: Match | null,
+	type: CaptureType,
+	lines: PendingLines,
+): Assessment {
+	const { gs1 } = resolution;
+	const unit = match?.item.unit ?? (gs1?.weight === undefined ? "pc" : "kg");
+	const labelled = labelledQuantity(resolution, match, unit, type);
+	const pack = labelled.isWeight ? null : (match?.pack ?? null);
+	const isUsable =
+		labelled.qty !== null && labelled.qty > 0 && totalOf(labelled.qty, pack) <= MAX_QTY;
+	const serialKey = gs1?.serial ? `${match?.item.code ?? resolution.code} ${gs1.serial}` : null;
+	const isRepeat = serialKey !== null && lines.countsSerial(serialKey);
+
+	const holds: HoldReason[] = [];
+	const aboutItem = match ? null : itemHold(resolution, type, lines);
+	if (aboutItem) holds.push(aboutItem);
+	if (resolution.wrongCheckDigit) holds.push({ why: INVALID_CODE, needs: "saveLine" });
+	if (isRepeat)
+		holds.push({ why: `Serial number ${gs1!.serial} is already counted`, needs: "saveLine" });
+	// A lot that may hold the next field too has to be looked at, whatever the quantity.
+	if (gs1?.runsOn && (gs1.lot || !gs1.lostCount))
+		holds.push({
+			why: "The label's fields seem to have run together. Check them",
+			needs: "saveLine",
+		});
+	const why = quantityDoubt(labelled, isUsable, unit === "kg" && !pack && type.fields.qty);
+	if (gs1?.lostCount) holds.push({ why: "The label's count can't be read", needs: "quantity" });
+	else if (why) holds.push({ why, needs: type.fields.qty ? "quantity" : "saveLine" });
+	return {
+		unit,
+		labelledQty: isUsable ? labelled.qty : null,
+		pack,
+		serialKey: isRepeat ? null : serialKey,
+		holds,
+	};
+}

@@ -1,0 +1,101 @@
+import type { CaptureType } from "@/core/account/settings";
+import { judgeDraft, NO_TEXTS, settleDraft, untouched } from "@/core/capture/fields/draft";
+import {
+	FIELD_NAMES,
+	type FieldValues,
+	fieldWord,
+	formatField,
+	NO_VALUES,
+} from "@/core/capture/fields/fields";
+import { withoutLastTimes } from "@/core/capture/fields/quantity";
+import {
+	formatTyped,
+	type LabelledAmount,
+	NOTHING_TYPED,
+	typedFields,
+} from "@/core/capture/fields/typed";
+import type { ItemResolution } from "@/core/capture/resolve";
+import type { Gs1Label } from "@/core/codes/gs1/label";
+import { assess, type HoldReason } from "./assess";
+import type { Read, WaitingRead } from "./state";
+import { draftRules, nameOfRead, type Turn } from "./turn";
+
+export type Unassessed = Omit<Read, "assessment" | "confirmedBy">;
+
+/** A label's lot and expiry, as far as the type uses them. */
+export function labelledValues(gs1: Gs1Label | undefined, { fields }: CaptureType): FieldValues {
+	if (!gs1) return NO_VALUES;
+	return {
+		...NO_VALUES,
+		lot: (fields.lot && gs1.lot) || null,
+		expiry: (fields.expiry && gs1.expiry) || null,
+	};
+}
+
+export function amountOn({ count, weight }: LabelledAmount = {}): LabelledAmount | null {
+	return (count ?? weight) === undefined ? null : { count, weight };
+}
+
+/** A read's own label comes before a second one. */
+export function withAmount(
+	resolution: ItemResolution,
+	amount: LabelledAmount | null,
+): ItemResolution {
+	if (!amount) return resolution;
+	const { count = amount.count, weight = amount.weight } = resolution.gs1 ?? {};
+	return { ...resolution, gs1: { runsOn: false, ...resolution.gs1, count, weight } };
+}
+
+function holdsAboutAhead(
+	turn: Turn,
+	{ read, draft }: WaitingRead,
+	labelled: FieldValues,
+): HoldReason[] {
+	const { id } = turn.session.rules.type;
+	const { ahead, resolution, assessment } = read;
+	const holds: HoldReason[] = [];
+	if (ahead.isDoubted && typedFields(ahead).length > 0)
+		holds.push({ why: `Use ${formatTyped(ahead, id)} for ${nameOfRead(read)}?`, needs: "owner" });
+	const hasOwnAmount = resolution.scale !== undefined || amountOn(resolution.gs1) !== null;
+	const said = { ...labelled, qty: assessment.labelledQty };
+	const before = { ...draft.values };
+	if (ahead.labelled && hasOwnAmount) before.qty ??= ahead.labelled.count ?? ahead.labelled.weight!;
+	const clash = FIELD_NAMES.find(
+		(name) => said[name] !== null && (before[name] ?? said[name]) !== said[name],
+	);
+	if (clash) {
+		const why = `The label gives ${fieldWord(clash, id)} ${formatField(said[clash])}, not ${formatField(before[clash])}`;
+		holds.push({ why, needs: "saveLine" });
+	}
+	return holds;
+}
+
+/** Puts a read on the card, not yet stored, with its label's values and what was typed ahead of it. */
+export function identify(turn: Turn, unassessed: Unassessed, entryId: number | null): void {
+	const { raw, resolution, match, at, ahead } = unassessed;
+	const { type } = turn.session.rules;
+	const assessment = assess(withAmount(resolution, ahead.labelled), match, type, turn.lines);
+	const values = labelledValues(resolution.gs1, type);
+	const card: WaitingRead = {
+		kind: "waiting",
+		id: ++turn.cardCount,
+		read: { raw, resolution, match, at, ahead, assessment, confirmedBy: null },
+		draft: { values, texts: NO_TEXTS },
+		verdict: untouched(values),
+		entryId,
+		ownSeq: null,
+		holds: assessment.holds,
+	};
+	turn.card = card;
+	if (ahead === NOTHING_TYPED) return;
+
+	const { qty } = ahead.texts;
+	card.draft = {
+		values,
+		texts: qty ? { ...ahead.texts, qty: withoutLastTimes(qty) } : ahead.texts,
+	};
+	// What a text means depends on the item, so it stays a text until that is chosen.
+	if (!match && resolution.matches.length > 0) return;
+	card.draft = settleDraft(card.draft, judgeDraft(card.draft, draftRules(turn, turn.session)));
+	assessment.holds.push(...holdsAboutAhead(turn, card, values));
+}

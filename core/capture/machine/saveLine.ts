@@ -1,0 +1,60 @@
+import { NOTHING_TYPED } from "@/core/capture/fields/typed";
+import { clearCard } from "./clearCard";
+import { doubtNext, verdictOf } from "./nextItem";
+import { signalCard } from "./reads";
+import { isEditor } from "./state";
+import { storeCard } from "./storeCard";
+import { nameOnCard, type Turn } from "./turn";
+import { settleCard } from "./typing";
+
+export function confirmRead(turn: Turn): void {
+	const { card } = turn;
+	if (card.kind !== "waiting" || card.holds[0]?.needs === "choice") return;
+	turn.card = { ...card, read: { ...card.read, confirmedBy: "saveLine" } };
+}
+
+/** Clears the card if all of it is in a line. */
+export function clearIfWhole(turn: Turn): boolean {
+	const { card } = turn;
+	const isWhole =
+		card.kind !== "next" && card.kind !== "waiting" && card.verdict.faults.length === 0;
+	if (isWhole) clearCard(turn);
+	return isWhole;
+}
+
+function saveWithoutItem(turn: Turn): void {
+	clearCard(turn);
+	if (turn.next === NOTHING_TYPED) {
+		turn.remark = turn.lines.stored.lineCount > 0 ? "Nothing new to save." : "Scan an item first.";
+		return;
+	}
+	doubtNext(turn);
+	turn.reportProblem(null);
+}
+
+export function saveLine(turn: Turn): void {
+	if (turn.card.kind === "next") return saveWithoutItem(turn);
+	const wasWaiting = turn.card.kind === "waiting";
+	const name = nameOnCard(turn.card);
+	confirmRead(turn);
+	storeCard(turn, true);
+	const { card } = turn as Turn;
+	if (wasWaiting && card.kind === "counted") turn.startAction(`counting ${name}`);
+	if (card.kind !== "next" && card.verdict.times !== null) {
+		turn.typing = { ...turn.typing, phase: "idle" };
+		return turn.reportProblem(null);
+	}
+	if (clearIfWhole(turn)) return void turn.signals.push("saved");
+	signalCard(turn);
+	// The read is still not counted, which no gentle sound should suggest.
+	if (card.kind === "waiting" && card.holds.length > 0) turn.signals.splice(-1, 1, "problem");
+}
+
+/** Enter in a field. In Capture, the card stays. */
+export function enter(turn: Turn): void {
+	if (isEditor(turn.card)) return saveLine(turn);
+	storeCard(turn);
+	settleCard(turn);
+	if (turn.card.kind !== "next" || verdictOf(turn, turn.session).faults.length > 0)
+		signalCard(turn);
+}

@@ -1,0 +1,112 @@
+import { retyped } from "@/core/capture/fields/typed";
+import { truncate } from "@/core/format";
+import { answer, fillFields, finishAnswer } from "./answers";
+import { clearCard } from "./clearCard";
+import type { CaptureEvent, ReadEvent } from "./events";
+import { cancelEdit, takeBack, undo } from "./history";
+import { readLabel } from "./labels";
+import { leaveBehind } from "./listing";
+import { doubtNext, storeNext } from "./nextItem";
+import { beginRead, refuseRead, takeAhead } from "./reads";
+import { deleteLine, dismiss, putBack, recallLine } from "./recall";
+import { clearIfWhole, enter, saveLine } from "./saveLine";
+import type { CaptureState } from "./state";
+import { nameOnCard, type Outcome, type SessionContext, Turn } from "./turn";
+import { applyEdit, goIdle, moveFocus, pressKey, textIn } from "./typing";
+
+/** These leave the last action's messages on screen. */
+const QUIET = new Set<CaptureEvent["kind"]>(["edit", "padKey", "focus", "idle", "leave"]);
+/** These mean nothing unless they are stored. The others end on the list if storage refuses them. */
+const ALL_OR_NOTHING = new Set<CaptureEvent["kind"]>(["undo", "takeBack", "delete", "dismiss"]);
+
+function read(turn: Turn, { raw, resolution, submittedBy }: ReadEvent): void {
+	const { blocked } = turn.session.rules;
+	const justTypedCode = submittedBy !== undefined && turn.typing.run === "code";
+	if (submittedBy) turn.next = retyped(turn.next, { code: "" });
+	if (blocked || resolution.kind !== "item") {
+		turn.startAction(truncate(raw.text, 60));
+		if (blocked) refuseRead(turn, raw, blocked);
+		else if (resolution.kind === "refused") refuseRead(turn, raw, resolution.why);
+		else if (resolution.kind === "details") readLabel(turn, raw, resolution.gs1);
+	} else {
+		clearCard(turn);
+		beginRead(turn, raw, resolution, takeAhead(turn, resolution));
+		turn.startAction(nameOnCard(turn.card));
+	}
+	// Typing a code and submitting it are one action.
+	if (justTypedCode) turn.record = { ...turn.record, startsAction: false };
+	if (submittedBy === "saveLine" && !clearIfWhole(turn) && resolution.kind === "refused")
+		doubtNext(turn);
+}
+
+/** A new screen has no history, and tells of what was on the card when the app was killed. */
+function open(turn: Turn): void {
+	const ownId = turn.card.kind === "next" ? null : turn.card.entryId;
+	for (const entry of turn.lines.stored.entries()) {
+		if (entry.isOnCard && entry.id !== ownId) leaveBehind(turn, entry);
+	}
+	turn.lastStep = null;
+	turn.typing = { ...turn.typing, run: null };
+}
+
+function handle(turn: Turn, event: CaptureEvent): void {
+	switch (event.kind) {
+		case "read":
+			return read(turn, event);
+		case "scannedLot":
+			fillFields(turn, { lot: event.lot });
+			return finishAnswer(turn);
+		case "edit": {
+			const { name, text } = event.edit;
+			applyEdit(turn, name, text, event.at, textIn(turn, name, turn.session.rules.type));
+			return void (turn.record = { ...turn.record, cause: event.edit });
+		}
+		case "takeBack":
+			return takeBack(turn, event.edits);
+		case "padKey":
+			return pressKey(turn, event.key, event.at);
+		case "focus":
+			return moveFocus(turn, event.name);
+		case "idle":
+			return goIdle(turn);
+		case "enter":
+			return enter(turn);
+		case "saveLine":
+			return saveLine(turn);
+		case "answer":
+			if (event.cardId === (turn.card.kind === "next" ? 0 : turn.card.id))
+				answer(turn, event.answer);
+			return;
+		case "recall":
+			return recallLine(turn, event.seq, event.purpose, event.item);
+		case "cancelEdit":
+			return cancelEdit(turn);
+		case "delete":
+			return deleteLine(turn, event.seq);
+		case "dismiss":
+			return dismiss(turn, event.ids);
+		case "putBack":
+			return putBack(turn, event.id, event.resolution, event.item);
+		case "undo":
+			return undo(turn);
+		case "open":
+			return open(turn);
+		case "leave":
+			cancelEdit(turn);
+			clearCard(turn);
+			return doubtNext(turn);
+	}
+}
+
+/** The whole of capture's rules. It reads the session, and changes nothing itself. */
+export function step(state: CaptureState, event: CaptureEvent, session: SessionContext): Outcome {
+	const turn = new Turn(state, session);
+	const isQuiet = QUIET.has(event.kind) || (event.kind === "read" && event.followsTakeBack);
+	if (!isQuiet) turn.problem = turn.remark = null;
+	if (session.failure && ALL_OR_NOTHING.has(event.kind)) turn.reportProblem(session.failure);
+	else {
+		handle(turn, event);
+		if (turn.typing.phase !== "unstored") storeNext(turn);
+	}
+	return turn.finish();
+}

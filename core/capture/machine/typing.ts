@@ -1,0 +1,198 @@
+import type { CaptureType } from "@/core/account/settings";
+import { takesPrice } from "@/core/capture/captureTypes";
+import { isDoubt, settleDraft, splitOf } from "@/core/capture/fields/draft";
+import {
+	type FieldName,
+	type FieldTexts,
+	fieldWord,
+	formatField,
+	isNumberField,
+} from "@/core/capture/fields/fields";
+import { endsInTimes, TIMES } from "@/core/capture/fields/quantity";
+import { retyped, typedFields } from "@/core/capture/fields/typed";
+import { type CardInput, ERASE_KEY } from "@/core/capture/inputs";
+import { truncate } from "@/core/format";
+import { clearCard } from "./clearCard";
+import { verdictOf } from "./nextItem";
+import { type CaptureState, isEditor, NOT_TYPING } from "./state";
+import { storeCard } from "./storeCard";
+import { nameOnCard, type Turn } from "./turn";
+
+/** Longer than anyone hunts for a key, and shorter than the step to the next item. */
+const LONG_PAUSE_MS = 1500;
+
+export function padTarget({ typing, card }: CaptureState, type: CaptureType): CardInput {
+	const chosen = typing.tapped ?? typing.pinned;
+	if (chosen) return chosen;
+	if (card.kind === "line" && card.purpose === "recount") return "qty";
+	return takesPrice(type) ? "note" : type.fields.qty ? "qty" : "code";
+}
+
+export function textIn({ card, next }: CaptureState, name: CardInput, { id }: CaptureType): string {
+	if (name === "code") return card.kind === "next" ? next.code : "";
+	if (card.kind === "next") return next.texts[name] ?? "";
+	return (
+		card.draft.texts[name] ?? (isNumberField(name, id) ? "" : formatField(card.draft.values[name]))
+	);
+}
+
+export function setTexts(turn: Turn, texts: FieldTexts): void {
+	const { card, next } = turn;
+	if (card.kind !== "next") {
+		turn.card = { ...card, draft: { ...card.draft, texts: { ...card.draft.texts, ...texts } } };
+		return;
+	}
+	const isAllNew = typedFields(next).every((name) => name in texts);
+	turn.next = retyped(next, {
+		texts,
+		labelled: texts.qty ? null : next.labelled,
+		isDoubted: next.isDoubted && !isAllNew,
+	});
+}
+
+function pauseIn(turn: Turn, before: string, text: string, at: number): number | null {
+	const { pauseAt, lastKeyAt, run } = turn.typing;
+	if (!text.startsWith(before))
+		return pauseAt !== null && before.startsWith(text) && text.length > pauseAt ? pauseAt : null;
+	const isBetweenDigits = /\d$/.test(before) && /^\d/.test(text.slice(before.length));
+	return isBetweenDigits && (run !== "qty" || at - lastKeyAt > LONG_PAUSE_MS)
+		? before.length
+		: pauseAt;
+}
+
+function describeTyping(turn: Turn, name: CardInput, text: string): string {
+	const shown = truncate(text, 40) || "erased";
+	if (name === "code") return `code ${shown}`;
+	if (name === "qty" && endsInTimes(text)) return `${shown} for the next item`;
+	const word =
+		name === "qty" && turn.card.kind === "line"
+			? "total"
+			: fieldWord(name, turn.session.rules.type.id);
+	return `${word} ${shown} for ${nameOnCard(turn.card)}`;
+}
+
+/** Gives an input a new text. Nothing is stored yet, since a scanner's keys look just the same. */
+export function applyEdit(
+	turn: Turn,
+	name: CardInput,
+	text: string,
+	at: number,
+	before: string,
+): void {
+	if (name === "code" && turn.card.kind !== "next") {
+		const { tapped } = turn.typing;
+		clearCard(turn);
+		turn.typing = { ...turn.typing, tapped };
+	}
+	const { typing } = turn;
+	const pauseAt = name === "qty" ? pauseIn(turn, before, text, at) : typing.pauseAt;
+	if (name === "code") turn.next = retyped(turn.next, { code: text });
+	else setTexts(turn, { [name]: text });
+	const isNewRun = typing.run !== name || (pauseAt !== null && pauseAt !== typing.pauseAt);
+	if (!isEditor(turn.card))
+		turn.record = {
+			startsAction: isNewRun,
+			label: describeTyping(turn, name, text),
+			isReview: false,
+		};
+	const stale = typing.stale.filter((other) => other !== name);
+	turn.typing = { ...typing, run: name, lastKeyAt: at, pauseAt, stale, phase: "unstored" };
+	turn.remark = null;
+}
+
+/** With no text to erase, the key takes away the number that the field stands for. */
+function eraseValue(turn: Turn, name: CardInput): void {
+	const { card, next } = turn;
+	if (name === "code" || (card.kind === "line" && name === "qty")) return;
+	if (card.kind !== "next")
+		turn.card = {
+			...card,
+			draft: { ...card.draft, values: { ...card.draft.values, [name]: null } },
+		};
+	else if (name === "qty") turn.next = retyped(next, { labelled: null });
+}
+
+function hasValue({ card, next }: Turn, name: FieldName): boolean {
+	return card.kind === "next" ? typedFields(next).includes(name) : card.draft.values[name] !== null;
+}
+
+export function pressKey(turn: Turn, key: string, at: number): void {
+	const { type } = turn.session.rules;
+	const name = key === TIMES ? "qty" : padTarget(turn, type);
+	const held = textIn(turn, name, type);
+	const isStale = turn.typing.stale.includes(name) && key !== TIMES && key !== ERASE_KEY;
+	const before = isStale ? "" : held;
+	if (key === TIMES) {
+		if (held === "") {
+			turn.remark = "Type the quantity, then ×.";
+			return turn.reportProblem(null);
+		}
+		if (endsInTimes(held)) return;
+		turn.typing = { ...turn.typing, tapped: null, pinned: "qty" };
+	} else if (key === ERASE_KEY && held === "") {
+		if (name === "code" || !hasValue(turn, name)) return;
+		eraseValue(turn, name);
+	}
+	applyEdit(
+		turn,
+		name,
+		key === ERASE_KEY ? [...before].slice(0, -1).join("") : before + key,
+		at,
+		before,
+	);
+	storeTyping(turn);
+}
+
+/** A read that typing has just counted is heard as saved. */
+export function storeTyping(turn: Turn): void {
+	const wasWaiting = turn.card.kind === "waiting";
+	storeCard(turn);
+	if (wasWaiting && turn.card.kind === "counted") turn.signals.push("saved");
+	if (turn.session.failure && turn.card.kind !== "next") turn.reportProblem(null);
+}
+
+export function goIdle(turn: Turn): void {
+	if (turn.typing.phase === "idle") return void (turn.record = null);
+	if (turn.typing.phase === "unstored") storeTyping(turn);
+	turn.typing = { ...turn.typing, phase: "idle" };
+	if (verdictOf(turn, turn.session).faults.some(isDoubt)) turn.signals.push("waiting");
+	turn.record = { cause: "idle" };
+}
+
+export function moveFocus(turn: Turn, name: CardInput | null): void {
+	const { typing } = turn;
+	turn.record = null;
+	if (name === typing.tapped) return;
+	const isFaulty = (field: CardInput | null): boolean =>
+		verdictOf(turn, turn.session).faults.some((fault) => fault.name === field);
+	if (name === null) {
+		turn.typing = {
+			...typing,
+			tapped: null,
+			pinned: isFaulty(typing.tapped) ? typing.tapped : typing.pinned,
+		};
+		return;
+	}
+	// A tap puts a caret after a text, so the pad goes on from it. A number or a refused text is typed anew.
+	const goesOn =
+		name === "code" || !(isFaulty(name) || isNumberField(name, turn.session.rules.type.id));
+	turn.typing = {
+		...typing,
+		tapped: name,
+		pinned: null,
+		stale: typing.stale.filter((other) => !goesOn || other !== name),
+	};
+}
+
+/** Ends the typing. What is in a line by now is what later typing falls back to. */
+export function settleCard(turn: Turn): void {
+	const { card, typing } = turn;
+	const isSplit = splitOf(verdictOf(turn, turn.session)) !== undefined;
+	turn.typing = isSplit ? { ...NOT_TYPING, pauseAt: typing.pauseAt } : NOT_TYPING;
+	if (card.kind === "next" || card.kind === "waiting" || isEditor(card)) return;
+	const draft = settleDraft(card.draft, card.verdict);
+	turn.card =
+		card.kind === "counted"
+			? { ...card, draft, read: { ...card.read, confirmedBy: "saveLine" } }
+			: { ...card, draft };
+}

@@ -1,0 +1,97 @@
+import type { CaptureType } from "@/core/account/settings";
+import { takesPrice } from "@/core/capture/captureTypes";
+import { type FieldFault, isDoubt } from "@/core/capture/fields/draft";
+import { formatField } from "@/core/capture/fields/fields";
+import { formatTyped, NOTHING_TYPED } from "@/core/capture/fields/typed";
+import type { HoldReason } from "@/core/capture/machine/assess";
+import type { Answer } from "@/core/capture/machine/events";
+import { type CaptureState, isEditor, type WaitingRead } from "@/core/capture/machine/state";
+import { nameOnCard } from "@/core/capture/machine/turn";
+
+export interface Choice {
+	label: string;
+	detail?: string;
+	answer: Answer;
+}
+
+/** What the card can't settle without the operator. */
+export interface Question {
+	text: string;
+	/** What to do about it, where no choice says so. */
+	wayOut: string | null;
+	choices: Choice[];
+}
+
+function wayOut({ needs }: HoldReason, type: CaptureType): string | null {
+	const number = takesPrice(type) ? "the price" : type.fields.qty && "the quantity";
+	const ways: Partial<Record<HoldReason["needs"], string>> = {
+		quantity: "Type the quantity.",
+		saveLine: "Save line counts it anyway.",
+		numberOrSaveLine: number
+			? `Type ${number} or press Save line to count it.`
+			: "Save line counts it.",
+		anotherRead: "Only catalogue items count here.",
+		retry: "Save line tries again.",
+	};
+	return ways[needs] ?? null;
+}
+
+const aheadChoices = (yes: string, no: string): Choice[] => [
+	{ label: yes, answer: { kind: "ahead", isForCard: true } },
+	{ label: no, answer: { kind: "ahead", isForCard: false } },
+];
+
+function aboutHolds({ holds, read }: WaitingRead, type: CaptureType): Question {
+	const [first] = holds;
+	if (first.needs === "choice") {
+		const choices = read.resolution.matches.map(({ item }): Choice => ({
+			label: item.description || item.code,
+			detail: item.code,
+			answer: { kind: "item", code: item.code },
+		}));
+		return { text: `${first.why}. Choose one.`, wayOut: null, choices };
+	}
+	// One Save line or Yes answers them all, so all are said.
+	const text = holds.map(({ why }) => (/[.?]$/.test(why) ? why : `${why}.`)).join(" ");
+	const asksOwner = first.needs !== "anotherRead" && holds.some(({ needs }) => needs === "owner");
+	return asksOwner
+		? { text, wayOut: null, choices: aheadChoices("Yes", "No") }
+		: { text, wayOut: wayOut(first, type), choices: [] };
+}
+
+function aboutDoubt(
+	{ name, why, readings = [], asCode, split }: FieldFault,
+	{ card }: CaptureState,
+): Question {
+	const choices = readings.map((value): Choice => ({
+		label: asCode ? "Quantity" : formatField(value),
+		answer: { kind: "value", name, value },
+	}));
+	if (asCode && !isEditor(card))
+		choices.push({ label: "Code", answer: { kind: "quantityIsCode" } });
+	if (split) {
+		const two = card.kind === "next" ? split[1] : split.join(", then ");
+		choices.push(
+			{ label: two, answer: { kind: "pause", isTwoNumbers: true } },
+			{ label: split.join(""), answer: { kind: "pause", isTwoNumbers: false } },
+		);
+	}
+	return { text: why, wayOut: null, choices };
+}
+
+export function questionOf(
+	state: CaptureState,
+	faults: readonly FieldFault[],
+	type: CaptureType,
+): Question | null {
+	const { card, next } = state;
+	const doubt = faults.find(isDoubt);
+	const holds = card.kind === "waiting" ? card.holds : [];
+	if (doubt && holds[0]?.needs !== "choice") return aboutDoubt(doubt, state);
+	if (card.kind === "waiting" && holds.length > 0) return aboutHolds(card, type);
+	if (card.kind !== "line" || isEditor(card) || next === NOTHING_TYPED || next.labelled)
+		return null;
+	const use = next.texts.qty ? "as the total of" : "for";
+	const text = `Use ${formatTyped(next, type.id)} ${use} ${nameOnCard(card)}?`;
+	return { text, wayOut: null, choices: aheadChoices("Yes", "No, clear it") };
+}

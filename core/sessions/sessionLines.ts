@@ -1,0 +1,128 @@
+import { NOTHING_TYPED } from "@/core/capture/fields/typed";
+import { pluralise } from "@/core/format";
+import type { KeyValueStore } from "@/core/ports";
+import { createSerial } from "@/core/serial";
+import type { Change } from "./change";
+import { isEarlier, type Line } from "./line";
+import { LineIndex } from "./lineIndex";
+import { type EntryCounts, type ListEntry, remarkEntry } from "./listEntry";
+import { Log } from "./log";
+
+export interface WriteHooks {
+	/** Runs before each write, and may refuse it. */
+	beforeWrite(): Promise<void> | void;
+	onChange(): void;
+}
+
+/** A session's lines, its list to check, and what waits for the next item. Memory follows storage. */
+export class SessionLines {
+	readonly index = new LineIndex();
+	readonly entryCounts: EntryCounts = { uncounted: 0, unapplied: 0 };
+	nextItem = NOTHING_TYPED;
+	highestEntryId = 0;
+	/** Runs a job between writes. */
+	readonly inTurn = createSerial();
+	private readonly entriesById = new Map<number, ListEntry>();
+	private readonly seqsBySerial = new Map<string, number>();
+	private unwritten: Change[] = [];
+	private readonly log: Log;
+
+	constructor(
+		keyValues: KeyValueStore,
+		sessionId: string,
+		private readonly hooks: WriteHooks,
+	) {
+		this.log = new Log(keyValues, sessionId);
+	}
+
+	async load(allKeys: readonly string[]): Promise<void> {
+		const { records, unreadable } = await this.log.load(allKeys);
+		const lines: Line[] = [];
+		for (const record of records) {
+			if (record.kind === "line") lines.push(record.value!);
+			else this.apply(record);
+		}
+		// The index takes lines in this order by appending them.
+		for (const line of lines.sort((a, b) => (isEarlier(a, b) ? -1 : 1)))
+			this.index.set(line.seq, line);
+		if (unreadable === 0) return;
+		const why = `${pluralise(unreadable, "stored part")} can't be read. Check the lines before you send them.`;
+		const value = remarkEntry(this.highestEntryId + 1, "Part of this session", why);
+		this.apply({ kind: "entry", key: value.id, value });
+	}
+
+	get lineCount(): number {
+		return this.index.all.length;
+	}
+
+	get highestSeq(): number {
+		return this.log.highestSeq;
+	}
+
+	get isEmpty(): boolean {
+		return this.lineCount + this.entriesById.size === 0 && this.nextItem === NOTHING_TYPED;
+	}
+
+	/** In the order of capture. */
+	lines(): Line[] {
+		return [...this.index.all].sort((a, b) => a.seq - b.seq);
+	}
+
+	entry(id: number): ListEntry | null {
+		return this.entriesById.get(id) ?? null;
+	}
+
+	entries(): ListEntry[] {
+		return [...this.entriesById.values()].sort((a, b) => a.id - b.id);
+	}
+
+	seqOfSerial(key: string): number | null {
+		return this.seqsBySerial.get(key) ?? null;
+	}
+
+	/** Stores all of the changes, or rejects and makes none. */
+	commit(changes: Change[]): Promise<void> {
+		return this.inTurn(async () => {
+			const storing = this.hooks.beforeWrite();
+			if (storing) await storing;
+			await this.log.append(this.unwritten.concat(changes));
+			this.unwritten = [];
+			this.applyAll(changes);
+		});
+	}
+
+	/** For when storage refuses: these are listed all the same, and go with the next write. */
+	defer(changes: Change[]): void {
+		this.unwritten.push(...changes);
+		this.applyAll(changes);
+	}
+
+	private applyAll(changes: Change[]): void {
+		for (const change of changes) this.apply(change);
+		this.hooks.onChange();
+	}
+
+	private apply({ kind, key, value }: Change): void {
+		switch (kind) {
+			case "line":
+				return this.index.set(key, value);
+			case "entry":
+				return this.setEntry(key, value);
+			case "serial":
+				return void (value === null
+					? this.seqsBySerial.delete(key)
+					: this.seqsBySerial.set(key, value));
+			case "nextItem":
+				this.nextItem = value ?? NOTHING_TYPED;
+		}
+	}
+
+	private setEntry(id: number, entry: ListEntry | null): void {
+		const old = this.entriesById.get(id);
+		if (old) this.entryCounts[old.kind]--;
+		if (!entry) return void this.entriesById.delete(id);
+		this.entryCounts[entry.kind]++;
+		this.entriesById.set(id, entry);
+		this.highestEntryId = Math.max(this.highestEntryId, id);
+	}
+}

@@ -1,5 +1,5 @@
-import { OpenFiles } from "@/core/openFiles";
 import type { FileStore } from "@/core/ports";
+import { BrowserRanges, bytesOf } from "./browserRanges";
 
 function unlessMissing<T>(fallback: T): (error: DOMException) => T {
 	return (error) => {
@@ -38,12 +38,10 @@ function storeAt(root: string): FileStore {
 		return (await folder.getFileHandle(name)).getFile();
 	}
 
-	const bytesOf = async (blob: Blob): Promise<Uint8Array> =>
-		new Uint8Array(await blob.arrayBuffer());
-	const opened = new OpenFiles(open, () => undefined);
+	const ranges = new BrowserRanges(open);
 	return {
 		async write(path, bytes) {
-			opened.closeUnder(path);
+			ranges.closeUnder(path);
 			const [folder, name] = await locate(path, true);
 			const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
 			await stream.write(bytes as Uint8Array<ArrayBuffer>);
@@ -51,8 +49,7 @@ function storeAt(root: string): FileStore {
 		},
 		read: async (path) => bytesOf(await open(path)),
 		readText: async (path) => (await open(path)).text(),
-		readRange: async (path, offset, length) =>
-			bytesOf((await opened.get(path)).slice(offset, offset + length)),
+		readRange: (path, offset, length) => ranges.read(path, offset, length),
 		async list(path) {
 			const folder = await folderAt(path.split("/")).catch(unlessMissing(null));
 			const names: string[] = [];
@@ -60,7 +57,7 @@ function storeAt(root: string): FileStore {
 			return names;
 		},
 		async remove(path) {
-			opened.closeUnder(path);
+			ranges.closeUnder(path);
 			await locate(path)
 				.then(([folder, name]) => folder.removeEntry(name, { recursive: true }))
 				.catch(unlessMissing(undefined));

@@ -98,7 +98,7 @@ export function useSummary(capture: Capture): Summary {
 			revision,
 			entries: lines.entries(),
 			lines: lines.lines(),
-			totals: totalsOfLines(lines.index.all),
+			totals: totalsOfLines(lines.index.all()),
 		}),
 		[lines, revision],
 	);

@@ -18,7 +18,7 @@ export async function openSessions(): Promise<void> {
 }
 
 export function totalsOf(session: Session): Totals {
-	return session.totals ?? totalsOfLines(sessions.linesOf(session.id)?.index.all ?? []);
+	return session.totals ?? totalsOfLines(sessions.linesOf(session.id)?.index.all() ?? []);
 }
 
 export function entryCountsOf({ id, file, leftOver }: Session): EntryCounts {

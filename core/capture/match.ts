@@ -24,6 +24,8 @@ function matchesAmong(items: Item[], fits: (code: string) => boolean): Match[] {
 /** Letter case counts only where it tells two catalogue codes apart. */
 export async function exactMatches(lookUp: LookUp, text: string): Promise<Match[]> {
 	const items = await lookUp(text);
+	// Nearly every read ends here, where there is no JIT to make the general way cheap.
+	if (items.length === 1 && items[0].code === text) return [{ item: items[0], pack: null }];
 	const sameCase = matchesAmong(items, (code) => code === text);
 	return sameCase.length > 0
 		? sameCase

@@ -29,6 +29,7 @@ export function cleanRead(read: RawRead, scannerSuffix: string): RawRead {
 	if (read.source !== "camera" && scannerSuffix !== "" && text.endsWith(scannerSuffix)) {
 		text = text.slice(0, -scannerSuffix.length);
 	}
+	if (text === read.text && text[0] !== "]" && text[0] !== GROUP_SEPARATOR) return read;
 	const identifier = IDENTIFIER.exec(text)?.[0] ?? "";
 	text = text.slice(identifier.length).trim();
 	if (text.startsWith(GROUP_SEPARATOR)) return { ...read, text: text.slice(1), symbology: "gs1" };

@@ -91,7 +91,7 @@ export class ExportQueue {
 					...latest,
 					state: "queued",
 					closedAt,
-					totals: totalsOfLines(lines.index.all),
+					totals: totalsOfLines(lines.index.all()),
 					leftOver: leftOverOf(lines, session),
 					file,
 				}));

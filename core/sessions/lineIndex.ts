@@ -21,20 +21,41 @@ function placeAmong(lines: Line[], line: Line): number {
 }
 
 function insert(lines: Line[], line: Line): void {
-	if (lines.length === 0 || isEarlier(lines[lines.length - 1], line)) lines.push(line);
-	else lines.splice(placeAmong(lines, line), 0, line);
+	if (lines.length === 0 || isEarlier(lines[lines.length - 1], line)) return void lines.push(line);
+	const at = placeAmong(lines, line);
+	const isItsOldSelf = !isEarlier(line, lines[at]);
+	lines.splice(at, isItsOldSelf ? 1 : 0, line);
 }
 
 function remove(lines: Line[], line: Line): void {
 	lines.splice(placeAmong(lines, line), 1);
 }
 
-/** A session's lines, by each way of asking for them. Every list has the last one read at its end. */
+/** A session's lines, by each way of asking for them. Its lists have the last one read at their end. */
 export class LineIndex {
-	readonly all: Line[] = [];
+	/** Also has lines that were since replaced: taking one out of a long list would cost each read. */
+	private byTime: Line[] = [];
 	private readonly bySeq = new Map<number, Line>();
 	private readonly byMergeKey = new Map<string, Line[]>();
 	private readonly byCode = new Map<string, { qty: Thousandths; lines: Line[] }>();
+
+	get size(): number {
+		return this.bySeq.size;
+	}
+
+	/** In no particular order. */
+	all(): Line[] {
+		return [...this.bySeq.values()];
+	}
+
+	/** The last one read comes first. */
+	latest(count: number): Line[] {
+		const lines: Line[] = [];
+		for (let at = this.byTime.length - 1; at >= 0 && lines.length < count; at--) {
+			if (this.isCurrent(this.byTime[at])) lines.push(this.byTime[at]);
+		}
+		return lines;
+	}
 
 	get(seq: number): Line | null {
 		return this.bySeq.get(seq) ?? null;
@@ -52,11 +73,14 @@ export class LineIndex {
 		const old = this.bySeq.get(seq);
 		if (old) this.drop(old);
 		if (line) this.add(line);
+		if (this.byTime.length > 2 * this.size) this.byTime = this.byTime.filter(this.isCurrent);
 	}
+
+	private readonly isCurrent = (line: Line): boolean => this.bySeq.get(line.seq) === line;
 
 	private add(line: Line): void {
 		this.bySeq.set(line.seq, line);
-		insert(this.all, line);
+		insert(this.byTime, line);
 		const key = mergeKey(line);
 		const like = this.byMergeKey.get(key);
 		if (like) insert(like, line);
@@ -69,7 +93,6 @@ export class LineIndex {
 
 	private drop(line: Line): void {
 		this.bySeq.delete(line.seq);
-		remove(this.all, line);
 		remove(this.byMergeKey.get(mergeKey(line))!, line);
 		const holding = this.byCode.get(line.code)!;
 		holding.qty -= line.qty;

@@ -9,7 +9,7 @@ import type { SessionLines } from "./sessionLines";
 export function sendWarnings(session: SessionLines, type: CaptureType): string[] {
 	const { uncounted, unapplied } = session.entryCounts;
 	const unpriced = takesPrice(type)
-		? session.index.all.filter(({ note }) => !splitPrice(note)).length
+		? session.index.all().filter(({ note }) => !splitPrice(note)).length
 		: 0;
 	const were = (count: number): string => (count === 1 ? "was" : "were");
 	return [

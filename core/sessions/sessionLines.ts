@@ -52,7 +52,7 @@ export class SessionLines {
 	}
 
 	get lineCount(): number {
-		return this.index.all.length;
+		return this.index.size;
 	}
 
 	get highestSeq(): number {
@@ -65,7 +65,7 @@ export class SessionLines {
 
 	/** In the order of capture. */
 	lines(): Line[] {
-		return [...this.index.all].sort((a, b) => a.seq - b.seq);
+		return this.index.all().sort((a, b) => a.seq - b.seq);
 	}
 
 	entry(id: number): ListEntry | null {
@@ -85,7 +85,7 @@ export class SessionLines {
 		return this.inTurn(async () => {
 			const storing = this.hooks.beforeWrite();
 			if (storing) await storing;
-			await this.log.append(this.unwritten.concat(changes));
+			await this.log.append(this.unwritten.length > 0 ? this.unwritten.concat(changes) : changes);
 			this.unwritten = [];
 			this.applyAll(changes);
 		});

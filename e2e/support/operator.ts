@@ -55,12 +55,12 @@ export class Operator {
 	async open(type: string) {
 		await this.by(`type-${type}`).click();
 		await this.by("line-count").waitFor();
-		await this.lookFirst();
 	}
 
 	async start(type = "inventory") {
 		await this.signIn();
 		await this.open(type);
+		await this.lookFirst();
 	}
 
 	/** A burst of keys, sent to whatever has the focus. */

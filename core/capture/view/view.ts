@@ -82,11 +82,10 @@ function hintsOf(
 
 function latestLines({ card }: CaptureState, { lines }: SessionContext): Line[] {
 	const own = seqOnCard(card);
-	return lines.index.all
-		.slice(-LATEST_LINES - 1)
+	return lines.index
+		.latest(LATEST_LINES + 1)
 		.filter(({ seq }) => seq !== own)
-		.slice(-LATEST_LINES)
-		.reverse();
+		.slice(0, LATEST_LINES);
 }
 
 function entryCountsOf({ card }: CaptureState, { lines }: SessionContext): EntryCounts {

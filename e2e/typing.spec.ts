@@ -116,6 +116,25 @@ test("an unknown item is counted by its typed quantity, or put back from the lis
 	]);
 });
 
+test("an entry goes back on the card from a Summary that was reached through Sessions", async ({
+	app,
+	page,
+}) => {
+	await app.start();
+	await app.scan(UNKNOWN);
+	await app.sees("Item not in catalogue");
+	await page.goto(`${app.server.url}/sessions`);
+	await app.button("Review").click();
+	await app.by("put-back").click();
+	await app.sees("Item not in catalogue.");
+	await app.pad("3");
+	await app.scan(OIL);
+	expect(await app.sendRows("code", "qty")).toEqual([
+		[UNKNOWN, "3.000"],
+		[OIL, "1.000"],
+	]);
+});
+
 test("a second lot label is the next item's, Undo takes back just that or 5 ×, and a lot is offered again", async ({
 	app,
 }) => {

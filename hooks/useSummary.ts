@@ -16,6 +16,7 @@ import { type SessionScreen, useSessionScreen, useView } from "./useSessionScree
 /** What a scan in Summary looks for. */
 export interface Scanned {
 	name: string;
+	text: string;
 	codes: string[];
 }
 
@@ -32,11 +33,14 @@ export interface Summary {
 
 const NO_CODES: string[] = [];
 
+/** A scan that names no catalogue item is looked for as text, which finds unknown items and lots. */
 function scannedBy(resolution: Resolution): Scanned {
-	if (!namesCatalogueItem(resolution))
-		return { name: truncate(resolution.code, 60), codes: [resolution.code] };
+	if (!namesCatalogueItem(resolution)) {
+		const text = (resolution.kind === "details" && resolution.gs1.lot) || resolution.code;
+		return { name: truncate(text, 60), text, codes: NO_CODES };
+	}
 	const items = resolution.matches.map(({ item }) => item);
-	return { name: items[0].description, codes: items.map(({ code }) => code) };
+	return { name: items[0].description, text: "", codes: items.map(({ code }) => code) };
 }
 
 /** A typed barcode finds its item's lines, though they are kept under another code. */
@@ -70,7 +74,7 @@ export function useSummary(capture: Capture): Summary {
 			flow.edit("search", "");
 			setLastScan(scanned);
 			signal(
-				scanned.codes.some((code) => lines.index.holding(code).lines.length > 0)
+				findLines(lines.index.all(), scanned.text, scanned.codes).length > 0
 					? "waiting"
 					: "problem",
 			);
@@ -87,10 +91,10 @@ export function useSummary(capture: Capture): Summary {
 		return () => void flow.send({ kind: "cancelEdit" });
 	}, [flow]);
 
-	const query = useView(capture, ({ texts }) => texts.search.trim());
-	const scanned = query === "" ? lastScan : null;
-	const typedCodes = useCodesOf(query);
-	const codes = scanned?.codes ?? typedCodes;
+	const typed = useView(capture, ({ texts }) => texts.search.trim());
+	const scanned = typed === "" ? lastScan : null;
+	const typedCodes = useCodesOf(typed);
+	const { text: query, codes } = scanned ?? { text: typed, codes: typedCodes };
 	const isFocused = useIsFocused();
 	const revision = useSessionsRevision((latest) => isFocused && latest);
 	const all = useMemo(

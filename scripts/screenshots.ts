@@ -13,10 +13,11 @@ async function takeScreens(app: Operator): Promise<Buffer[]> {
 		"8001234567895",
 		"2012345015005",
 		"18009990000013",
+		"18009990000013",
 	);
 	await app.pad("2");
-	await app.by("save-line").click();
-	await app.sees("Saved");
+	await app.sees("2 × 12 = 24");
+	await app.lookFirst();
 	const capture = await app.page.screenshot();
 	await app.by("open-summary").click();
 	await app.by("line-4").waitFor();

@@ -54,7 +54,7 @@ function createCapture(session: Session, lines: SessionLines): Capture {
 		if (screens++ === 0) void flow.send({ kind: "open" });
 		const stopWatching = useAccount.subscribe(show);
 		return () => {
-			screens--;
+			if (--screens === 0) void flow.send({ kind: "close" });
 			stopWatching();
 		};
 	}

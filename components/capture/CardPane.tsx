@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
+import type { CaptureView } from "@/core/capture/view/view";
 import type { SessionScreen } from "@/hooks/useSessionScreen";
 import { ItemCard } from "./ItemCard";
 import { LatestLines } from "./LatestLines";
@@ -10,15 +11,19 @@ interface CardPaneProps {
 	sizes: CardSizes;
 }
 
+const newsOf = ({ cardId, problem, remark, question, undo }: CaptureView): string =>
+	[cardId, problem, remark, question?.text, undo?.label].join();
+
 /** The only part of Capture that scrolls. Whatever happens brings the card back into view. */
 export function CardPane({ screen, sizes }: CardPaneProps): ReactElement {
 	const scroller = useRef<ScrollView>(null);
 	const isScrolled = useRef(false);
 	useEffect(
 		() =>
-			screen.view.subscribe(
-				() => isScrolled.current && scroller.current?.scrollTo({ y: 0, animated: false }),
-			),
+			screen.view.subscribe((view, earlier) => {
+				if (isScrolled.current && newsOf(view) !== newsOf(earlier))
+					scroller.current?.scrollTo({ y: 0, animated: false });
+			}),
 		[screen],
 	);
 	return (

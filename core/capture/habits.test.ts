@@ -33,6 +33,7 @@ async function play(script, options) {
 		total: () => rig.flow.recall(rig.view().itemView.line.seq, "recount"),
 		line: (letter) => rig.flow.recall(lineOf(letter), "recall"),
 		edit: (letter) => rig.flow.recall(lineOf(letter), "edit"),
+		close: () => rig.send("close"),
 		cancel: () => rig.send("cancelEdit"),
 		delete: (letter) => rig.send("delete", { seq: lineOf(letter) }),
 		dismiss: () => rig.send("dismiss", { ids: [rig.stored.entries()[0].id] }),
@@ -86,6 +87,10 @@ describe("what is typed ahead", () =>
 		["pad 5; scan A; pad 3", "A 3"],
 		["pad 3; scan X; scan A", "A 3", 1],
 		["pad 3; scan X; pad 3; scan A", "A 3", 1],
+		["scan A; scan X; pad 7; scan B", "A 1", 1],
+		["scan X; pad 7; scan A; choose Yes", "A 7", 1],
+		["scan X; pad 7×; scan A", "A 7", 1],
+		["scan X; code A; qty 7; save", "A 7", 1],
 		["scan A; leave; pad 5; save", "A 1", 1],
 		["scan A; leave; pad 5; save; scan B", "A 1", 1],
 		["scan A; leave; pad 5; save; scan B; choose Yes", "A 1, B 5"],
@@ -179,6 +184,8 @@ describe("Undo", () => {
 		["scan A; leave; edit A; qty 9; save; undo", "A 1"],
 		["scan A; scan B; leave; delete A; undo", "A 1, B 1"],
 		["scan A; leave; edit A; qty 9; delete A; undo; undo", ""],
+		["scan A; leave; edit A; save; undo", ""],
+		["scan A; leave; close; undo", "A 1"],
 		["scan A; kill; undo", "A 1"],
 	]);
 

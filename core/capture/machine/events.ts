@@ -46,4 +46,6 @@ export type CaptureEvent =
 	| { kind: "putBack"; id: number; resolution: Resolution | null; item: Item | null }
 	| { kind: "undo" }
 	| { kind: "open" }
-	| { kind: "leave" };
+	| { kind: "leave" }
+	/** The session's last screen has closed. */
+	| { kind: "close" };

@@ -53,5 +53,6 @@ export function refuseRead(turn: Turn, raw: RawRead, why: string): void {
 	clearCard(turn);
 	const typed = turn.next.code === "" ? turn.next : NOTHING_TYPED;
 	listUncounted(turn, raw, why, typed);
+	turn.typing = { ...NOT_TYPING, followsRefusal: turn.next === NOTHING_TYPED };
 	turn.reportProblem(`${why} (${truncate(raw.text, 60)})`);
 }

@@ -1,8 +1,10 @@
+import { FIELD_NAMES } from "@/core/capture/fields/fields";
 import { NOTHING_TYPED } from "@/core/capture/fields/typed";
 import { clearCard } from "./clearCard";
+import { cancelEdit } from "./history";
 import { doubtNext, verdictOf } from "./nextItem";
 import { signalCard } from "./reads";
-import { isEditor } from "./state";
+import { isEditor, type RecalledLine } from "./state";
 import { storeCard } from "./storeCard";
 import { nameOnCard, type Turn } from "./turn";
 import { settleCard } from "./typing";
@@ -32,6 +34,12 @@ function saveWithoutItem(turn: Turn): void {
 	turn.reportProblem(null);
 }
 
+function isUnchanged({ line, verdict }: RecalledLine): boolean {
+	return (
+		verdict.faults.length === 0 && FIELD_NAMES.every((name) => verdict.values[name] === line[name])
+	);
+}
+
 export function saveLine(turn: Turn): void {
 	if (turn.card.kind === "next") return saveWithoutItem(turn);
 	const wasWaiting = turn.card.kind === "waiting";
@@ -44,6 +52,7 @@ export function saveLine(turn: Turn): void {
 		turn.typing = { ...turn.typing, phase: "idle" };
 		return turn.reportProblem(null);
 	}
+	if (isEditor(card) && isUnchanged(card)) return cancelEdit(turn);
 	if (clearIfWhole(turn)) return void turn.signals.push("saved");
 	signalCard(turn);
 	// The read is still not counted, which no gentle sound should suggest.

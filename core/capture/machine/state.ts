@@ -1,7 +1,6 @@
 import type { CaptureType } from "@/core/account/settings";
 import type { Draft, Verdict } from "@/core/capture/fields/draft";
-import type { FieldName } from "@/core/capture/fields/fields";
-import { NOTHING_TYPED, retyped, type Typed } from "@/core/capture/fields/typed";
+import { retyped, type Typed } from "@/core/capture/fields/typed";
 import type { CardInput, Edit } from "@/core/capture/inputs";
 import type { Match } from "@/core/capture/match";
 import type { ItemResolution, ReadingRules } from "@/core/capture/resolve";
@@ -83,7 +82,9 @@ export interface Typing {
 	pauseAt: number | null;
 	/** Inputs that hold text from before something else happened. The pad starts them anew. */
 	stale: readonly CardInput[];
-	/** The last key was just now, and is not yet "stored" or is. More may follow, so faults wait. */
+	/** The last read was refused, so what is typed now may be meant for it. */
+	followsRefusal: boolean;
+	/** Until "idle", more keys may follow, so faults are not shown yet. */
 	phase: "unstored" | "stored" | "idle";
 }
 
@@ -122,13 +123,14 @@ export const NOT_TYPING: Typing = {
 	lastKeyAt: 0,
 	pauseAt: null,
 	stale: CARD_INPUTS,
+	followsRefusal: false,
 	phase: "idle",
 };
 
 export function openingState(storedNext: Typed): CaptureState {
 	return {
 		card: NEXT_ITEM,
-		next: storedNext === NOTHING_TYPED ? storedNext : retyped(storedNext, { isDoubted: true }),
+		next: retyped(storedNext, { isDoubted: true }),
 		typing: NOT_TYPING,
 		problem: null,
 		remark: null,
@@ -141,6 +143,6 @@ export function isEditor(card: Card): card is RecalledLine & { purpose: "edit" }
 	return card.kind === "line" && card.purpose === "edit";
 }
 
-export function pinnedAt(name: FieldName | "code" | null): Typing {
+export function pinnedAt(name: CardInput | null): Typing {
 	return { ...NOT_TYPING, pinned: name };
 }

@@ -39,14 +39,11 @@ function read(turn: Turn, { raw, resolution, submittedBy }: ReadEvent): void {
 		doubtNext(turn);
 }
 
-/** A new screen has no history, and tells of what was on the card when the app was killed. */
-function open(turn: Turn): void {
+function reportLeftByKill(turn: Turn): void {
 	const ownId = turn.card.kind === "next" ? null : turn.card.entryId;
 	for (const entry of turn.lines.stored.entries()) {
 		if (entry.isOnCard && entry.id !== ownId) leaveBehind(turn, entry);
 	}
-	turn.lastStep = null;
-	turn.typing = { ...turn.typing, run: null };
 }
 
 function handle(turn: Turn, event: CaptureEvent): void {
@@ -90,7 +87,10 @@ function handle(turn: Turn, event: CaptureEvent): void {
 		case "undo":
 			return undo(turn);
 		case "open":
-			return open(turn);
+			return reportLeftByKill(turn);
+		case "close":
+			turn.typing = { ...turn.typing, run: null };
+			return void (turn.lastStep = null);
 		case "leave":
 			cancelEdit(turn);
 			clearCard(turn);

@@ -43,10 +43,11 @@ export function setTexts(turn: Turn, texts: FieldTexts): void {
 		return;
 	}
 	const isAllNew = typedFields(next).every((name) => name in texts);
+	const namesNoItem = next.code === "" && !endsInTimes(texts.qty ?? next.texts.qty ?? "");
 	turn.next = retyped(next, {
 		texts,
 		labelled: texts.qty ? null : next.labelled,
-		isDoubted: next.isDoubted && !isAllNew,
+		isDoubted: (next.isDoubted && !isAllNew) || (turn.typing.followsRefusal && namesNoItem),
 	});
 }
 

@@ -5,22 +5,24 @@ import { takesPrice } from "@/core/capture/captureTypes";
 import { lineText } from "@/core/capture/view/lineText";
 import type { Line } from "@/core/sessions/line";
 import { AppText } from "./AppText";
+import type { TextSize } from "./theme";
 
 interface LineSummaryProps {
 	line: Line;
 	type: CaptureType;
-	/** One line for the name, and no seq or code. */
-	isBrief?: boolean;
+	/** Gives the name one line of this size, and leaves out seq and code. */
+	briefSize?: TextSize;
 }
 
 /** A line in a list: its name and details, and the number that its job is about. */
-export function LineSummary({ line, type, isBrief }: LineSummaryProps): ReactElement {
+export function LineSummary({ line, type, briefSize }: LineSummaryProps): ReactElement {
+	const isBrief = briefSize !== undefined;
 	const { name, identity, details, figure, isMissingPrice } = lineText(line, type);
 	const small = [...(isBrief ? [] : identity), ...details].join(" · ");
 	return (
 		<View style={styles.row}>
 			<View style={styles.words}>
-				<AppText size={isBrief ? "body" : "title"} numberOfLines={isBrief ? 1 : 2}>
+				<AppText size={briefSize ?? "title"} numberOfLines={isBrief ? 1 : 2}>
 					{name}
 				</AppText>
 				{small !== "" && (
@@ -30,7 +32,7 @@ export function LineSummary({ line, type, isBrief }: LineSummaryProps): ReactEle
 				)}
 			</View>
 			<AppText
-				size={isBrief || takesPrice(type) ? "title" : "input"}
+				size={briefSize === "body" || takesPrice(type) ? "title" : "input"}
 				tone={isMissingPrice ? "problem" : "ink"}
 			>
 				{figure}

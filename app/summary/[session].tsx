@@ -1,6 +1,7 @@
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { Actions } from "@/components/Actions";
+import { AppText } from "@/components/AppText";
 import { Confirmation } from "@/components/Confirmation";
 import { UndoReview } from "@/components/entries/UndoReview";
 import { Overlay } from "@/components/Overlay";
@@ -50,13 +51,13 @@ function SummaryScreen({ capture }: SummaryScreenProps): ReactElement {
 		<>
 			<Overlay cover={cover}>
 				<Screen
-					title={`${typeName} summary`}
+					title="Summary"
+					subtitle={<AppText size="label">{typeName}</AppText>}
 					onBack={() => (router.canGoBack() ? router.back() : goHome())}
 				>
 					<SummaryHead summary={summary} />
 					<SummaryList summary={summary} onDelete={setDoomed} />
-					<UndoReview screen={screen} leavesCard />
-					<Actions>
+					<Actions aside={<UndoReview screen={screen} leavesCard />}>
 						<WordButton testID="keep-open" word="Keep open" size="input" onPress={goHome} />
 						<WordButton testID="send" word={verb} onPress={sending.request} />
 					</Actions>

@@ -53,7 +53,7 @@ export function CaptureBody({ screen, onSearch }: CaptureBodyProps): ReactElemen
 			</View>
 			<View style={isWide && styles.rightColumn}>
 				<Fields screen={screen} />
-				{!hasKeyboard && <NumberPad flow={screen.flow} isShort={hasShortPad} />}
+				{!hasKeyboard && <NumberPad flow={screen.flow} isShort={hasShortPad} isLarge={isTablet} />}
 				<CardActions screen={screen} />
 				{!scansOnLeft && scanRow}
 			</View>

@@ -35,7 +35,7 @@ export function CardPane({ screen, sizes }: CardPaneProps): ReactElement {
 			onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
 		>
 			<ItemCard screen={screen} sizes={sizes} />
-			<LatestLines screen={screen} />
+			<LatestLines screen={screen} size={sizes.line} />
 		</ScrollView>
 	);
 }

@@ -10,15 +10,20 @@ const SHORT_ROWS = [`12345${ERASE_KEY}`, "67890."];
 
 interface NumberPadProps {
 	isShort: boolean;
+	isLarge: boolean;
 	flow: CaptureFlow;
 }
 
 /** Always there, since iOS hides its own keyboard while a Bluetooth scanner is paired. */
-export const NumberPad = memo(function NumberPad({ isShort, flow }: NumberPadProps): ReactElement {
+export const NumberPad = memo(function NumberPad({
+	isShort,
+	isLarge,
+	flow,
+}: NumberPadProps): ReactElement {
 	return (
 		<View testID="number-pad">
 			{(isShort ? SHORT_ROWS : TALL_ROWS).map((row) => (
-				<View key={row} style={styles.row}>
+				<View key={row} style={[styles.row, isLarge && styles.large]}>
 					{[...row].map((key) => {
 						const shared = { onPress: () => flow.pressKey(key), style: styles.key };
 						return key === ERASE_KEY ? (
@@ -40,5 +45,6 @@ export const NumberPad = memo(function NumberPad({ isShort, flow }: NumberPadPro
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row" },
+	large: { minHeight: 72 },
 	key: { flex: 1, alignItems: "center" },
 });

@@ -12,6 +12,7 @@ export interface CardSizes {
 	name: TextSize;
 	figure: TextSize;
 	longFigure: TextSize;
+	line: TextSize;
 	gap: number;
 	isCompact: boolean;
 }
@@ -23,6 +24,7 @@ const CARD_SIZES = {
 		name: "title",
 		figure: "action",
 		longFigure: "title",
+		line: "body",
 		gap: 2,
 		isCompact: true,
 	},
@@ -32,6 +34,7 @@ const CARD_SIZES = {
 		name: "action",
 		figure: "total",
 		longFigure: "input",
+		line: "body",
 		gap: 8,
 		isCompact: false,
 	},
@@ -41,6 +44,7 @@ const CARD_SIZES = {
 		name: "total",
 		figure: "display",
 		longFigure: "total",
+		line: "input",
 		gap: 18,
 		isCompact: false,
 	},
@@ -58,5 +62,10 @@ export function useCaptureLayout(): CaptureLayout {
 	const isTablet = Math.min(width, height) >= TABLET_FROM;
 	const sizes = CARD_SIZES[isTablet ? "tablet" : height < COMPACT_BELOW ? "compact" : "regular"];
 	const isWide = width > height;
-	return { isWide, isTablet, hasShortPad: height < SHORT_BELOW && !(isTablet && isWide), sizes };
+	return {
+		isWide,
+		isTablet,
+		hasShortPad: height < SHORT_BELOW && !(isTablet && isWide && height >= COMPACT_BELOW),
+		sizes,
+	};
 }

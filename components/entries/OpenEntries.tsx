@@ -32,8 +32,7 @@ export function OpenEntries({ screen, canPutBack, onClose }: OpenEntriesProps): 
 				)}
 				empty="Nothing to check. Go back to scan."
 			/>
-			<UndoReview screen={screen} />
-			<Actions>
+			<Actions aside={<UndoReview screen={screen} />}>
 				<WordButton
 					word="Dismiss all"
 					size="input"

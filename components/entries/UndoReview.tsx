@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { AppText } from "@/components/AppText";
 import { PressTarget } from "@/components/PressTarget";
-import { useMargin } from "@/hooks/useMargin";
 import { type SessionScreen, useView } from "@/hooks/useSessionScreen";
 
 interface UndoReviewProps {
@@ -15,14 +14,13 @@ export function UndoReview({ screen, leavesCard }: UndoReviewProps): ReactElemen
 	const label = useView(screen, ({ undo, cardKind }) =>
 		undo?.isReview && cardKind !== "editor" ? undo.label : null,
 	);
-	const paddingHorizontal = useMargin();
 	async function undo(): Promise<void> {
 		await screen.review({ kind: "undo" });
 		if (leavesCard) await screen.flow.send({ kind: "leave" });
 	}
 	if (!label) return null;
 	return (
-		<PressTarget testID="undo" onPress={undo} style={{ paddingHorizontal }}>
+		<PressTarget testID="undo" onPress={undo}>
 			<AppText size="title" numberOfLines={1}>
 				Undo <AppText tone="muted">{label}</AppText>
 			</AppText>

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { Actions } from "@/components/Actions";
 import { AppText } from "@/components/AppText";
 import { Column } from "@/components/Column";
 import { Confirmation } from "@/components/Confirmation";
 import { CardField } from "@/components/fields/CardField";
 import { ExpiryEcho } from "@/components/fields/ExpiryEcho";
 import { QuestionBlock } from "@/components/fields/QuestionBlock";
+import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { WordButton } from "@/components/WordButton";
@@ -41,7 +41,19 @@ export function LineEditor({ screen, onDelete }: LineEditorProps): ReactElement 
 		);
 	}
 	return (
-		<Screen covers title={`Line ${line.seq}`} onBack={leave}>
+		<Screen
+			covers
+			title={`Line ${line.seq}`}
+			onBack={leave}
+			action={
+				<IconButton
+					testID="delete-line"
+					icon="delete"
+					label="Delete this line"
+					onPress={() => onDelete(line)}
+				/>
+			}
+		>
 			<Column>
 				<AppText size="input">{title}</AppText>
 				{question && (
@@ -64,15 +76,6 @@ export function LineEditor({ screen, onDelete }: LineEditorProps): ReactElement 
 					onPress={() => screen.press({ kind: "saveLine" })}
 				/>
 			</Column>
-			<Actions>
-				<WordButton
-					testID="delete-line"
-					word="Delete"
-					size="input"
-					tone="problem"
-					onPress={() => onDelete(line)}
-				/>
-			</Actions>
 		</Screen>
 	);
 }

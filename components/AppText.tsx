@@ -1,16 +1,19 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
 import { TEXT_SIZES, type TextSize, type Tone, TYPEFACE } from "./theme";
 
 export interface AppTextProps extends TextProps {
 	size?: TextSize;
 	tone?: Tone;
+	/** Marks what can be pressed among words that can't. */
+	isUnderlined?: boolean;
 }
 
 export function AppText({
 	size = "body",
 	tone = "ink",
+	isUnderlined,
 	style,
 	...rest
 }: AppTextProps): ReactElement {
@@ -18,7 +21,16 @@ export function AppText({
 	return (
 		<Text
 			{...rest}
-			style={[TYPEFACE, { fontSize: TEXT_SIZES[size], color: palette[tone] }, style]}
+			style={[
+				TYPEFACE,
+				{ fontSize: TEXT_SIZES[size], color: palette[tone] },
+				isUnderlined && styles.underlined,
+				style,
+			]}
 		/>
 	);
 }
+
+const styles = StyleSheet.create({
+	underlined: { textDecorationLine: "underline" },
+});

@@ -29,7 +29,7 @@ function Figure({ testID, label, value, size, tone = "ink", isButton }: FigurePr
 				size={size}
 				tone={tone}
 				maxFontSizeMultiplier={FIXED_ROW_SCALE}
-				style={isButton && styles.underlined}
+				isUnderlined={isButton}
 			>
 				{value}
 			</AppText>
@@ -117,5 +117,4 @@ const styles = StyleSheet.create({
 		columnGap: 10,
 	},
 	end: { alignItems: "flex-end" },
-	underlined: { textDecorationLine: "underline" },
 });

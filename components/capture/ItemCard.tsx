@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "@/components/AppText";
+import { ExpiryEcho } from "@/components/fields/ExpiryEcho";
 import { QuestionBlock } from "@/components/fields/QuestionBlock";
 import { ItemFacts } from "@/components/ItemFacts";
 import { Notice } from "@/components/Notice";
@@ -39,6 +40,7 @@ export function ItemCard({ screen, sizes }: ItemCardProps): ReactElement {
 					{typedAhead}
 				</AppText>
 			)}
+			{!itemView && <ExpiryEcho text={view.texts.expiry} />}
 			<Notice size={sizes.message}>{Object.values(errors).join("\n")}</Notice>
 			{question && <QuestionBlock question={question} size={sizes.question} onChoose={choose} />}
 			{itemView && (

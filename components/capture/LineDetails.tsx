@@ -26,7 +26,7 @@ export function LineDetails({
 			<ExpiryEcho text={texts.expiry ?? ""} />
 			{lastLot && (
 				<PressTarget testID="last-lot" onPress={() => onChoose(lastLot)} style={styles.offer}>
-					<AppText numberOfLines={2} style={styles.underlined}>
+					<AppText numberOfLines={2} isUnderlined>
 						{lastLot.label}
 					</AppText>
 				</PressTarget>
@@ -46,5 +46,4 @@ const styles = StyleSheet.create({
 	},
 	lot: { maxWidth: "100%" },
 	offer: { flex: 1, minWidth: 120 },
-	underlined: { textDecorationLine: "underline" },
 });

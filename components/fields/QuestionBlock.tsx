@@ -41,7 +41,7 @@ export function QuestionBlock({
 						<AppText
 							size={choice.detail ? "title" : "input"}
 							numberOfLines={2}
-							style={!choice.detail && styles.underlined}
+							isUnderlined={!choice.detail}
 						>
 							{choice.label}
 						</AppText>
@@ -63,5 +63,4 @@ const styles = StyleSheet.create({
 	choices: { flexDirection: "row", flexWrap: "wrap", columnGap: 32 },
 	item: { width: "100%" },
 	word: { flexShrink: 1 },
-	underlined: { textDecorationLine: "underline" },
 });

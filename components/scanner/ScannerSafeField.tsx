@@ -4,12 +4,15 @@ import { isStrayTap } from "@/components/doubleTap";
 import { UnderlinedInput, type UnderlinedInputProps } from "@/components/UnderlinedInput";
 import type { Edit, InputName } from "@/core/capture/inputs";
 import { insertedText } from "@/core/capture/keyStream";
+import { MAX_READ_LENGTH } from "@/core/codes/rawRead";
 import { inputsRace } from "@/device/window";
 import { keyHandlers } from "./keyHandlers";
 import type { KeyRouter } from "./KeyRouter";
 
 /** For this long after a key, the native text may be ahead of `value`, or have refused it. */
 const RACE_MS = 400;
+/** A refused text is stored too. This leaves room for the longest read after any field's text. */
+const MAX_TEXT_LENGTH = 2 * MAX_READ_LENGTH;
 
 export interface ScannerSafeFieldProps extends UnderlinedInputProps {
 	keys: KeyRouter;
@@ -63,6 +66,7 @@ export function ScannerSafeField({
 			<UnderlinedInput
 				testID={name === "code" ? "manual-code" : `field-${name}`}
 				enterKeyHint="done"
+				maxLength={MAX_TEXT_LENGTH}
 				{...rest}
 				{...handlers}
 				value={value}

@@ -288,3 +288,35 @@ test.each([
 	await rig.flow.pick(item, query);
 	expect(rig.lines()).toEqual([`#2 ${PASSATA} ${qty}`]);
 });
+
+test("a lot that ran on past a lot's length is not saved until it is mended", async () => {
+	const rig = await captureRig();
+	await rig.scan(`${GS1}10${"L".repeat(20)}21SERIAL17280430`);
+	await rig.save();
+	expect([rig.lines(), rig.view().errors]).toEqual([
+		[],
+		{ lot: "Lot can have at most 30 characters, not 36" },
+	]);
+	rig.type({ lot: "L" });
+	await rig.save();
+	expect(rig.lines()).toEqual([`#1 ${PASSATA} 1 L`]);
+});
+
+test("a session of 50,000 lines takes no new one, but still merges, and reopens whole", async () => {
+	const rig = await captureRig();
+	await rig.scan(PASSATA);
+	const [first] = rig.stored.lines();
+	for (let seq = 2; seq <= 50_000; seq += 100) {
+		const seqs = Array.from({ length: Math.min(100, 50_001 - seq) }, (_, at) => seq + at);
+		await rig.stored.commit(
+			seqs.map((key) => ({ kind: "line", key, value: { ...first, seq: key, lot: `${key}` } })),
+		);
+	}
+	await rig.scan(CRACKERS, PASSATA);
+	await rig.launch();
+	expect([rig.stored.lineCount, rig.lines()[0], rig.entries()]).toEqual([
+		50_000,
+		`#1 ${PASSATA} 2`,
+		[expect.stringContaining("A session holds 50,000 lines")],
+	]);
+});

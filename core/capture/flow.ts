@@ -1,13 +1,13 @@
 import type { Item } from "@/core/catalogue/item";
 import type { RawRead } from "@/core/codes/rawRead";
 import { messageOf } from "@/core/errors";
-import type { Clock } from "@/core/ports";
 import { createSerial } from "@/core/serial";
 import type { SessionLines } from "@/core/sessions/sessionLines";
 import { pickBurst } from "./burst";
 import { type Edit, type InputName, isCardInput } from "./inputs";
 import { InputTexts } from "./inputTexts";
 import type { BurstCandidates } from "./keyStream";
+import { type LookupPorts, Lookups } from "./lookups";
 import type { CaptureEvent, ReadEvent } from "./machine/events";
 import {
 	type CaptureRules,
@@ -19,22 +19,18 @@ import {
 import { step } from "./machine/step";
 import type { SessionContext } from "./machine/turn";
 import { textIn } from "./machine/typing";
-import { exactMatches, type LookUp } from "./match";
-import { type ItemResolution, namesCatalogueItem, type Resolution, resolveRead } from "./resolve";
+import { namesCatalogueItem, type Resolution } from "./resolve";
 import { resolvePick } from "./searchPick";
 import { type CaptureView, viewOf } from "./view/view";
 
 /** Typing is stored this long after its last key, by when a scanner would have sent its Enter. */
 export const IDLE_MS = 700;
-const CODE_LIKE_QUANTITY = /^\d{4,6}$/;
 
 export type FlowView = CaptureView & { texts: Record<InputName, string> };
 
-export interface FlowPorts {
+export interface FlowPorts extends LookupPorts {
 	lines: SessionLines;
 	rules(): CaptureRules;
-	lookUp: LookUp;
-	clock: Clock;
 	signal(signal: Signal): void;
 	onChange(): void;
 }
@@ -47,13 +43,14 @@ export class CaptureFlow {
 	private state: CaptureState;
 	private readonly inputs: InputTexts;
 	private readonly inTurn = createSerial();
-	private readonly codeLikeQuantities = new Map<string, ItemResolution>();
+	private readonly lookups: Lookups;
 	private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
 	constructor(
 		private readonly ports: FlowPorts,
 		reference = "",
 	) {
+		this.lookups = new Lookups(ports);
 		this.inputs = new InputTexts(reference);
 		this.state = openingState(ports.lines.nextItem);
 	}
@@ -70,13 +67,13 @@ export class CaptureFlow {
 
 	read(raw: RawRead): Promise<void> {
 		return this.run(async () =>
-			this.apply({ kind: "read", raw, resolution: await this.resolve(raw) }),
+			this.apply({ kind: "read", raw, resolution: await this.lookups.resolve(raw) }),
 		);
 	}
 
 	pick(item: Item, query: string): Promise<void> {
 		return this.run(async () => {
-			const asRead = await this.resolve({ text: query, source: "manual" });
+			const asRead = await this.lookups.resolve({ text: query, source: "manual" });
 			const { text, resolution } = resolvePick(item, query, asRead);
 			await this.apply({ kind: "read", raw: { text, source: "manual" }, resolution });
 		});
@@ -89,7 +86,7 @@ export class CaptureFlow {
 
 	/** Whether a camera read may count after one frame. */
 	async isCatalogueCode(raw: RawRead): Promise<boolean> {
-		const resolution = await this.resolve(raw);
+		const resolution = await this.lookups.resolve(raw);
 		return namesCatalogueItem(resolution) && !resolution.scale && !resolution.gs1;
 	}
 
@@ -98,7 +95,7 @@ export class CaptureFlow {
 		this.inputs.queue(edit);
 		this.ports.onChange();
 		void this.run(async () => {
-			if (name === "qty") await this.lookUpQuantity(text);
+			if (name === "qty") await this.lookups.checkQuantity(text);
 			if (isCardInput(name))
 				await this.apply({ kind: "edit", edit: edit as Edit & { name: typeof name }, at });
 			this.inputs.land(edit);
@@ -109,7 +106,7 @@ export class CaptureFlow {
 	pressKey(key: string): Promise<void> {
 		const at = this.ports.clock();
 		return this.run(async () => {
-			await this.lookUpQuantity(this.textIn("qty") + key);
+			await this.lookups.checkQuantity(this.textIn("qty") + key);
 			await this.apply({ kind: "padKey", key, at });
 		});
 	}
@@ -124,7 +121,8 @@ export class CaptureFlow {
 		onScan?: (scanned: Resolution) => void,
 	): Promise<void> {
 		return this.run(async () => {
-			const scan = (text: string): Promise<Resolution> => this.resolve({ text, source: "scanner" });
+			const scan = (text: string): Promise<Resolution> =>
+				this.lookups.resolve({ text, source: "scanner" });
 			const burst = candidates && (await pickBurst(candidates, scan));
 			const isTypedCode =
 				!burst || (burst.text === this.textIn("code") && burst.resolution.kind !== "details");
@@ -165,8 +163,8 @@ export class CaptureFlow {
 		return this.run(async () => {
 			const entry = this.ports.lines.entry(id);
 			if (!entry) return;
-			await this.lookUpQuantity(entry.typed.texts.qty ?? "");
-			const resolution = entry.read && (await this.resolve(entry.read));
+			await this.lookups.checkQuantity(entry.typed.texts.qty ?? "");
+			const resolution = entry.read && (await this.lookups.resolve(entry.read));
 			const item = entry.kind === "unapplied" ? await this.itemOfLine(entry.seq) : null;
 			await this.apply({ kind: "putBack", id, resolution, item });
 		});
@@ -176,47 +174,31 @@ export class CaptureFlow {
 	private async submit(key: NonNullable<ReadEvent["submittedBy"]>): Promise<void> {
 		const raw: RawRead = { text: this.textIn("code"), source: "manual" };
 		if (raw.text.trim() === "") return this.apply({ kind: key });
-		await this.apply({ kind: "read", raw, resolution: await this.resolve(raw), submittedBy: key });
+		await this.apply({
+			kind: "read",
+			raw,
+			resolution: await this.lookups.resolve(raw),
+			submittedBy: key,
+		});
 	}
 
 	private textIn(name: "qty" | "code"): string {
 		return textIn(this.state, name, this.ports.rules().type);
 	}
 
-	private resolve(raw: RawRead): Promise<Resolution> {
-		const { rules, lookUp, clock } = this.ports;
-		return resolveRead(raw, rules(), lookUp, clock()).catch((error) => ({
-			kind: "refused",
-			code: raw.text,
-			why: messageOf(error),
-		}));
+	private itemOfLine(seq: number | null): Promise<Item | null> {
+		return this.lookups.item(seq === null ? undefined : this.ports.lines.index.get(seq)?.code);
 	}
-
-	/** A damaged catalogue refuses reads, but must not keep anyone from mending a line. */
-	private matchesOf(code: string): Promise<ItemResolution["matches"]> {
-		return exactMatches(this.ports.lookUp, code).catch(() => []);
-	}
-
-	private async itemOfLine(seq: number | null): Promise<Item | null> {
-		const line = seq === null ? null : this.ports.lines.index.get(seq);
-		const matches = line ? await this.matchesOf(line.code) : [];
-		return matches.find(({ item }) => item.code === line!.code)?.item ?? null;
-	}
-
-	private async lookUpQuantity(text: string): Promise<void> {
-		const code = text.trim();
-		if (!CODE_LIKE_QUANTITY.test(code)) return;
-		const matches = await this.matchesOf(code);
-		if (matches.length > 0) this.codeLikeQuantities.set(code, { kind: "item", code, matches });
-		else this.codeLikeQuantities.delete(code);
-	}
-
-	private readonly itemWithCode = (text: string): ItemResolution | undefined =>
-		this.codeLikeQuantities.get(text);
 
 	private context(failure: string | null): SessionContext {
 		const { lines, rules, clock } = this.ports;
-		return { lines, rules: rules(), now: clock(), itemWithCode: this.itemWithCode, failure };
+		return {
+			lines,
+			rules: rules(),
+			now: clock(),
+			itemWithCode: this.lookups.itemWithCode,
+			failure,
+		};
 	}
 
 	private async apply(event: CaptureEvent): Promise<void> {

@@ -242,6 +242,7 @@ describe("Summary's editor", () =>
 	table([
 		["scan A; leave; edit A; qty 9; pause", "A 1"],
 		["scan A; leave; edit A; qty 9; cancel", "A 1"],
+		["scan A; leave; edit A; edit A; cancel; pad 4; scan B", "A 1, B 4"],
 		["scan A; leave; edit A; qty 3x4; enter qty", "A 12"],
 		["scan A; leave; edit A; qty 1,200; save", "A 1"],
 		["scan A; leave; edit A; qty 1,200; save; choose 1200; save", "A 1200"],

@@ -7,7 +7,7 @@ import type { Parsed } from "./parsed";
 import { parsePriceNote } from "./price";
 import { formatNumber, parseQuantity, type QuantityRules } from "./quantity";
 
-export const MAX_LOT_LENGTH = 30;
+const MAX_LOT_LENGTH = 30;
 export const MAX_NOTE_LENGTH = 200;
 
 export const FIELD_NAMES = ["qty", "lot", "expiry", "note"] as const;

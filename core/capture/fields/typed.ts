@@ -31,6 +31,11 @@ export function retyped(typed: Typed, change: Partial<Typed>): Typed {
 	return isEmpty ? NOTHING_TYPED : { ...merged, texts: Object.fromEntries(texts) };
 }
 
+/** Once the item is there, `5×` is just 5. */
+export function textsForItem({ texts }: Typed): FieldTexts {
+	return texts.qty ? { ...texts, qty: withoutLastTimes(texts.qty) } : texts;
+}
+
 function formatAmount({ count, weight }: LabelledAmount): string {
 	return count === undefined ? formatQuantity(weight!, "kg") : formatNumber(count);
 }

@@ -6,8 +6,13 @@ import {
 	formatField,
 	isNumberField,
 } from "@/core/capture/fields/fields";
-import { withoutLastTimes } from "@/core/capture/fields/quantity";
-import { formatTyped, NOTHING_TYPED, retyped, type Typed } from "@/core/capture/fields/typed";
+import {
+	formatTyped,
+	NOTHING_TYPED,
+	retyped,
+	textsForItem,
+	type Typed,
+} from "@/core/capture/fields/typed";
 import { clearCard } from "./clearCard";
 import type { Answer } from "./events";
 import { identify } from "./identify";
@@ -78,10 +83,7 @@ function answerAhead(turn: Turn, isForCard: boolean): void {
 	if (card.kind === "waiting") {
 		if (isForCard) confirmRead(turn);
 		else identify(turn, { ...card.read, ahead: NOTHING_TYPED }, card.entryId);
-	} else if (isForCard) {
-		const { qty } = typed.texts;
-		setTexts(turn, qty ? { ...typed.texts, qty: withoutLastTimes(qty) } : typed.texts);
-	}
+	} else if (isForCard) setTexts(turn, textsForItem(typed));
 }
 
 export function answer(turn: Turn, given: Answer): void {

@@ -7,11 +7,11 @@ import {
 	formatField,
 	NO_VALUES,
 } from "@/core/capture/fields/fields";
-import { withoutLastTimes } from "@/core/capture/fields/quantity";
 import {
 	formatTyped,
 	type LabelledAmount,
 	NOTHING_TYPED,
+	textsForItem,
 	typedFields,
 } from "@/core/capture/fields/typed";
 import type { ItemResolution } from "@/core/capture/resolve";
@@ -75,12 +75,15 @@ export function identify(turn: Turn, unassessed: Unassessed, entryId: number | n
 	const { raw, resolution, match, at, ahead } = unassessed;
 	const { type } = turn.session.rules;
 	const assessment = assess(withAmount(resolution, ahead.labelled), match, type, turn.lines);
-	const values = labelledValues(resolution.gs1, type);
+	const labelled = labelledValues(resolution.gs1, type);
+	// A lot that ran on may be of any length, so it has to pass as a typed one does.
+	const texts = resolution.gs1?.runsOn && labelled.lot ? { lot: labelled.lot } : NO_TEXTS;
+	const values = texts === NO_TEXTS ? labelled : { ...labelled, lot: null };
 	const card: WaitingRead = {
 		kind: "waiting",
 		id: ++turn.cardCount,
 		read: { raw, resolution, match, at, ahead, assessment, confirmedBy: null },
-		draft: { values, texts: NO_TEXTS },
+		draft: { values, texts },
 		verdict: untouched(values),
 		entryId,
 		ownSeq: null,
@@ -89,13 +92,9 @@ export function identify(turn: Turn, unassessed: Unassessed, entryId: number | n
 	turn.card = card;
 	if (ahead === NOTHING_TYPED) return;
 
-	const { qty } = ahead.texts;
-	card.draft = {
-		values,
-		texts: qty ? { ...ahead.texts, qty: withoutLastTimes(qty) } : ahead.texts,
-	};
+	card.draft = { values, texts: { ...texts, ...textsForItem(ahead) } };
 	// What a text means depends on the item, so it stays a text until that is chosen.
 	if (!match && resolution.matches.length > 0) return;
 	card.draft = settleDraft(card.draft, judgeDraft(card.draft, draftRules(turn, turn.session)));
-	assessment.holds.push(...holdsAboutAhead(turn, card, values));
+	assessment.holds.push(...holdsAboutAhead(turn, card, labelled));
 }

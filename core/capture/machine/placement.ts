@@ -56,6 +56,21 @@ function merged(line: Line, contribution: Line, type: CaptureType): Line | null 
 	return fits ? { ...line, qty, note, scannedAt: contribution.scannedAt } : null;
 }
 
+function joined(lines: PendingLines, contribution: Line, type: CaptureType): Placement | null {
+	const before = type.repeatAdds ? lines.lastLike(contribution) : null;
+	const after = before && merged(before, contribution, type);
+	return after && { before, after };
+}
+
+export function joinsLine(
+	lines: PendingLines,
+	read: Read,
+	values: FieldValues,
+	type: CaptureType,
+): boolean {
+	return joined(lines, contributionOf(read, values), type) !== null;
+}
+
 /** Puts a read into a line. `ownSeq` is the one that it had before, if it has had a line of its own. */
 export function place(
 	lines: PendingLines,
@@ -65,12 +80,10 @@ export function place(
 	ownSeq: number | null,
 ): Placement {
 	const contribution = contributionOf(read, values);
-	const like = type.repeatAdds ? lines.lastLike(contribution) : null;
-	const joined = like && merged(like, contribution, type);
-	if (!joined) contribution.seq = ownSeq ?? lines.newSeq();
-	const after = joined ?? contribution;
-	lines.putLine(after.seq, after);
-	return { before: joined && like, after };
+	const placement = joined(lines, contribution, type) ?? { before: null, after: contribution };
+	if (!placement.before) contribution.seq = ownSeq ?? lines.newSeq();
+	lines.putLine(placement.after.seq, placement.after);
+	return placement;
 }
 
 export function takeBack(lines: PendingLines, { before, after }: Placement): void {

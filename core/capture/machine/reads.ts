@@ -1,7 +1,7 @@
 import { isDoubt } from "@/core/capture/fields/draft";
 import { NOTHING_TYPED, retyped, type Typed } from "@/core/capture/fields/typed";
 import type { ItemResolution } from "@/core/capture/resolve";
-import type { RawRead } from "@/core/codes/rawRead";
+import { MAX_READ_LENGTH, type RawRead } from "@/core/codes/rawRead";
 import { truncate } from "@/core/format";
 import { clearCard } from "./clearCard";
 import { identify } from "./identify";
@@ -52,7 +52,8 @@ export function takeAhead(turn: Turn, { code }: ItemResolution): Typed {
 export function refuseRead(turn: Turn, raw: RawRead, why: string): void {
 	clearCard(turn);
 	const typed = turn.next.code === "" ? turn.next : NOTHING_TYPED;
-	listUncounted(turn, raw, why, typed);
+	// Enough of an overlong read to be refused again, and no more: it goes into storage.
+	listUncounted(turn, { ...raw, text: raw.text.slice(0, MAX_READ_LENGTH + 1) }, why, typed);
 	turn.typing = { ...NOT_TYPING, followsRefusal: turn.next === NOTHING_TYPED };
 	turn.reportProblem(`${why} (${truncate(raw.text, 60)})`);
 }

@@ -2,17 +2,19 @@ import { retyped } from "@/core/capture/fields/typed";
 import { truncate } from "@/core/format";
 import { answer, fillFields, finishAnswer } from "./answers";
 import { clearCard } from "./clearCard";
+import { dismiss, putBack } from "./entries";
 import type { CaptureEvent, ReadEvent } from "./events";
 import { cancelEdit, takeBack, undo } from "./history";
 import { readLabel } from "./labels";
 import { leaveBehind } from "./listing";
 import { doubtNext, storeNext } from "./nextItem";
+import { moveFocus, pressKey } from "./pad";
 import { beginRead, refuseRead, takeAhead } from "./reads";
-import { deleteLine, dismiss, putBack, recallLine } from "./recall";
+import { deleteLine, recallLine } from "./recall";
 import { clearIfWhole, enter, saveLine } from "./saveLine";
 import type { CaptureState } from "./state";
 import { nameOnCard, type Outcome, type SessionContext, Turn } from "./turn";
-import { applyEdit, goIdle, moveFocus, pressKey, textIn } from "./typing";
+import { applyEdit, goIdle, textIn } from "./typing";
 
 /** These leave the last action's messages on screen. */
 const QUIET = new Set<CaptureEvent["kind"]>(["edit", "padKey", "focus", "idle", "leave"]);

@@ -10,7 +10,7 @@ import { typedFields } from "@/core/capture/fields/typed";
 import { formatCount } from "@/core/format";
 import type { HoldReason } from "./assess";
 import { listCard } from "./listing";
-import { MAX_LINES, place, takeBack } from "./placement";
+import { joinsLine, MAX_LINES, place, takeBack } from "./placement";
 import { type CountedRead, isEditor, type ReadCard, type RecalledLine } from "./state";
 import { draftRules, type Turn } from "./turn";
 
@@ -39,7 +39,9 @@ function openHolds(turn: Turn, card: ReadCard, verdict: Verdict): HoldReason[] {
 	const holds = card.read.assessment.holds.filter((hold) => !isAnswered(hold, card, verdict, turn));
 	if (holds.length > 0 || card.kind === "counted") return holds;
 	const { failure, rules, lines } = turn.session;
-	const why = failure ?? rules.blocked ?? (lines.lineCount >= MAX_LINES ? FULL_SESSION : null);
+	const isFull =
+		lines.lineCount >= MAX_LINES && !joinsLine(turn.lines, card.read, verdict.values, rules.type);
+	const why = failure ?? rules.blocked ?? (isFull ? FULL_SESSION : null);
 	return why ? [{ why, needs: "retry" }] : holds;
 }
 

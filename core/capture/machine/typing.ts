@@ -1,16 +1,14 @@
 import type { CaptureType } from "@/core/account/settings";
-import { takesPrice } from "@/core/capture/captureTypes";
 import { isDoubt, settleDraft, splitOf } from "@/core/capture/fields/draft";
 import {
-	type FieldName,
 	type FieldTexts,
 	fieldWord,
 	formatField,
 	isNumberField,
 } from "@/core/capture/fields/fields";
-import { endsInTimes, TIMES } from "@/core/capture/fields/quantity";
+import { endsInTimes } from "@/core/capture/fields/quantity";
 import { retyped, typedFields } from "@/core/capture/fields/typed";
-import { type CardInput, ERASE_KEY } from "@/core/capture/inputs";
+import type { CardInput } from "@/core/capture/inputs";
 import { truncate } from "@/core/format";
 import { clearCard } from "./clearCard";
 import { verdictOf } from "./nextItem";
@@ -20,13 +18,6 @@ import { nameOnCard, type Turn } from "./turn";
 
 /** Longer than anyone hunts for a key, and shorter than the step to the next item. */
 const LONG_PAUSE_MS = 1500;
-
-export function padTarget({ typing, card }: CaptureState, type: CaptureType): CardInput {
-	const chosen = typing.tapped ?? typing.pinned;
-	if (chosen) return chosen;
-	if (card.kind === "line" && card.purpose === "recount") return "qty";
-	return takesPrice(type) ? "note" : type.fields.qty ? "qty" : "code";
-}
 
 export function textIn({ card, next }: CaptureState, name: CardInput, { id }: CaptureType): string {
 	if (name === "code") return card.kind === "next" ? next.code : "";
@@ -101,49 +92,6 @@ export function applyEdit(
 	turn.remark = null;
 }
 
-/** With no text to erase, the key takes away the number that the field stands for. */
-function eraseValue(turn: Turn, name: CardInput): void {
-	const { card, next } = turn;
-	if (name === "code" || (card.kind === "line" && name === "qty")) return;
-	if (card.kind !== "next")
-		turn.card = {
-			...card,
-			draft: { ...card.draft, values: { ...card.draft.values, [name]: null } },
-		};
-	else if (name === "qty") turn.next = retyped(next, { labelled: null });
-}
-
-function hasValue({ card, next }: Turn, name: FieldName): boolean {
-	return card.kind === "next" ? typedFields(next).includes(name) : card.draft.values[name] !== null;
-}
-
-export function pressKey(turn: Turn, key: string, at: number): void {
-	const { type } = turn.session.rules;
-	const name = key === TIMES ? "qty" : padTarget(turn, type);
-	const held = textIn(turn, name, type);
-	const isStale = turn.typing.stale.includes(name) && key !== TIMES && key !== ERASE_KEY;
-	const before = isStale ? "" : held;
-	if (key === TIMES) {
-		if (held === "") {
-			turn.remark = "Type the quantity, then ×.";
-			return turn.reportProblem(null);
-		}
-		if (endsInTimes(held)) return;
-		turn.typing = { ...turn.typing, tapped: null, pinned: "qty" };
-	} else if (key === ERASE_KEY && held === "") {
-		if (name === "code" || !hasValue(turn, name)) return;
-		eraseValue(turn, name);
-	}
-	applyEdit(
-		turn,
-		name,
-		key === ERASE_KEY ? [...before].slice(0, -1).join("") : before + key,
-		at,
-		before,
-	);
-	storeTyping(turn);
-}
-
 /** A read that typing has just counted is heard as saved. */
 export function storeTyping(turn: Turn): void {
 	const wasWaiting = turn.card.kind === "waiting";
@@ -158,31 +106,6 @@ export function goIdle(turn: Turn): void {
 	turn.typing = { ...turn.typing, phase: "idle" };
 	if (verdictOf(turn, turn.session).faults.some(isDoubt)) turn.signals.push("waiting");
 	turn.record = { cause: "idle" };
-}
-
-export function moveFocus(turn: Turn, name: CardInput | null): void {
-	const { typing } = turn;
-	turn.record = null;
-	if (name === typing.tapped) return;
-	const isFaulty = (field: CardInput | null): boolean =>
-		verdictOf(turn, turn.session).faults.some((fault) => fault.name === field);
-	if (name === null) {
-		turn.typing = {
-			...typing,
-			tapped: null,
-			pinned: isFaulty(typing.tapped) ? typing.tapped : typing.pinned,
-		};
-		return;
-	}
-	// A tap puts a caret after a text, so the pad goes on from it. A number or a refused text is typed anew.
-	const goesOn =
-		name === "code" || !(isFaulty(name) || isNumberField(name, turn.session.rules.type.id));
-	turn.typing = {
-		...typing,
-		tapped: name,
-		pinned: null,
-		stale: typing.stale.filter((other) => !goesOn || other !== name),
-	};
 }
 
 /** Ends the typing. What is in a line by now is what later typing falls back to. */

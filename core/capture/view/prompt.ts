@@ -2,9 +2,9 @@ import type { CaptureType } from "@/core/account/settings";
 import { CAPTURE_TYPE_PURPOSES, leadsWithPrice, takesPrice } from "@/core/capture/captureTypes";
 import type { Verdict } from "@/core/capture/fields/draft";
 import { formatTyped, NOTHING_TYPED, type Typed } from "@/core/capture/fields/typed";
+import { padTarget } from "@/core/capture/machine/pad";
 import { type CaptureState, isEditor } from "@/core/capture/machine/state";
 import type { SessionContext } from "@/core/capture/machine/turn";
-import { padTarget } from "@/core/capture/machine/typing";
 
 /** What to do now. */
 export interface Prompt {

@@ -10,9 +10,10 @@ import {
 import { formatTyped, NOTHING_TYPED } from "@/core/capture/fields/typed";
 import type { CardInput } from "@/core/capture/inputs";
 import { verdictOf } from "@/core/capture/machine/nextItem";
+import { padTarget } from "@/core/capture/machine/pad";
 import { type CaptureState, type Card, isEditor } from "@/core/capture/machine/state";
 import { nameOnCard, type SessionContext } from "@/core/capture/machine/turn";
-import { padTarget, textIn } from "@/core/capture/machine/typing";
+import { textIn } from "@/core/capture/machine/typing";
 import { ONE } from "@/core/decimal";
 import type { Line } from "@/core/sessions/line";
 import type { EntryCounts } from "@/core/sessions/listEntry";

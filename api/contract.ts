@@ -16,7 +16,7 @@ export const PATHS = {
 
 export const COMPANY_HEADER = "X-Company-Id";
 export const CHECKSUM_HEADER = "X-Checksum";
-/** What an upload says of its session, since the CSV has no place for it. All are percent-encoded. */
+/** What an upload says of its session, since the CSV has no place for it. The reference is percent-encoded. */
 export const SESSION_HEADERS = {
 	id: "X-Session-Id",
 	typeId: "X-Capture-Type",

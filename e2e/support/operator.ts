@@ -133,9 +133,10 @@ export class Operator {
 	async send() {
 		if (!this.page.url().includes("/summary/")) await this.openSummary();
 		await this.by("send").click();
-		await this.by("refresh-catalogue").or(this.by("confirm")).waitFor();
+		const tabs = this.page.getByRole("tablist");
+		await tabs.or(this.by("confirm")).waitFor();
 		if (await this.by("confirm").isVisible()) await this.by("confirm").click();
-		await this.by("refresh-catalogue").waitFor();
+		await tabs.waitFor();
 	}
 
 	async delivered(count = 1) {

@@ -85,6 +85,11 @@ export async function resolveRead(
 	};
 }
 
+/** The code that the read's line gets. */
+export function lineCodeOf(resolution: ItemResolution, match: Match | null): string {
+	return match?.item.code ?? resolution.code;
+}
+
 export function namesCatalogueItem(resolution: Resolution): resolution is ItemResolution {
 	return resolution.kind === "item" && resolution.matches.length > 0 && !resolution.wrongCheckDigit;
 }

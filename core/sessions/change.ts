@@ -15,7 +15,7 @@ export type Change =
 /** Equal for two changes of one record. */
 export type RecordId = string | number;
 
-export function recordIdOf({ kind, key }: Change): RecordId {
+export function recordIdOf({ kind, key }: Pick<Change, "kind" | "key">): RecordId {
 	return kind === "line" ? key : `${kind} ${key}`;
 }
 

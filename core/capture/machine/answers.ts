@@ -38,7 +38,7 @@ function acceptValue(turn: Turn, name: FieldName, value: FieldValue): void {
 	const draft = { values: { ...card.draft.values, [name]: value }, texts };
 	if (card.kind === "line") {
 		turn.card = { ...card, draft };
-		if (card.purpose === "edit") return;
+		if (isEditor(card)) return;
 	} else {
 		const confirmedBy = card.read.confirmedBy ?? (isNumberField(name, id) ? "number" : null);
 		turn.card = { ...card, draft, read: { ...card.read, confirmedBy } };

@@ -1,7 +1,7 @@
 import type { CaptureType } from "@/core/account/settings";
 import { MAX_QTY, totalOf } from "@/core/capture/fields/quantity";
 import type { Match } from "@/core/capture/match";
-import { INVALID_CODE, type ItemResolution } from "@/core/capture/resolve";
+import { INVALID_CODE, type ItemResolution, lineCodeOf } from "@/core/capture/resolve";
 import type { Unit } from "@/core/catalogue/item";
 import type { ScaleLabel } from "@/core/codes/scaleLabel";
 import { divideRounded, ONE, type Thousandths } from "@/core/decimal";
@@ -109,7 +109,7 @@ export function assess(
 	const pack = labelled.isWeight ? null : (match?.pack ?? null);
 	const isUsable =
 		labelled.qty !== null && labelled.qty > 0 && totalOf(labelled.qty, pack) <= MAX_QTY;
-	const serialKey = gs1?.serial ? `${match?.item.code ?? resolution.code} ${gs1.serial}` : null;
+	const serialKey = gs1?.serial ? `${lineCodeOf(resolution, match)} ${gs1.serial}` : null;
 	const isRepeat = serialKey !== null && lines.countsSerial(serialKey);
 
 	const holds: HoldReason[] = [];

@@ -3,7 +3,7 @@ import { NOTHING_TYPED, retyped } from "@/core/capture/fields/typed";
 import { leaveBehind } from "./listing";
 import { carriedFrom, holdForNext, verdictOf } from "./nextItem";
 import { NEXT_ITEM, NOT_TYPING, type RecalledLine } from "./state";
-import { storeCard } from "./storeCard";
+import { storeUnstoredKeys } from "./storeCard";
 import type { Turn } from "./turn";
 
 /** "The expiry was not applied" stops being true once the line has been given one. */
@@ -17,7 +17,7 @@ function dropMendedEntries({ lines }: Turn, { line, verdict }: RecalledLine): vo
 
 /** Turns the card to "Next item". What was typed is stored first, and what can't be is left on the list. */
 export function clearCard(turn: Turn): void {
-	if (turn.typing.phase === "unstored") storeCard(turn);
+	storeUnstoredKeys(turn);
 	const { card } = turn;
 	if (card.kind !== "next") {
 		if (card.kind === "line") dropMendedEntries(turn, card);

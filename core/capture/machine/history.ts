@@ -1,13 +1,13 @@
 import type { Edit } from "@/core/capture/inputs";
 import { isEditor, type UndoEntry } from "./state";
-import { storeCard } from "./storeCard";
+import { storeUnstoredKeys } from "./storeCard";
 import type { Turn } from "./turn";
 import { settleCard } from "./typing";
 
 function popAction(turn: Turn): void {
 	while (!turn.popStep().startsAction);
 	// Keys that the action found unstored, and stored in passing, stay the operator's.
-	if (turn.typing.phase === "unstored") storeCard(turn);
+	storeUnstoredKeys(turn);
 	settleCard(turn);
 }
 

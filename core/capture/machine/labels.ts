@@ -1,5 +1,5 @@
 import { textsOf } from "@/core/capture/fields/draft";
-import { FIELD_NAMES, type FieldTexts } from "@/core/capture/fields/fields";
+import { FIELD_NAMES, type FieldName, formatField } from "@/core/capture/fields/fields";
 import { formatTyped, NOTHING_TYPED, retyped, type Typed } from "@/core/capture/fields/typed";
 import type { Gs1Label } from "@/core/codes/gs1/label";
 import type { RawRead } from "@/core/codes/rawRead";
@@ -12,8 +12,8 @@ import type { Card, Read, ReadCard } from "./state";
 import { storeCard } from "./storeCard";
 import { nameOnCard, type Turn } from "./turn";
 
-function textOnCard({ draft }: Exclude<Card, { kind: "next" }>, name: keyof FieldTexts): string {
-	return (draft.texts[name] ?? textsOf(draft.values)[name]!).trim();
+function textOnCard({ draft }: Exclude<Card, { kind: "next" }>, name: FieldName): string {
+	return (draft.texts[name] ?? formatField(draft.values[name])).trim();
 }
 
 /** The read with a second label's amount; null if it has a quantity, or that is not one in its unit. */

@@ -6,7 +6,7 @@ import { truncate } from "@/core/format";
 import type { Line } from "@/core/sessions/line";
 import type { ListEntry } from "@/core/sessions/listEntry";
 import { contributedQty } from "./placement";
-import type { CountedRead, RecalledLine, WaitingRead } from "./state";
+import { type CountedRead, isWhole, type RecalledLine, type WaitingRead } from "./state";
 import type { Turn } from "./turn";
 
 function titleOf({ code, description }: Pick<Line, "code" | "description">): string {
@@ -56,16 +56,16 @@ function unappliedEntry(turn: Turn, id: number, card: CountedRead | RecalledLine
 export function listCard(turn: Turn): void {
 	const { card, lines } = turn;
 	if (card.kind === "next") return;
-	const isWhole = card.kind !== "waiting" && card.verdict.faults.length === 0;
-	if (isWhole && card.entryId === null) return;
-	const id = card.entryId ?? lines.newEntryId();
-	if (isWhole) lines.putEntry(id, null);
-	else
-		lines.putEntry(
-			id,
-			card.kind === "waiting" ? uncountedEntry(id, card) : unappliedEntry(turn, id, card),
-		);
-	turn.card = { ...card, entryId: isWhole ? null : id };
+	if (!isWhole(card)) {
+		const id = card.entryId ?? lines.newEntryId();
+		const entry =
+			card.kind === "waiting" ? uncountedEntry(id, card) : unappliedEntry(turn, id, card);
+		lines.putEntry(id, entry);
+		turn.card = { ...card, entryId: id };
+	} else if (card.entryId !== null) {
+		lines.putEntry(card.entryId, null);
+		turn.card = { ...card, entryId: null };
+	}
 }
 
 /** The operator has moved on, and has to hear that this was left behind. */

@@ -1,5 +1,5 @@
 import { NOTHING_TYPED } from "@/core/capture/fields/typed";
-import type { Change } from "@/core/sessions/change";
+import { type Change, type RecordId, recordIdOf } from "@/core/sessions/change";
 import { isEarlier, type Line, type MergeFields, mergeKey } from "@/core/sessions/line";
 import type { ListEntry } from "@/core/sessions/listEntry";
 import type { SessionLines } from "@/core/sessions/sessionLines";
@@ -9,16 +9,6 @@ export type StoredLines = Omit<SessionLines, "commit" | "defer" | "load" | "inTu
 
 type ChangeOf<Kind extends Change["kind"]> = Extract<Change, { kind: Kind }>;
 
-function findIn<Kind extends Change["kind"]>(
-	changes: readonly Change[],
-	kind: Kind,
-	key: Change["key"],
-): ChangeOf<Kind> | undefined {
-	for (let at = 0; at < changes.length; at++) {
-		if (changes[at].kind === kind && changes[at].key === key) return changes[at] as ChangeOf<Kind>;
-	}
-}
-
 function isSame(value: Change["value"], other: Change["value"]): boolean {
 	if (value === other || value === null || other === null) return value === other;
 	const differs = (value as Line).qty !== (other as Line).qty;
@@ -27,18 +17,16 @@ function isSame(value: Change["value"], other: Change["value"]): boolean {
 
 /** The stored lines as a step's changes so far will leave them. It stores nothing itself. */
 export class PendingLines {
-	private readonly pending: Change[] = [];
+	private readonly pending = new Map<RecordId, Change>();
 	/** What was pending when the step went back to an earlier state. */
-	private base: readonly Change[] = [];
+	private base: ReadonlyMap<RecordId, Change> | null = null;
 	private seqsTaken = 0;
 	private idsTaken = 0;
 
 	constructor(readonly stored: StoredLines) {}
 
 	put(change: Change): void {
-		const earlier = findIn(this.pending, change.kind, change.key);
-		if (earlier) this.pending[this.pending.indexOf(earlier)] = change;
-		else this.pending.push(change);
+		this.pending.set(recordIdOf(change), change);
 	}
 
 	putLine(seq: number, line: Line | null): void {
@@ -50,12 +38,12 @@ export class PendingLines {
 	}
 
 	line(seq: number): Line | null {
-		const change = findIn(this.pending, "line", seq);
+		const change = this.find("line", seq);
 		return change ? change.value : this.stored.index.get(seq);
 	}
 
 	entry(id: number): ListEntry | null {
-		const change = findIn(this.pending, "entry", id);
+		const change = this.find("entry", id);
 		return change ? change.value : this.stored.entry(id);
 	}
 
@@ -72,7 +60,7 @@ export class PendingLines {
 	}
 
 	countsSerial(key: string): boolean {
-		const change = findIn(this.pending, "serial", key);
+		const change = this.find("serial", key);
 		const seq = change ? change.value : this.stored.seqOfSerial(key);
 		return seq !== null && this.line(seq) !== null;
 	}
@@ -87,23 +75,30 @@ export class PendingLines {
 
 	/** The inverse leads back to how the lines stand now. */
 	rebase(): void {
-		this.base = [...this.pending];
+		this.base = new Map(this.pending);
 	}
 
 	/** Those that change anything, and those that would take them back. */
 	outcome(): { changes: Change[]; inverse: Change[] } {
 		const changes: Change[] = [];
 		const inverse: Change[] = [];
-		for (const change of this.pending) {
+		for (const change of this.pending.values()) {
 			const { kind, key } = change;
 			const stored = this.storedValue(change);
 			const isChange = !isSame(stored, change.value);
 			if (isChange) changes.push(change);
-			const rebased = findIn(this.base, kind, key);
+			const rebased = this.base?.get(recordIdOf(change));
 			if (rebased) inverse.push(rebased);
 			else if (isChange) inverse.push({ kind, key, value: stored } as Change);
 		}
 		return { changes, inverse };
+	}
+
+	private find<Kind extends Change["kind"]>(
+		kind: Kind,
+		key: Change["key"],
+	): ChangeOf<Kind> | undefined {
+		return this.pending.get(recordIdOf({ kind, key })) as ChangeOf<Kind> | undefined;
 	}
 
 	private storedValue({ kind, key }: Change): Change["value"] {
@@ -116,9 +111,9 @@ export class PendingLines {
 
 	private last(stored: readonly Line[], fits: (line: Line) => boolean): Line | null {
 		let at = stored.length - 1;
-		while (at >= 0 && findIn(this.pending, "line", stored[at].seq)) at--;
+		while (at >= 0 && this.find("line", stored[at].seq)) at--;
 		let last = at < 0 ? null : stored[at];
-		for (const { kind, value } of this.pending) {
+		for (const { kind, value } of this.pending.values()) {
 			if (kind === "line" && value && fits(value) && (!last || isEarlier(last, value)))
 				last = value;
 		}

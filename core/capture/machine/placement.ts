@@ -2,6 +2,7 @@ import type { CaptureType } from "@/core/account/settings";
 import { noteIsPrice } from "@/core/capture/captureTypes";
 import { type FieldValues, lengthOf, MAX_NOTE_LENGTH } from "@/core/capture/fields/fields";
 import { MAX_QTY, totalOf } from "@/core/capture/fields/quantity";
+import { lineCodeOf } from "@/core/capture/resolve";
 import type { Thousandths } from "@/core/decimal";
 import type { Line } from "@/core/sessions/line";
 import type { PendingLines } from "./pendingLines";
@@ -25,7 +26,7 @@ function contributionOf(read: Read, values: FieldValues): Line {
 	const item = read.match?.item;
 	return {
 		seq: 0,
-		code: item?.code ?? read.resolution.code,
+		code: lineCodeOf(read.resolution, read.match),
 		description: item?.description ?? "",
 		unit: read.assessment.unit,
 		itemKnown: item !== undefined,

@@ -2,7 +2,6 @@ import { isDoubt } from "@/core/capture/fields/draft";
 import { NOTHING_TYPED, retyped, type Typed } from "@/core/capture/fields/typed";
 import type { ItemResolution } from "@/core/capture/resolve";
 import { MAX_READ_LENGTH, type RawRead } from "@/core/codes/rawRead";
-import { truncate } from "@/core/format";
 import { clearCard } from "./clearCard";
 import { identify } from "./identify";
 import { listUncounted } from "./listing";
@@ -12,14 +11,14 @@ import { storeCard } from "./storeCard";
 import type { Turn } from "./turn";
 
 /** Sounds how the card stands, and points the pad at a field that needs mending. */
-export function signalCard(turn: Turn): void {
+export function signalCard(turn: Turn, isProblem = false): void {
 	const { card } = turn;
 	const { faults } = verdictOf(turn, turn.session);
 	const holds = card.kind === "waiting" ? card.holds : [];
 	const needsQuantity = holds.some(({ needs }) => needs === "quantity");
 	const mending = faults[0]?.name ?? (needsQuantity ? "qty" : null);
 	if (mending) turn.typing = { ...pinnedAt(mending), pauseAt: turn.typing.pauseAt };
-	if (!faults.every(isDoubt) || holds[0]?.needs === "retry") turn.reportProblem(null);
+	if (isProblem || !faults.every(isDoubt) || holds[0]?.needs === "retry") turn.reportProblem(null);
 	else
 		turn.signals.push(
 			card.kind === "next" || faults.length + holds.length > 0 ? "waiting" : "saved",
@@ -53,7 +52,13 @@ export function refuseRead(turn: Turn, raw: RawRead, why: string): void {
 	clearCard(turn);
 	const typed = turn.next.code === "" ? turn.next : NOTHING_TYPED;
 	// Enough of an overlong read to be refused again, and no more: it goes into storage.
-	listUncounted(turn, { ...raw, text: raw.text.slice(0, MAX_READ_LENGTH + 1) }, why, typed);
+	const title = listUncounted(
+		turn,
+		{ ...raw, text: raw.text.slice(0, MAX_READ_LENGTH + 1) },
+		why,
+		typed,
+	);
 	turn.typing = { ...NOT_TYPING, followsRefusal: turn.next === NOTHING_TYPED };
-	turn.reportProblem(`${why} (${truncate(raw.text, 60)})`);
+	turn.reportProblem(`${why} (${title})`);
+	turn.startAction(title);
 }

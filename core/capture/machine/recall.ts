@@ -6,7 +6,7 @@ import { clearCard } from "./clearCard";
 import { cancelEdit } from "./history";
 import { abandonNext, doubtNext } from "./nextItem";
 import type { RecalledLine } from "./state";
-import { storeCard } from "./storeCard";
+import { storeUnstoredKeys } from "./storeCard";
 import type { Turn } from "./turn";
 
 const UNDO_WORDS = { recall: "bringing back", recount: "the recount of", edit: "the change to" };
@@ -38,7 +38,7 @@ export function recallLine(
 	cancelEdit(turn);
 	// A lot that was typed just now may yet move the read to another line.
 	const shown = turn.card.kind === "counted" ? turn.card.placement.after.seq : null;
-	if (turn.typing.phase === "unstored") storeCard(turn);
+	storeUnstoredKeys(turn);
 	const movedTo =
 		turn.card.kind === "counted" && shown === seq ? turn.card.placement.after.seq : seq;
 	if (!turn.lines.line(movedTo)) return;

@@ -4,7 +4,7 @@ import { clearCard } from "./clearCard";
 import { cancelEdit } from "./history";
 import { doubtNext, verdictOf } from "./nextItem";
 import { signalCard } from "./reads";
-import { isEditor, type RecalledLine } from "./state";
+import { isEditor, isWhole, type RecalledLine } from "./state";
 import { storeCard } from "./storeCard";
 import { nameOnCard, type Turn } from "./turn";
 import { settleCard } from "./typing";
@@ -13,15 +13,6 @@ export function confirmRead(turn: Turn): void {
 	const { card } = turn;
 	if (card.kind !== "waiting" || card.holds[0]?.needs === "choice") return;
 	turn.card = { ...card, read: { ...card.read, confirmedBy: "saveLine" } };
-}
-
-/** Clears the card if all of it is in a line. */
-export function clearIfWhole(turn: Turn): boolean {
-	const { card } = turn;
-	const isWhole =
-		card.kind !== "next" && card.kind !== "waiting" && card.verdict.faults.length === 0;
-	if (isWhole) clearCard(turn);
-	return isWhole;
 }
 
 function saveWithoutItem(turn: Turn): void {
@@ -53,10 +44,9 @@ export function saveLine(turn: Turn): void {
 		return turn.reportProblem(null);
 	}
 	if (isEditor(card) && isUnchanged(card)) return cancelEdit(turn);
-	if (clearIfWhole(turn)) return void turn.signals.push("saved");
-	signalCard(turn);
-	// The read is still not counted, which no gentle sound should suggest.
-	if (card.kind === "waiting" && card.holds.length > 0) turn.signals.splice(-1, 1, "problem");
+	// A read that still waits after Save line must not get the gentle sound.
+	signalCard(turn, card.kind === "waiting" && card.holds.length > 0);
+	if (isWhole(card)) clearCard(turn);
 }
 
 /** Enter in a field. In Capture, the card stays. */

@@ -143,6 +143,16 @@ export function isEditor(card: Card): card is RecalledLine & { purpose: "edit" }
 	return card.kind === "line" && card.purpose === "edit";
 }
 
+export const idOf = (card: Card): number => (card.kind === "next" ? 0 : card.id);
+
+export const entryIdOf = (card: Card): number | null =>
+	card.kind === "next" ? null : card.entryId;
+
+/** All that the card shows is in a line. */
+export function isWhole(card: Card): boolean {
+	return (card.kind === "counted" || card.kind === "line") && card.verdict.faults.length === 0;
+}
+
 export function pinnedAt(name: CardInput | null): Typing {
 	return { ...NOT_TYPING, pinned: name };
 }

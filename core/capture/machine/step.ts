@@ -1,5 +1,4 @@
 import { retyped } from "@/core/capture/fields/typed";
-import { truncate } from "@/core/format";
 import { answer, fillFields, finishAnswer } from "./answers";
 import { clearCard } from "./clearCard";
 import { dismiss, putBack } from "./entries";
@@ -11,8 +10,8 @@ import { doubtNext, storeNext } from "./nextItem";
 import { moveFocus, pressKey } from "./pad";
 import { beginRead, refuseRead, takeAhead } from "./reads";
 import { deleteLine, recallLine } from "./recall";
-import { clearIfWhole, enter, saveLine } from "./saveLine";
-import type { CaptureState } from "./state";
+import { enter, saveLine } from "./saveLine";
+import { type CaptureState, entryIdOf, idOf, isWhole } from "./state";
 import { nameOnCard, type Outcome, type SessionContext, Turn } from "./turn";
 import { applyEdit, goIdle, textIn } from "./typing";
 
@@ -25,24 +24,23 @@ function read(turn: Turn, { raw, resolution, submittedBy }: ReadEvent): void {
 	const { blocked } = turn.session.rules;
 	const justTypedCode = submittedBy !== undefined && turn.typing.run === "code";
 	if (submittedBy) turn.next = retyped(turn.next, { code: "" });
-	if (blocked || resolution.kind !== "item") {
-		turn.startAction(truncate(raw.text, 60));
-		if (blocked) refuseRead(turn, raw, blocked);
-		else if (resolution.kind === "refused") refuseRead(turn, raw, resolution.why);
-		else if (resolution.kind === "details") readLabel(turn, raw, resolution.gs1);
-	} else {
+	if (blocked) refuseRead(turn, raw, blocked);
+	else if (resolution.kind === "refused") refuseRead(turn, raw, resolution.why);
+	else if (resolution.kind === "details") readLabel(turn, raw, resolution.gs1);
+	else {
 		clearCard(turn);
 		beginRead(turn, raw, resolution, takeAhead(turn, resolution));
 		turn.startAction(nameOnCard(turn.card));
 	}
 	// Typing a code and submitting it are one action.
 	if (justTypedCode) turn.record = { ...turn.record, startsAction: false };
-	if (submittedBy === "saveLine" && !clearIfWhole(turn) && resolution.kind === "refused")
-		doubtNext(turn);
+	if (submittedBy !== "saveLine") return;
+	if (isWhole(turn.card)) clearCard(turn);
+	else if (resolution.kind === "refused") doubtNext(turn);
 }
 
 function reportLeftByKill(turn: Turn): void {
-	const ownId = turn.card.kind === "next" ? null : turn.card.entryId;
+	const ownId = entryIdOf(turn.card);
 	for (const entry of turn.lines.stored.entries()) {
 		if (entry.isOnCard && entry.id !== ownId) leaveBehind(turn, entry);
 	}
@@ -73,8 +71,7 @@ function handle(turn: Turn, event: CaptureEvent): void {
 		case "saveLine":
 			return saveLine(turn);
 		case "answer":
-			if (event.cardId === (turn.card.kind === "next" ? 0 : turn.card.id))
-				answer(turn, event.answer);
+			if (event.cardId === idOf(turn.card)) answer(turn, event.answer);
 			return;
 		case "recall":
 			return recallLine(turn, event.seq, event.purpose, event.item);

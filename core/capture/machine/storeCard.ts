@@ -84,6 +84,10 @@ function keepStored<Stored extends CountedRead | RecalledLine>(
 	return { ...card, verdict: { ...verdict, values, faults } };
 }
 
+export function storeUnstoredKeys(turn: Turn): void {
+	if (turn.typing.phase === "unstored") storeCard(turn);
+}
+
 /** Makes the session hold what the card shows: in a line as far as that is sure, and else on the list. */
 export function storeCard(turn: Turn, isConfirmed = false): void {
 	const { card, typing, session } = turn;

@@ -6,6 +6,7 @@ import { formatNumber, formatQuantity, totalOf } from "@/core/capture/fields/qua
 import type { StoredLines } from "@/core/capture/machine/pendingLines";
 import { contributedQty } from "@/core/capture/machine/placement";
 import type { Card, ReadCard, RecalledLine } from "@/core/capture/machine/state";
+import { lineCodeOf } from "@/core/capture/resolve";
 import type { Item } from "@/core/catalogue/item";
 import type { Cents } from "@/core/decimal";
 import type { Line } from "@/core/sessions/line";
@@ -79,9 +80,7 @@ function tallyOf(card: ItemCard, line: Line | null, lines: StoredLines): Tally {
 }
 
 function codeOf(card: ItemCard): string {
-	return card.kind === "line"
-		? card.line.code
-		: (card.read.match?.item.code ?? card.read.resolution.code);
+	return card.kind === "line" ? card.line.code : lineCodeOf(card.read.resolution, card.read.match);
 }
 
 function lastLotOf(card: ItemCard, { fields }: CaptureType, lines: StoredLines): Choice | null {

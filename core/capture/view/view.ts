@@ -11,7 +11,13 @@ import { formatTyped, NOTHING_TYPED } from "@/core/capture/fields/typed";
 import type { CardInput } from "@/core/capture/inputs";
 import { verdictOf } from "@/core/capture/machine/nextItem";
 import { padTarget } from "@/core/capture/machine/pad";
-import { type CaptureState, type Card, isEditor } from "@/core/capture/machine/state";
+import {
+	type CaptureState,
+	type Card,
+	entryIdOf,
+	idOf,
+	isEditor,
+} from "@/core/capture/machine/state";
 import { nameOnCard, type SessionContext } from "@/core/capture/machine/turn";
 import { textIn } from "@/core/capture/machine/typing";
 import { ONE } from "@/core/decimal";
@@ -90,7 +96,8 @@ function latestLines({ card }: CaptureState, { lines }: SessionContext): Line[] 
 }
 
 function entryCountsOf({ card }: CaptureState, { lines }: SessionContext): EntryCounts {
-	const own = card.kind === "next" || card.entryId === null ? null : lines.entry(card.entryId);
+	const ownId = entryIdOf(card);
+	const own = ownId === null ? null : lines.entry(ownId);
 	const counts = { ...lines.entryCounts };
 	if (own) counts[own.kind]--;
 	return counts;
@@ -108,7 +115,7 @@ export function viewOf(state: CaptureState, session: SessionContext): CaptureVie
 	return {
 		type,
 		typeName: CAPTURE_TYPE_NAMES[type.id],
-		cardId: card.kind === "next" ? 0 : card.id,
+		cardId: idOf(card),
 		cardKind: isEditor(card) ? "editor" : card.kind,
 		title: card.kind === "next" ? "Next item" : nameOnCard(card),
 		itemView,

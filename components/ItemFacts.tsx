@@ -5,6 +5,7 @@ import { formatPrice } from "@/core/capture/fields/price";
 import { formatNumber, formatQuantity } from "@/core/capture/fields/quantity";
 import type { Item } from "@/core/catalogue/item";
 import { AppText } from "./AppText";
+import { NO_TAB_STOP } from "./tabStops";
 
 interface ItemFactsProps {
 	item: Item;
@@ -29,7 +30,7 @@ export function ItemFacts({ item, isCompact, type }: ItemFactsProps): ReactEleme
 			</AppText>
 			<View style={styles.facts}>
 				{Object.entries(facts).map(([label, value]) => (
-					<View key={label} accessible>
+					<View key={label} {...NO_TAB_STOP}>
 						<AppText size="label" tone="muted">
 							{label}
 						</AppText>

@@ -10,6 +10,7 @@ import {
 import { attempt } from "@/hooks/attempt";
 import { tapHaptic } from "@/stores/preferences";
 import { isStrayTap, noteTap } from "./doubleTap";
+import { NO_TAB_STOP } from "./tabStops";
 import { TOUCH } from "./theme";
 
 export interface PressTargetProps extends Omit<PressableProps, "onPress" | "style" | "children"> {
@@ -27,8 +28,7 @@ export function PressTarget({ onPress, style, ...rest }: PressTargetProps): Reac
 			role="button"
 			{...rest}
 			ref={view}
-			focusable={false}
-			tabIndex={-1}
+			{...NO_TAB_STOP}
 			android_disableSound
 			onPress={(event) => {
 				if (isStrayTap(event, view.current)) return;

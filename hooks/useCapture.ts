@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from "react";
 import { onForegroundChange } from "@/device/system";
 import type { Capture } from "@/stores/capture";
 import { hideToast } from "./attempt";
+import { keyRouter } from "./keyRouting";
 import { type SessionScreen, useSessionScreen } from "./useSessionScreen";
 
 type Cover = "search" | "entries" | null;
@@ -17,24 +18,20 @@ interface CaptureScreenState {
 export function useCapture(capture: Capture): CaptureScreenState {
 	const { flow } = capture;
 	const [cover, showCover] = useState<Cover>(null);
+	const uncover = (): void => showCover(null);
 	const screen = useSessionScreen(capture, () => ({
-		onEnd(name, candidates) {
-			// A short code that is typed quickly into the search box is still a search.
-			if (name === "search" && !candidates?.isSure) return;
-			void flow.enter(name, candidates);
-			if (candidates) showCover(null);
-		},
-		onUnfinished: (text) =>
-			void flow.refuse(text, "The scanner sent no Enter or Tab after the code"),
+		onEnd: (run) => void flow.endRun(run).then((wasScan) => wasScan && uncover()),
+		onUnfinished: (keys) => void flow.abandonRun(keys).then(uncover),
+		onKeypad: (keys) => void flow.pressKeypad(keys).then(uncover),
 	}));
 	const setCover = useCallback(
 		(next: Cover) => {
 			showCover(next);
 			void flow.send({ kind: "idle" });
 			if (next === "search") flow.edit("search", "");
-			else screen.keys.focusScanner();
+			else keyRouter.focusScanner();
 		},
-		[flow, screen],
+		[flow],
 	);
 
 	useEffect(hideToast, []);

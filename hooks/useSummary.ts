@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
-import { namesCatalogueItem, type Resolution } from "@/core/capture/resolve";
+import { runOf } from "@/core/capture/keys/key";
+import { namesCatalogueItem, type Resolution } from "@/core/capture/resolution";
 import { truncate } from "@/core/format";
 import { findLines } from "@/core/sessions/findLines";
 import type { Line } from "@/core/sessions/line";
@@ -81,9 +82,8 @@ export function useSummary(capture: Capture): Summary {
 			if (view.getState().cardKind === "editor") showRemark("A scan in Summary adds nothing");
 		}
 		return {
-			onEnd: (name, candidates) => void flow.enter(name, candidates, goToLines),
-			onUnfinished: (text) =>
-				void flow.enter(null, { bursts: [{ text, edits: [] }], isSure: true }, goToLines),
+			onEnd: (run) => void flow.endRun(run, goToLines),
+			onUnfinished: (keys) => void flow.endRun(runOf(keys), goToLines),
 		};
 	});
 	useEffect(() => {

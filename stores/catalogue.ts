@@ -29,6 +29,11 @@ let refreshing: Promise<void> | null = null;
 let refreshingFor: string | null = null;
 let automaticAfter = 0;
 
+/** Compaction loses no answer, and is tried again after the next launch or refresh. */
+export function compactCatalogue(): void {
+	catalogue.compact().catch(ignore);
+}
+
 export async function openCatalogue(): Promise<void> {
 	catalogue = await Catalogue.open({ files: privateFiles, keyValues, sha256, clock, pause });
 	catalogue.onDamage = () => void Promise.resolve(refreshing).then(refreshCatalogue);
@@ -57,8 +62,7 @@ async function download(companyId: string): Promise<void> {
 	const canWait = catalogue.info()?.damaged === false;
 	automaticAfter = result.failed && gotPages && canWait ? clock() + AUTOMATIC_RETRY_MS : 0;
 	useCatalogue.setState({ info: catalogue.info(), progress: null, result });
-	// Compaction changes no answer, and is tried again after the next refresh.
-	catalogue.compact().catch(ignore);
+	compactCatalogue();
 }
 
 /** While one refresh is under way, another call joins it. */

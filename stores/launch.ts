@@ -6,7 +6,7 @@ import { prepareSounds } from "@/device/signals";
 import { clock, isInForeground, onForegroundChange } from "@/device/system";
 import { claimWindow } from "@/device/window";
 import { loadAccount, useAccount } from "./account";
-import { openCatalogue } from "./catalogue";
+import { compactCatalogue, openCatalogue } from "./catalogue";
 import { closeQueue, openQueue, runQueue } from "./exports";
 import { loadPreferences } from "./preferences";
 import { openSessions } from "./sessions";
@@ -73,6 +73,7 @@ export async function launch(): Promise<() => void> {
 		});
 		return ignore;
 	}
+	compactCatalogue();
 	prepareSounds().catch(ignore);
 	prepareCamera().catch(ignore);
 	useLaunch.setState({ isReady: true, notice: null });

@@ -1,17 +1,16 @@
 import { create } from "zustand";
 import type { Signal } from "@/core/capture/machine/state";
+import type { ScannerAffixes } from "@/core/codes/rawRead";
 import { loadStored, saveStored } from "@/core/stored";
 import { keyValues } from "@/device/keyValues";
 import { giveSignal, giveTapHaptic } from "@/device/signals";
 
 const KEY = "preferences";
 
-export interface Preferences {
+export interface Preferences extends ScannerAffixes {
 	beep: boolean;
 	vibrate: boolean;
 	inverted: boolean;
-	/** What the scanner types between the code and its Enter or Tab. */
-	scannerSuffix: string;
 	/** Android: the folder that a computer can see. */
 	cableFolder: string | null;
 	/** The newer version whose banner was dismissed. */
@@ -22,6 +21,7 @@ export const usePreferences = create<Preferences>(() => ({
 	beep: true,
 	vibrate: true,
 	inverted: false,
+	scannerPrefix: "",
 	scannerSuffix: "",
 	cableFolder: null,
 	dismissedVersion: null,

@@ -1,6 +1,8 @@
-import { namesCatalogueItem, type ReadingRules, resolveRead } from "@/core/capture/resolve";
+import { namesCatalogueItem, type Resolution } from "@/core/capture/resolution";
+import { type ReadingRules, resolveRead } from "@/core/capture/resolve";
 import type { Item } from "@/core/catalogue/item";
 import type { SearchRequest } from "@/core/catalogue/search";
+import type { RawRead } from "@/core/codes/rawRead";
 import { clock } from "@/device/system";
 import { useAccount } from "./account";
 import { catalogue } from "./catalogue";
@@ -9,16 +11,23 @@ import { usePreferences } from "./preferences";
 export const lookUp = (code: string): Promise<Item[]> => catalogue.lookUp(code);
 
 export function readingRules(): ReadingRules {
+	const { scannerPrefix, scannerSuffix } = usePreferences.getState();
 	return {
 		weightRules: useAccount.getState().settings?.weightRules ?? [],
-		scannerSuffix: usePreferences.getState().scannerSuffix.trim(),
+		scannerPrefix: scannerPrefix.trim(),
+		scannerSuffix: scannerSuffix.trim(),
 	};
+}
+
+/** What a read means outside any session. */
+export function resolve(raw: RawRead): Promise<Resolution> {
+	return resolveRead(raw, { rules: readingRules, lookUp, clock, layout: () => undefined });
 }
 
 /** The items that a read of this text would count. */
 export async function itemsWithCode(text: string): Promise<Item[]> {
 	if (text.trim() === "") return [];
-	const read = await resolveRead({ text, source: "manual" }, readingRules(), lookUp, clock());
+	const read = await resolve({ text, source: "manual" });
 	return namesCatalogueItem(read) ? read.matches.map(({ item }) => item) : [];
 }
 

@@ -67,6 +67,7 @@ export async function captureRig({ type = {}, items = ITEMS, ...ruleChanges } = 
 	const rules = {
 		type: captureType(type),
 		weightRules: [],
+		scannerPrefix: "",
 		scannerSuffix: "",
 		monthFirst: false,
 		blocked: null,
@@ -102,9 +103,9 @@ export async function captureRig({ type = {}, items = ITEMS, ...ruleChanges } = 
 		},
 		/** Lets the queue run dry, and then this much time pass. */
 		async wait(ms = 0) {
-			await rig.flow.enter(null, null);
+			await rig.flow.pressKeypad([]);
 			jest.advanceTimersByTime(ms);
-			await rig.flow.enter(null, null);
+			await rig.flow.pressKeypad([]);
 		},
 		scan: (...codes) =>
 			Promise.all(codes.map((text) => rig.flow.read({ text, source: "scanner" }))),

@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { HomeStatus } from "@/components/home/HomeStatus";
 import { TypeGrid } from "@/components/home/TypeGrid";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
+import { openLookUp } from "@/hooks/lookUp";
 import { useSideMargin } from "@/hooks/useMargin";
 import { useSessions } from "@/hooks/useSessions";
 import { useAccount } from "@/stores/account";
@@ -26,7 +26,7 @@ export default function HomeScreen(): ReactElement | null {
 					testID="open-search"
 					icon="search"
 					label="Look up an item"
-					onPress={() => router.navigate("/look-up")}
+					onPress={() => openLookUp()}
 				/>
 			}
 			action={

@@ -9,7 +9,6 @@ import { OpenEntries } from "@/components/entries/OpenEntries";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { Overlay } from "@/components/Overlay";
-import { ScannerInput } from "@/components/scanner/ScannerInput";
 import { Screen } from "@/components/Screen";
 import { goHome } from "@/hooks/goHome";
 import { useCapture } from "@/hooks/useCapture";
@@ -39,28 +38,25 @@ function CaptureScreen({ capture, companyId }: CaptureScreenProps): ReactElement
 		entries: <OpenEntries screen={screen} canPutBack={!blocked} onClose={() => setCover(null)} />,
 	};
 	return (
-		<>
-			<Overlay cover={cover && covers[cover]}>
-				<Screen
-					title={title}
-					subtitle={<LineCount capture={capture} />}
-					onTitlePress={() => setCover("entries")}
-					onBack={goHome}
-					action={
-						<IconButton testID="open-summary" icon="check" label="Summary" onPress={openSummary} />
-					}
-				>
-					{blocked ? (
-						<Column>
-							<Notice size="title">{blocked}</Notice>
-						</Column>
-					) : (
-						<CaptureBody screen={screen} onSearch={() => setCover("search")} />
-					)}
-				</Screen>
-			</Overlay>
-			<ScannerInput keys={screen.keys} />
-		</>
+		<Overlay cover={cover && covers[cover]}>
+			<Screen
+				title={title}
+				subtitle={<LineCount capture={capture} />}
+				onTitlePress={() => setCover("entries")}
+				onBack={goHome}
+				action={
+					<IconButton testID="open-summary" icon="check" label="Summary" onPress={openSummary} />
+				}
+			>
+				{blocked ? (
+					<Column>
+						<Notice size="title">{blocked}</Notice>
+					</Column>
+				) : (
+					<CaptureBody screen={screen} onSearch={() => setCover("search")} />
+				)}
+			</Screen>
+		</Overlay>
 	);
 }
 

@@ -5,7 +5,6 @@ import { AppText } from "@/components/AppText";
 import { Confirmation } from "@/components/Confirmation";
 import { UndoReview } from "@/components/entries/UndoReview";
 import { Overlay } from "@/components/Overlay";
-import { ScannerInput } from "@/components/scanner/ScannerInput";
 import { Screen } from "@/components/Screen";
 import { DeleteLineQuestion } from "@/components/summary/DeleteLineQuestion";
 import { LineEditor } from "@/components/summary/LineEditor";
@@ -48,23 +47,20 @@ function SummaryScreen({ capture }: SummaryScreenProps): ReactElement {
 		isEditing && <LineEditor screen={screen} onDelete={setDoomed} />
 	);
 	return (
-		<>
-			<Overlay cover={cover}>
-				<Screen
-					title="Summary"
-					subtitle={<AppText size="label">{typeName}</AppText>}
-					onBack={() => (router.canGoBack() ? router.back() : goHome())}
-				>
-					<SummaryHead summary={summary} />
-					<SummaryList summary={summary} onDelete={setDoomed} />
-					<Actions aside={<UndoReview screen={screen} leavesCard />}>
-						<WordButton testID="keep-open" word="Keep open" size="input" onPress={goHome} />
-						<WordButton testID="send" word={verb} onPress={sending.request} />
-					</Actions>
-				</Screen>
-			</Overlay>
-			<ScannerInput keys={screen.keys} />
-		</>
+		<Overlay cover={cover}>
+			<Screen
+				title="Summary"
+				subtitle={<AppText size="label">{typeName}</AppText>}
+				onBack={() => (router.canGoBack() ? router.back() : goHome())}
+			>
+				<SummaryHead summary={summary} />
+				<SummaryList summary={summary} onDelete={setDoomed} />
+				<Actions aside={<UndoReview screen={screen} leavesCard />}>
+					<WordButton testID="keep-open" word="Keep open" size="input" onPress={goHome} />
+					<WordButton testID="send" word={verb} onPress={sending.request} />
+				</Actions>
+			</Screen>
+		</Overlay>
 	);
 }
 

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Viewfinder } from "@/components/camera/Viewfinder";
 import { MARGINS, TOUCH } from "@/components/theme";
+import { keyRouter } from "@/hooks/keyRouting";
 import { useHeldCamera } from "@/hooks/useHeldCamera";
 import type { SessionScreen } from "@/hooks/useSessionScreen";
 import { useSoftKeyboard } from "@/hooks/useSoftKeyboard";
@@ -33,7 +34,7 @@ interface CaptureBodyProps {
 /** What is read stands at the top or left, and what is pressed at the bottom or right. */
 export function CaptureBody({ screen, onSearch }: CaptureBodyProps): ReactElement {
 	const { isWide, isTablet, hasShortPad, sizes } = useCaptureLayout();
-	const camera = useHeldCamera(screen.flow, () => screen.keys.focusScanner());
+	const camera = useHeldCamera(screen.flow, () => keyRouter.focusScanner());
 	const hasKeyboard = useSoftKeyboard();
 	const scanRow = !hasKeyboard && (
 		<ScanRow camera={camera} isRoomy={!sizes.isCompact} onSearch={onSearch} />

@@ -19,7 +19,7 @@ interface CaptureSearchProps {
 /** For loose goods and torn labels, and for "Did I count this?". */
 export function CaptureSearch({ screen, onClose }: CaptureSearchProps): ReactElement {
 	useHardwareBack(onClose);
-	const { flow, keys, lines } = screen;
+	const { flow, lines } = screen;
 	const [query, type] = useView(screen, (view) => [view.texts.search, view.type] as const);
 
 	function renderItem(item: Item): ReactElement {
@@ -44,7 +44,6 @@ export function CaptureSearch({ screen, onClose }: CaptureSearchProps): ReactEle
 				renderInput={(input) => (
 					<ScannerSafeField
 						{...input}
-						keys={keys}
 						name="search"
 						onEdit={(name, text) => flow.edit(name, text)}
 					/>

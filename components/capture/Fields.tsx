@@ -30,7 +30,7 @@ export function Fields({ screen }: FieldsProps): ReactElement {
 			icon="arrow-forward"
 			size={24}
 			label="Read this code"
-			onPress={() => screen.keys.end("code", Infinity)}
+			onPress={() => screen.press(() => screen.flow.enter("code"))}
 		/>
 	);
 	return (

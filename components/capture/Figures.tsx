@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { PressTarget } from "@/components/PressTarget";
+import { NO_TAB_STOP } from "@/components/tabStops";
 import { FIXED_ROW_SCALE, type TextSize, type Tone } from "@/components/theme";
 import type { ItemView } from "@/core/capture/view/card";
 import type { CaptureView } from "@/core/capture/view/view";
@@ -20,7 +21,7 @@ interface FigureProps {
 
 function Figure({ testID, label, value, size, tone = "ink", isButton }: FigureProps): ReactElement {
 	return (
-		<View accessible style={isButton && styles.end}>
+		<View {...NO_TAB_STOP} style={isButton && styles.end}>
 			<AppText size="label" tone={tone === "saved" ? tone : "muted"}>
 				{label}
 			</AppText>

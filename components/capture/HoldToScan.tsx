@@ -2,6 +2,7 @@ import { type ReactElement, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { isStrayTap } from "@/components/doubleTap";
+import { NO_TAB_STOP } from "@/components/tabStops";
 import { FIXED_ROW_SCALE } from "@/components/theme";
 import { CAMERA_OFF } from "@/hooks/useCameraAccess";
 import type { HeldCamera } from "@/hooks/useHeldCamera";
@@ -24,11 +25,10 @@ export function HoldToScan({ camera, height }: HoldToScanProps): ReactElement {
 		<View
 			ref={view}
 			testID="scan-hold"
-			accessible
+			{...NO_TAB_STOP}
 			accessibilityRole="button"
 			accessibilityLabel={words}
 			accessibilityHint={camera.isDenied ? undefined : "Double-tap and hold to run the camera"}
-			tabIndex={-1}
 			onStartShouldSetResponder={(event) => !isStrayTap(event, view.current)}
 			onResponderTerminationRequest={() => false}
 			onResponderGrant={camera.press}

@@ -56,7 +56,6 @@ export function CardField({ screen, name, hasPad, ...rest }: CardFieldProps): Re
 		<ScannerSafeField
 			{...rest}
 			{...shown}
-			keys={screen.keys}
 			name={name}
 			showSoftInputOnFocus={!(hasPad && name === "qty")}
 			onEdit={(edited, text) => screen.flow.edit(edited, text)}

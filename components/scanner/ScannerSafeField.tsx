@@ -1,13 +1,18 @@
-import { type ReactElement, useEffect, useRef } from "react";
-import { type FocusEvent, type TextInputChangeEvent, View } from "react-native";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import {
+	type FocusEvent,
+	type TextInputChangeEvent,
+	type TextInputKeyPressEvent,
+	View,
+} from "react-native";
 import { isStrayTap } from "@/components/doubleTap";
 import { UnderlinedInput, type UnderlinedInputProps } from "@/components/UnderlinedInput";
 import type { Edit, InputName } from "@/core/capture/inputs";
-import { insertedText } from "@/core/capture/keyStream";
+import { insertedText, SelectionWatch } from "@/core/capture/keys/fieldChange";
 import { MAX_READ_LENGTH } from "@/core/codes/rawRead";
-import { inputsRace } from "@/device/window";
+import { inputsRace, reportsKeyPresses } from "@/device/window";
+import { keyRouter } from "@/hooks/keyRouting";
 import { keyHandlers } from "./keyHandlers";
-import type { KeyRouter } from "./KeyRouter";
 
 /** For this long after a key, the native text may be ahead of `value`, or have refused it. */
 const RACE_MS = 400;
@@ -15,7 +20,6 @@ const RACE_MS = 400;
 const MAX_TEXT_LENGTH = 2 * MAX_READ_LENGTH;
 
 export interface ScannerSafeFieldProps extends UnderlinedInputProps {
-	keys: KeyRouter;
 	name: InputName;
 	value: string;
 	onEdit(name: InputName, text: string): Edit;
@@ -23,7 +27,6 @@ export interface ScannerSafeFieldProps extends UnderlinedInputProps {
 
 /** A visible input that passes its keys on, so that a scanner's burst can be taken back out of it. */
 export function ScannerSafeField({
-	keys,
 	name,
 	value,
 	onEdit,
@@ -31,26 +34,36 @@ export function ScannerSafeField({
 	...rest
 }: ScannerSafeFieldProps): ReactElement {
 	const last = useRef({ text: "", at: -Infinity });
-
+	const [selection] = useState(() => new SelectionWatch());
 	const frame = useRef<View>(null);
 	const wasTappedAstray = useRef(false);
-	const handlers = keyHandlers(keys, name);
+	const handlers = keyHandlers(name);
 
 	// An input that goes while it has the focus reports no blur.
-	useEffect(() => () => keys.lostFocus(name), [keys, name]);
+	useEffect(() => () => keyRouter.lostFocus(name), [name]);
 
 	function onChange({ nativeEvent: { text }, timeStamp: at }: TextInputChangeEvent): void {
 		const mayRace = inputsRace && at - last.current.at < RACE_MS;
-		const inserted =
-			(mayRace ? insertedText(last.current.text, text) : null) ?? insertedText(value, text);
-		keys.typeInField(inserted, at, onEdit(name, text));
+		const before = mayRace && insertedText(last.current.text, text) ? last.current.text : value;
+		const { inserted, retyped } = selection.change(before, text);
+		if (retyped) keyRouter.type(name, retyped.text, retyped.at, onEdit(name, before));
+		keyRouter.typeInField(inserted, at, onEdit(name, text));
 		last.current = { text, at };
+	}
+
+	// A browser reports a selection late, but has it at hand when a key goes down.
+	function onKeyPress(event: TextInputKeyPressEvent): void {
+		if (reportsKeyPresses) {
+			const { selectionStart, selectionEnd } = event.target as unknown as HTMLInputElement;
+			selection.select({ start: selectionStart ?? 0, end: selectionEnd ?? 0 }, event.timeStamp);
+		}
+		handlers.onKeyPress?.(event);
 	}
 
 	// No platform lets a tap on an input be refused, so the focus is handed back.
 	function onFocus(event: FocusEvent): void {
 		handlers.onFocus?.(event);
-		if (wasTappedAstray.current) keys.focusScanner();
+		if (wasTappedAstray.current) keyRouter.focusScanner();
 		wasTappedAstray.current = false;
 	}
 
@@ -71,8 +84,12 @@ export function ScannerSafeField({
 				{...handlers}
 				value={value}
 				onChange={onChange}
+				onKeyPress={onKeyPress}
+				onSelectionChange={({ nativeEvent, timeStamp }) =>
+					reportsKeyPresses || selection.select(nativeEvent.selection, timeStamp)
+				}
 				onFocus={onFocus}
-				onPressIn={() => keys.expectFocusMove()}
+				onPressIn={() => keyRouter.expectTap()}
 			/>
 		</View>
 	);

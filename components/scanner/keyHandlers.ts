@@ -1,30 +1,28 @@
 import type { TextInputProps } from "react-native";
-import type { InputName } from "@/core/capture/inputs";
 import { GROUP_SEPARATOR } from "@/core/codes/rawRead";
 import { reportsKeyPresses } from "@/device/window";
-import type { KeyRouter } from "./KeyRouter";
+import { keyRouter } from "@/hooks/keyRouting";
+import type { Focusable } from "./KeyRouter";
 
 /** What every input that a scanner may type into needs. An event's own time outlasts a busy thread. */
-export function keyHandlers(
-	keys: KeyRouter,
-	name: InputName | null,
-): Omit<TextInputProps, "style"> {
+export function keyHandlers(input: Focusable): Omit<TextInputProps, "style"> {
 	return {
 		submitBehavior: "submit",
 		// The web's TextInput knows only this older name for the same thing.
 		blurOnSubmit: false,
-		onSubmitEditing: (event) => keys.end(name, event.timeStamp),
-		onEndEditing: (event) => keys.endedEditing(name, event.timeStamp),
-		onFocus: () => keys.gotFocus(name),
-		onBlur: () => keys.lostFocus(name),
+		onSubmitEditing: (event) => keyRouter.end(input, event.timeStamp),
+		onEndEditing: (event) => keyRouter.endedEditing(input, event.timeStamp),
+		onFocus: () => keyRouter.gotFocus(input),
+		onBlur: () => keyRouter.lostFocus(input),
 		onKeyPress: (event) => {
 			if (!reportsKeyPresses) return;
-			const { key, ctrlKey } = event.nativeEvent as KeyboardEvent;
+			const { key, ctrlKey, altKey } = event.nativeEvent as KeyboardEvent;
 			if (key === "Tab") {
 				event.preventDefault();
-				keys.end(name, event.timeStamp);
-			} else if (ctrlKey && key === "]") keys.type(name, GROUP_SEPARATOR, event.timeStamp, null);
-			else if (!ctrlKey && key.length === 1) keys.keyDown();
+				keyRouter.end(input, event.timeStamp);
+			} else if (ctrlKey && key === "]")
+				keyRouter.type(input, GROUP_SEPARATOR, event.timeStamp, null);
+			keyRouter.keyDown((!ctrlKey || altKey) && key.length === 1);
 		},
 	};
 }

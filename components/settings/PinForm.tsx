@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { Column } from "@/components/Column";
 import { Notice } from "@/components/Notice";
-import { UnderlinedInput } from "@/components/UnderlinedInput";
+import { TextField } from "@/components/scanner/TextField";
 import { WordButton } from "@/components/WordButton";
 import { attempt } from "@/hooks/attempt";
 import { pinGate } from "@/stores/account";
@@ -19,9 +19,9 @@ export function PinForm({ pinHash, onUnlock }: PinFormProps): ReactElement {
 	const now = useNow();
 	useEffect(() => void attempt(() => pinGate.describeLock().then(setLock)), [now]);
 
-	async function submit(): Promise<void> {
+	async function submit(typed: string): Promise<void> {
 		setPin("");
-		const answer = await pinGate.check(pin, pinHash);
+		const answer = await pinGate.check(typed, pinHash);
 		if (answer === null) return onUnlock();
 		const locked = await pinGate.describeLock();
 		setLock(locked);
@@ -30,17 +30,17 @@ export function PinForm({ pinHash, onUnlock }: PinFormProps): ReactElement {
 
 	return (
 		<Column>
-			<UnderlinedInput
+			<TextField
 				testID="pin"
 				label="PIN"
 				inputMode="numeric"
 				secureTextEntry
 				value={pin}
-				onChangeText={setPin}
-				onSubmitEditing={() => attempt(submit)}
+				onText={setPin}
+				onEnter={submit}
 			/>
 			<Notice>{lock ?? refusal}</Notice>
-			<WordButton testID="unlock" word="Unlock" onPress={submit} />
+			<WordButton testID="unlock" word="Unlock" onPress={() => submit(pin)} />
 		</Column>
 	);
 }

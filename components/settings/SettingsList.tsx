@@ -4,15 +4,15 @@ import { AppText } from "@/components/AppText";
 import { Column } from "@/components/Column";
 import { DotSwitch } from "@/components/DotSwitch";
 import { RefreshStatus } from "@/components/RefreshStatus";
-import { UnderlinedInput } from "@/components/UnderlinedInput";
 import { WordButton } from "@/components/WordButton";
 import { formatLicence } from "@/core/account/licence";
 import type { Settings } from "@/core/account/settings";
 import { appVersion } from "@/device/system";
-import { attempt, showRemark } from "@/hooks/attempt";
+import { showRemark } from "@/hooks/attempt";
 import { setPreferences, usePreferences } from "@/stores/preferences";
 import { useNow } from "@/stores/standing";
 import { refreshAll, refreshSettings } from "@/stores/sync";
+import { AffixField } from "./AffixField";
 import { BackupInfo } from "./BackupInfo";
 
 interface SettingsListProps {
@@ -21,7 +21,7 @@ interface SettingsListProps {
 }
 
 export function SettingsList({ settings: { device }, onSignOut }: SettingsListProps): ReactElement {
-	const { beep, vibrate, inverted, scannerSuffix } = usePreferences();
+	const { beep, vibrate, inverted } = usePreferences();
 	const licence = useNow((now) => formatLicence(device.licenceValidUntil, now));
 	return (
 		<Column>
@@ -47,13 +47,15 @@ export function SettingsList({ settings: { device }, onSignOut }: SettingsListPr
 					onChange={(isOn) => setPreferences({ inverted: isOn })}
 				/>
 			</View>
-			<UnderlinedInput
+			<AffixField
+				name="scannerPrefix"
+				testID="scanner-prefix"
+				label="Scanner prefix, before the code"
+			/>
+			<AffixField
+				name="scannerSuffix"
 				testID="scanner-suffix"
 				label="Scanner suffix, before its Enter or Tab"
-				placeholder="none"
-				maxLength={10}
-				value={scannerSuffix}
-				onChangeText={(text) => attempt(() => setPreferences({ scannerSuffix: text }))}
 			/>
 			<BackupInfo />
 			<View>

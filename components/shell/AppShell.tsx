@@ -7,6 +7,7 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Overlay } from "@/components/Overlay";
+import { ScannerInput } from "@/components/scanner/ScannerInput";
 import { FONT, NORMAL } from "@/components/theme";
 import { UPDATE_NEEDED } from "@/core/account/standing";
 import { usePalette } from "@/hooks/usePalette";
@@ -41,6 +42,7 @@ export function AppShell({ children }: AppShellProps): ReactElement {
 			<Overlay cover={(!canShow || isTooOld) && <Barrier message={message} />}>
 				{canShow && children}
 			</Overlay>
+			{canShow && <ScannerInput />}
 			<Toasts />
 		</GestureHandlerRootView>
 	);

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton, type IconName } from "@/components/IconButton";
+import { keyRouter } from "@/hooks/keyRouting";
 import { usePalette } from "@/hooks/usePalette";
 
 const TABS: [route: string, IconName, label: string][] = [
@@ -30,7 +31,10 @@ export function IconBar({ current, onChoose }: IconBarProps): ReactElement {
 					label={label}
 					size={36}
 					tone={route === current ? "ink" : "muted"}
-					onPress={() => onChoose(route)}
+					onPress={() => {
+						onChoose(route);
+						keyRouter.focusScanner();
+					}}
 					style={styles.tab}
 				/>
 			))}

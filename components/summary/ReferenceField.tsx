@@ -13,7 +13,7 @@ interface ReferenceFieldProps {
 }
 
 export function ReferenceField({ screen, style }: ReferenceFieldProps): ReactElement {
-	const { flow, keys, sessionId } = screen;
+	const { flow, sessionId } = screen;
 	const text = useView(screen, ({ texts }) => texts.reference);
 	const [save] = useState(
 		() => () => void attempt(() => saveReference(sessionId, flow.view().texts.reference)),
@@ -26,7 +26,6 @@ export function ReferenceField({ screen, style }: ReferenceFieldProps): ReactEle
 	const isTooLong = [...text].length > MAX_REFERENCE_LENGTH;
 	return (
 		<ScannerSafeField
-			keys={keys}
 			name="reference"
 			label={isTooLong ? `Only ${MAX_REFERENCE_LENGTH} characters` : "Reference"}
 			placeholder="Aisle, supplier…"

@@ -33,7 +33,6 @@ export function SummaryHead({
 			<View style={[styles.row, { paddingHorizontal }]}>
 				<ScannerSafeField
 					testID="search-query"
-					keys={screen.keys}
 					name="search"
 					label="Find a line"
 					placeholder="Type or scan"

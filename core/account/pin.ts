@@ -1,4 +1,5 @@
 import { compare } from "bcryptjs";
+import { withPlainDigits } from "@/core/digits";
 import { pluralise } from "@/core/format";
 import type { Clock, KeyValueStore } from "@/core/ports";
 import { createSerial } from "@/core/serial";
@@ -27,16 +28,17 @@ export class PinGate {
 	}
 
 	/** Null when the PIN is right; otherwise why Settings stays shut. */
-	check(pin: string, hash: string): Promise<string | null> {
+	check(typed: string, hash: string): Promise<string | null> {
+		const pin = withPlainDigits(typed).trim();
 		return this.inTurn(async () => {
 			const before = await this.tries();
 			const refusal =
-				this.lock(before) ?? (/^\d{4,6}$/.test(pin.trim()) ? null : "The PIN has 4 to 6 digits");
+				this.lock(before) ?? (/^\d{4,6}$/.test(pin) ? null : "The PIN has 4 to 6 digits");
 			if (refusal) return refusal;
 			// The try is stored first, so that a kill during the comparison wins no extra one.
 			const tries = { wrong: before.wrong + 1, lastAt: this.clock() };
 			await saveStored(this.keyValues, KEY, tries);
-			if (await compare(pin.trim(), hash)) return this.keyValues.remove(KEY).then(() => null);
+			if (await compare(pin, hash)) return this.keyValues.remove(KEY).then(() => null);
 			const left = MAX_WRONG_TRIES - tries.wrong;
 			return this.lock(tries) ?? `Wrong PIN. ${left} ${left === 1 ? "try" : "tries"} left`;
 		});

@@ -1,14 +1,19 @@
 import type { Item } from "@/core/catalogue/item";
+import { LAYOUT_NAMES } from "@/core/codes/keyboardLayouts";
 import type { RawRead } from "@/core/codes/rawRead";
 import { messageOf } from "@/core/errors";
 import { createSerial } from "@/core/serial";
 import type { SessionLines } from "@/core/sessions/sessionLines";
-import { pickBurst } from "./burst";
-import { type Edit, type InputName, isCardInput } from "./inputs";
+import { type CardInput, type Edit, type InputName, isCardInput } from "./inputs";
 import { InputTexts } from "./inputTexts";
-import type { BurstCandidates } from "./keyStream";
-import { type LookupPorts, Lookups } from "./lookups";
+import { judgeRun } from "./keys/judgeRun";
+import { cardCauseOf, type Key, type KeyRun, textOf } from "./keys/key";
+import { settleRun, withoutSettledKeys } from "./keys/settleRun";
+import { SpellingHabits } from "./keys/spellingHabits";
+import { Lookups } from "./lookups";
 import type { CaptureEvent, ReadEvent } from "./machine/events";
+import { latestCauses } from "./machine/history";
+import { padTarget } from "./machine/pad";
 import {
 	type CaptureRules,
 	type CaptureState,
@@ -19,16 +24,19 @@ import {
 import { step } from "./machine/step";
 import type { SessionContext } from "./machine/turn";
 import { textIn } from "./machine/typing";
-import { namesCatalogueItem, type Resolution } from "./resolve";
+import { namesCatalogueItem, type Resolution } from "./resolution";
+import type { ReadingPorts } from "./resolve";
 import { resolvePick } from "./searchPick";
 import { type CaptureView, viewOf } from "./view/view";
 
 /** Typing is stored this long after its last key, by when a scanner would have sent its Enter. */
 export const IDLE_MS = 700;
 
+const TYPING = new Set<CaptureEvent["kind"]>(["edit", "padKey", "keypadKey"]);
+
 export type FlowView = CaptureView & { texts: Record<InputName, string> };
 
-export interface FlowPorts extends LookupPorts {
+export interface FlowPorts extends Omit<ReadingPorts, "layout"> {
 	lines: SessionLines;
 	rules(): CaptureRules;
 	signal(signal: Signal): void;
@@ -44,13 +52,17 @@ export class CaptureFlow {
 	private readonly inputs: InputTexts;
 	private readonly inTurn = createSerial();
 	private readonly lookups: Lookups;
+	private readonly habits = new SpellingHabits();
 	private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
 	constructor(
 		private readonly ports: FlowPorts,
 		reference = "",
 	) {
-		this.lookups = new Lookups(ports);
+		this.lookups = new Lookups({
+			...ports,
+			layout: () => LAYOUT_NAMES.find((name) => ports.lines.hasAccepted(name)),
+		});
 		this.inputs = new InputTexts(reference);
 		this.state = openingState(ports.lines.nextItem);
 	}
@@ -79,15 +91,12 @@ export class CaptureFlow {
 		});
 	}
 
-	refuse(text: string, why: string): Promise<void> {
-		const resolution: Resolution = { kind: "refused", code: text, why };
-		return this.send({ kind: "read", raw: { text, source: "scanner" }, resolution });
-	}
-
 	/** Whether a camera read may count after one frame. */
 	async isCatalogueCode(raw: RawRead): Promise<boolean> {
 		const resolution = await this.lookups.resolve(raw);
-		return namesCatalogueItem(resolution) && !resolution.scale && !resolution.gs1;
+		return (
+			namesCatalogueItem(resolution) && !(resolution.scale ?? resolution.gs1 ?? resolution.likely)
+		);
 	}
 
 	edit(name: InputName, text: string): Edit {
@@ -111,41 +120,62 @@ export class CaptureFlow {
 		});
 	}
 
-	/**
-	 * An Enter or Tab, in an input or (null) in the hidden one, and the keys that led up to it.
-	 * A scan is a read, unless `onScan` takes it.
-	 */
-	enter(
-		name: InputName | null,
-		candidates: BurstCandidates | null,
-		onScan?: (scanned: Resolution) => void,
-	): Promise<void> {
-		return this.run(async () => {
-			const scan = (text: string): Promise<Resolution> =>
-				this.lookups.resolve({ text, source: "scanner" });
-			const burst = candidates && (await pickBurst(candidates, scan));
-			const isTypedCode =
-				!burst || (burst.text === this.textIn("code") && burst.resolution.kind !== "details");
-			if (name === "code" && isTypedCode) return this.submit("enter");
-			if (!burst) return isCardInput(name) ? this.apply({ kind: "enter" }) : undefined;
-
-			const { text, resolution } = burst;
-			const isPlainText = resolution.kind !== "details" && resolution.isPlainText;
-			if (name === "reference" && isPlainText) return;
-			this.inputs.takeBack(burst.edits);
-			const edits = burst.edits.filter((edit) => isCardInput(edit.name));
-			const followsTakeBack = edits.length > 0;
-			if (followsTakeBack) await this.apply({ kind: "takeBack", edits });
-			if (name === "lot" && isPlainText)
-				await this.apply({ kind: "scannedLot", lot: resolution.code });
-			else if (onScan) onScan(resolution);
-			else
+	/** An Enter or Tab, and the keys that led up to it. A scan is a read, unless `onScan` takes it. Tells whether there was one. */
+	async endRun(whole: KeyRun, onScan?: (scanned: Resolution) => void): Promise<boolean> {
+		let wasScan = false;
+		await this.run(async () => {
+			const causes = whole.keys.some(cardCauseOf) ? latestCauses(this.state) : null;
+			const run = causes ? withoutSettledKeys(whole, causes) : whole;
+			const readings = await judgeRun(run, {
+				resolve: (text) => this.lookups.resolve({ text, source: "scanner" }),
+				habits: this.habits,
+				scannerPrefix: this.ports.rules().scannerPrefix,
+				hasKeypad: !onScan,
+				now: this.ports.clock(),
+			});
+			const settlement = settleRun(run, readings, {
+				typedCode: this.textIn("code"),
+				canAsk: !onScan,
+			});
+			const { takenBack, keypad, unfinished, scan, lot, doubt, isCodeEntered } = settlement;
+			wasScan = takenBack.length + keypad.length > 0;
+			const followsTakeBack = takenBack.length > 0 && (await this.takeBack(takenBack));
+			if (!onScan) {
+				if (keypad.length > 0) await this.typeKeypad(keypad);
+				if (unfinished.length > 0) await this.refuseUnfinished(unfinished);
+			}
+			if (doubt) await this.apply(doubt);
+			else if (lot !== undefined) await this.apply({ kind: "scannedLot", lot });
+			else if (isCodeEntered) await this.submit("enter");
+			else if (!scan) await this.enterByHand(run);
+			else if (onScan) onScan(scan.resolution);
+			else {
+				const raw: RawRead = { text: scan.text, source: "scanner" };
 				await this.apply({
 					kind: "read",
-					raw: { text, source: "scanner" },
-					resolution,
-					followsTakeBack,
+					raw,
+					resolution: scan.resolution,
+					followsTakeBack: followsTakeBack || unfinished.length > 0,
 				});
+			}
+		});
+		return wasScan;
+	}
+
+	/** A person's Enter in this input. */
+	enter(name: CardInput): Promise<void> {
+		return this.run(() => this.enterIn(name));
+	}
+
+	pressKeypad(keys: readonly Key[]): Promise<void> {
+		return this.run(() => this.typeKeypad(keys));
+	}
+
+	/** For a scan that no Enter or Tab followed. */
+	abandonRun(keys: readonly Key[]): Promise<void> {
+		return this.run(async () => {
+			await this.takeBack(keys);
+			await this.refuseUnfinished(keys);
 		});
 	}
 
@@ -168,6 +198,42 @@ export class CaptureFlow {
 			const item = entry.kind === "unapplied" ? await this.itemOfLine(entry.seq) : null;
 			await this.apply({ kind: "putBack", id, resolution, item });
 		});
+	}
+
+	/** False when none of the keys had reached the card. */
+	private async takeBack(keys: readonly Key[]): Promise<boolean> {
+		this.inputs.takeBack(keys);
+		const causes = keys.flatMap((key) => cardCauseOf(key) ?? []);
+		if (causes.length > 0) await this.apply({ kind: "takeBack", causes });
+		return causes.length > 0;
+	}
+
+	private async typeKeypad(keys: readonly Key[]): Promise<void> {
+		for (const key of keys) {
+			await this.apply({ kind: "keypadKey", key });
+			await this.lookups.checkQuantity(this.textIn("qty"));
+		}
+	}
+
+	private refuseUnfinished(keys: readonly Key[]): Promise<void> {
+		const [text, why] = [textOf(keys), "The scanner sent no Enter or Tab after the code"];
+		const resolution: Resolution = { kind: "refused", code: text, why };
+		return this.apply({
+			kind: "read",
+			raw: { text, source: "scanner" },
+			resolution,
+			followsTakeBack: true,
+		});
+	}
+
+	private async enterByHand({ name, mayBeNoKey }: KeyRun): Promise<void> {
+		const endsNumber = name === null && this.state.typing.isKeypad;
+		const target = endsNumber ? padTarget(this.state, this.ports.rules().type) : name;
+		if (isCardInput(target) && !mayBeNoKey) await this.enterIn(target);
+	}
+
+	private enterIn(name: CardInput): Promise<void> {
+		return name === "code" ? this.submit("enter") : this.apply({ kind: "enter" });
 	}
 
 	/** With a typed code, both keys read it. */
@@ -212,7 +278,7 @@ export class CaptureFlow {
 		}
 		this.state = outcome.state;
 		for (const kind of outcome.signals) signal(kind);
-		if (event.kind !== "edit" && event.kind !== "padKey") return;
+		if (!TYPING.has(event.kind)) return;
 		clearTimeout(this.idleTimer);
 		this.idleTimer = setTimeout(() => void this.send({ kind: "idle" }), IDLE_MS);
 	}

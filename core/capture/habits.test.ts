@@ -17,7 +17,7 @@ async function play(script, options) {
 		save: rig.save,
 		undo: rig.undo,
 		leave: rig.leave,
-		enter: (name) => rig.flow.enter(name, null),
+		enter: (name) => rig.flow.enter(name),
 		focus: (name) => rig.send("focus", { name }),
 		...Object.fromEntries(
 			["code", "qty", "lot", "expiry", "note"].map((name) => [

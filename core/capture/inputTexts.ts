@@ -1,4 +1,5 @@
 import { type Edit, type InputName, isCardInput, type SideInput } from "./inputs";
+import type { Key } from "./keys/key";
 
 /**
  * An edit shows at once, but takes effect in its turn among the reads, so that it can't land on an
@@ -10,7 +11,7 @@ export class InputTexts {
 	private readonly replaced = new WeakMap<Edit, string>();
 
 	constructor(reference: string) {
-		this.side = { search: "", reference };
+		this.side = { search: "", reference, other: "" };
 	}
 
 	queue(edit: Edit): void {
@@ -24,9 +25,9 @@ export class InputTexts {
 		this.side[edit.name] = edit.text;
 	}
 
-	takeBack(edits: readonly Edit[]): void {
-		for (const edit of [...edits].reverse()) {
-			if (!isCardInput(edit.name)) this.side[edit.name] = this.replaced.get(edit)!;
+	takeBack(keys: readonly Key[]): void {
+		for (const { edit } of [...keys].reverse()) {
+			if (edit && !isCardInput(edit.name)) this.side[edit.name] = this.replaced.get(edit)!;
 		}
 	}
 

@@ -1,31 +1,20 @@
 import type { Item } from "@/core/catalogue/item";
 import type { RawRead } from "@/core/codes/rawRead";
-import { messageOf } from "@/core/errors";
-import type { Clock } from "@/core/ports";
-import { exactMatches, type LookUp, type Match } from "./match";
-import { type ItemResolution, type ReadingRules, type Resolution, resolveRead } from "./resolve";
+import { withPlainDigits } from "@/core/digits";
+import { exactMatches, type Match } from "./match";
+import type { ItemResolution, Resolution } from "./resolution";
+import { type ReadingPorts, resolveRead } from "./resolve";
 
 const CODE_LIKE_QUANTITY = /^\d{4,6}$/;
-
-export interface LookupPorts {
-	rules(): ReadingRules;
-	lookUp: LookUp;
-	clock: Clock;
-}
 
 /** What a step needs from the catalogue, asked beforehand, since a step can't wait. None of it rejects. */
 export class Lookups {
 	private readonly codeLikeQuantities = new Map<string, ItemResolution>();
 
-	constructor(private readonly ports: LookupPorts) {}
+	constructor(private readonly ports: ReadingPorts) {}
 
 	resolve(raw: RawRead): Promise<Resolution> {
-		const { rules, lookUp, clock } = this.ports;
-		return resolveRead(raw, rules(), lookUp, clock()).catch((error) => ({
-			kind: "refused",
-			code: raw.text,
-			why: messageOf(error),
-		}));
+		return resolveRead(raw, this.ports);
 	}
 
 	async item(code: string | undefined): Promise<Item | null> {
@@ -36,8 +25,9 @@ export class Lookups {
 	/** Finds out whether this text is also a code, for `itemWithCode` to know. */
 	async checkQuantity(text: string): Promise<void> {
 		const code = text.trim();
-		if (!CODE_LIKE_QUANTITY.test(code)) return;
-		const matches = await this.matches(code);
+		const digits = withPlainDigits(code);
+		if (!CODE_LIKE_QUANTITY.test(digits)) return;
+		const matches = await this.matches(digits);
 		if (matches.length > 0) this.codeLikeQuantities.set(code, { kind: "item", code, matches });
 		else this.codeLikeQuantities.delete(code);
 	}

@@ -95,9 +95,7 @@ class Operator {
 				return [];
 			case "save":
 			case "enter":
-				await (action === "save"
-					? rig.save()
-					: flow.enter(screen.texts.code ? "code" : "qty", null));
+				await (action === "save" ? rig.save() : flow.enter(screen.texts.code ? "code" : "qty"));
 				return [ITEM_OF[screen.texts.code]];
 			case "answer": {
 				const choice = pick(

@@ -1,95 +1,82 @@
 import type { WeightRule } from "@/core/account/settings";
-import type { Gs1Label } from "@/core/codes/gs1/label";
-import { parseCode } from "@/core/codes/parseCode";
-import { cleanRead, MAX_READ_LENGTH, type RawRead } from "@/core/codes/rawRead";
-import type { ScaleLabel } from "@/core/codes/scaleLabel";
+import { asScanned, LAYOUT_NAMES, type LayoutName } from "@/core/codes/keyboardLayouts";
+import {
+	cleanRead,
+	MAX_READ_LENGTH,
+	type RawRead,
+	type ScannerAffixes,
+} from "@/core/codes/rawRead";
+import { messageOf } from "@/core/errors";
 import { formatCount } from "@/core/format";
-import { equivalentMatches, exactMatches, type LookUp, type Match } from "./match";
+import type { LookUp } from "./match";
+import { INVALID_CODE, isPlainText, namesCatalogueItem, type Resolution } from "./resolution";
+import { resolveText } from "./resolveText";
 
-export const INVALID_CODE = "Invalid code, scan again";
-
-export interface ReadingRules {
+export interface ReadingRules extends ScannerAffixes {
 	weightRules: readonly WeightRule[];
-	scannerSuffix: string;
 }
 
-/** A read that names an item. It has no match if the item is unknown, and several if they share the code. */
-export interface ItemResolution {
-	kind: "item";
-	code: string;
-	matches: Match[];
-	gs1?: Gs1Label;
-	scale?: ScaleLabel;
-	wrongCheckDigit?: boolean;
-	/** Neither a catalogue code, a GTIN nor GS1 data. */
-	isPlainText?: boolean;
+export interface ReadingPorts {
+	rules(): ReadingRules;
+	lookUp: LookUp;
+	clock(): number;
+	/** The device's keyboard layout, once the operator has agreed that the scanner's differs from it. */
+	layout(): LayoutName | undefined;
 }
 
-export type Resolution =
-	| ItemResolution
-	/** A label with a lot, an expiry or a quantity, but no item. */
-	| { kind: "details"; code: string; gs1: Gs1Label }
-	| { kind: "refused"; code: string; why: string; isPlainText?: boolean };
+const LAYOUT_REASON = "The scanner's keyboard layout differs from the device's";
 
-async function scaleMatches(lookUp: LookUp, scale: ScaleLabel): Promise<Match[]> {
-	for (const code of scale.itemCodes) {
-		const matches = await equivalentMatches(lookUp, [code]);
-		if (matches.length > 0) return matches;
-	}
-	return [];
+/** How much of a code a text turned out to be. */
+function rankOf(resolution: Resolution): number {
+	if (namesCatalogueItem(resolution) && !resolution.likely) return 3;
+	if (isPlainText(resolution)) return 1;
+	return resolution.kind === "refused" ? 0 : 2;
 }
 
-/** The one way from a camera, scanner or typed read to its item. */
-export async function resolveRead(
-	raw: RawRead,
-	rules: ReadingRules,
-	lookUp: LookUp,
-	now: number,
-): Promise<Resolution> {
+async function resolveInAnyLayout(raw: RawRead, ports: ReadingPorts): Promise<Resolution> {
 	if (raw.text.length > MAX_READ_LENGTH) {
 		const why = `${INVALID_CODE}: it has more than ${formatCount(MAX_READ_LENGTH)} characters`;
 		return { kind: "refused", code: raw.text, why };
 	}
-	const read = cleanRead(raw, rules.scannerSuffix);
-	const code = read.text;
-	const exact = await exactMatches(lookUp, code);
-	if (exact.length > 0) return { kind: "item", code, matches: exact };
+	const rules = ports.rules();
+	const context = { lookUp: ports.lookUp, weightRules: rules.weightRules, now: ports.clock() };
+	const read = cleanRead(raw, rules);
+	const received = await resolveText(read, context);
+	if (raw.source === "camera") return received;
 
-	const parsed = parseCode(read, rules.weightRules, now);
-	if (parsed.kind === "text") return { kind: "item", code, matches: [], isPlainText: true };
-	if (parsed.kind === "gs1") {
-		const gs1 = parsed.label;
-		if (!gs1.gtin) return { kind: "details", code, gs1 };
-		return {
-			kind: "item",
-			code: gs1.gtin,
-			matches: await equivalentMatches(lookUp, [gs1.gtin]),
-			gs1,
-		};
+	async function through(layout: LayoutName): Promise<Resolution> {
+		const text = asScanned(read.text, layout);
+		return text === read.text
+			? received
+			: resolveText(cleanRead({ ...read, text }, rules), context);
 	}
+	const agreed = ports.layout();
+	if (agreed) {
+		// The scanner may have been set right meanwhile, and a person types what they see.
+		const scanned = await through(agreed);
+		const lead = rankOf(scanned) - rankOf(received);
+		const isMisread =
+			scanned.kind === "refused" && isPlainText(received) && /^\d+$/.test(scanned.code);
+		const isScanned = raw.source === "scanner" && (lead === 0 || isMisread);
+		if (lead > 0 || isScanned) return scanned;
+	}
+	if (received.kind === "details" || rankOf(received) > 1) return received;
+	for (const name of LAYOUT_NAMES) {
+		const scanned = await through(name);
+		if (rankOf(scanned) === 3 && scanned.kind === "item")
+			return {
+				...scanned,
+				likely: { name, reason: LAYOUT_REASON, isLayout: true, otherwise: received },
+			};
+	}
+	return received;
+}
 
-	const wrongCheckDigit = parsed.kind === "invalid";
-	const equivalent = wrongCheckDigit ? [] : await equivalentMatches(lookUp, parsed.gtins);
-	if (equivalent.length === 0 && parsed.scale) {
-		const matches = await scaleMatches(lookUp, parsed.scale);
-		if (matches.length > 0)
-			return { kind: "item", code, matches, scale: parsed.scale, wrongCheckDigit };
-	}
-	if (!wrongCheckDigit) return { kind: "item", code, matches: equivalent };
-	return {
+/** The one way from a camera, scanner or typed read to its item. A damaged catalogue refuses the read. */
+export function resolveRead(raw: RawRead, ports: ReadingPorts): Promise<Resolution> {
+	return resolveInAnyLayout(raw, ports).catch((error) => ({
 		kind: "refused",
-		code,
-		why: `${INVALID_CODE}: ${parsed.cause}`,
-		// Eight digits may be a lot, such as a date; twelve or more are a misread.
-		isPlainText: /^\d{8}$/.test(code),
-	};
-}
-
-/** The code that the read's line gets. */
-export function lineCodeOf(resolution: ItemResolution, match: Match | null): string {
-	return match?.item.code ?? resolution.code;
-}
-
-export function namesCatalogueItem(resolution: Resolution): resolution is ItemResolution {
-	return resolution.kind === "item" && resolution.matches.length > 0 && !resolution.wrongCheckDigit;
+		code: raw.text,
+		why: messageOf(error),
+	}));
 }

@@ -1,6 +1,6 @@
 import type { Item } from "@/core/catalogue/item";
 import type { Match } from "./match";
-import { type ItemResolution, namesCatalogueItem, type Resolution } from "./resolve";
+import { type ItemResolution, namesCatalogueItem, type Resolution } from "./resolution";
 
 /** The case whose code the query is part of, unless it is part of the item's own codes or name too. */
 export function packSearchedFor(item: Item, query: string): Item["packs"][number] | null {

@@ -1,14 +1,27 @@
+import { ungrouped } from "@/core/codes/printedNumber";
+import { withPlainDigits } from "@/core/digits";
+
 const LONG_NUMBER = /^\d{8,}$/;
+const MAY_BE_RESPELLED = /^\d+[^!-,.-~]|[\u0660-\uff19]/;
+
+/** A code as a scanner would send it: in plain digits, and a long number without spaces or hyphens. */
+export function plainSpelling(code: string): string {
+	return MAY_BE_RESPELLED.test(code) ? ungrouped(withPlainDigits(code)) : code;
+}
 
 /**
  * Codes that may stand for each other share a key: text in any letter case, and numbers of eight
  * or more digits with any count of leading zeros.
  */
 export function codeKey(code: string): string {
-	return LONG_NUMBER.test(code) ? code.padStart(14, "0") : code.toLowerCase();
+	const plain = plainSpelling(code);
+	return LONG_NUMBER.test(plain) ? plain.padStart(14, "0") : plain.toLowerCase();
 }
 
-/** A 32-bit hash that codes with one `codeKey` share. It is part of the stored format. */
+/**
+ * A 32-bit hash that plainly spelled codes with one `codeKey` share. It is part of the stored
+ * format, where any other code stands under the hash of its plain spelling too.
+ */
 export function codeHash(code: string): number {
 	// Most codes are numbers, and one conversion is far quicker than a loop where there is no JIT.
 	const number = +code;

@@ -10,13 +10,14 @@ const SIZE_RATIO = 4;
 /** Few enough for the phone to decode within a frame. */
 const ROWS_PER_RUN = 256;
 
-/** The first of the newest segments that should become one, or null while they are in proportion. */
+/** The first of the newest segments that should become one, or null while all is in order. */
 export function firstToMerge(segments: readonly Segment[]): number | null {
 	let first: number | null = null;
 	let newerRows = 0;
 	for (let at = segments.length - 1; at >= 0; at--) {
-		if (newerRows * SIZE_RATIO >= segments[at].rowCount) first = at;
-		newerRows += segments[at].rowCount;
+		const { rowCount, hasPlainSpellings } = segments[at];
+		if (newerRows * SIZE_RATIO >= rowCount || !hasPlainSpellings) first = at;
+		newerRows += rowCount;
 	}
 	return first;
 }

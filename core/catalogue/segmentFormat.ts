@@ -14,6 +14,8 @@ export interface Segment {
 	shardBits: number;
 	/** Goes into every checksum, so that another segment's files don't pass for this one's. */
 	salt: number;
+	/** Format 1 indexed each code only as it is spelled. Compaction writes such a segment anew. */
+	hasPlainSpellings?: true;
 }
 
 export const ROWS_PER_BLOCK = 4;

@@ -1,5 +1,5 @@
 import type { Pause } from "@/core/ports";
-import { codeHash } from "./codeKey";
+import { codeHash, plainSpelling } from "./codeKey";
 import { fold } from "./fold";
 import { buildIndex, type Part } from "./indexWriter";
 import { otherCodesOf, type Row } from "./row";
@@ -44,6 +44,12 @@ function encodeBlocks(
 	return { bytes: padded.subarray(0, words.byteLength), blockSpans };
 }
 
+function addCode(pairs: number[], code: string, row: number): void {
+	pairs.push(codeHash(code), row);
+	const plain = plainSpelling(code);
+	if (plain !== code) pairs.push(codeHash(plain), row);
+}
+
 /** Each search line starts with a space, so that a space and a word find the word's start. */
 function describe(rows: Row[], firstRow: number): { pairs: Int32Array; text: string } {
 	const pairs: number[] = [];
@@ -52,9 +58,9 @@ function describe(rows: Row[], firstRow: number): { pairs: Int32Array; text: str
 		const row = rows[at];
 		const otherCodes = otherCodesOf(row);
 		let line = row.length > 1 ? `${row[1]} ${row[0]}` : "";
-		pairs.push(codeHash(row[0]), firstRow + at);
+		addCode(pairs, row[0], firstRow + at);
 		for (let other = 0; otherCodes && other < otherCodes.length; other++) {
-			pairs.push(codeHash(otherCodes[other]), firstRow + at);
+			addCode(pairs, otherCodes[other], firstRow + at);
 			line += ` ${otherCodes[other]}`;
 		}
 		lines.push(line.includes("\n") ? line.split("\n").join(" ") : line);
@@ -93,7 +99,7 @@ export class SegmentWriter {
 		if (rowCount === 0) return null;
 		const { bytes, shardBits } = await buildIndex(this.parts, rowCount, salt, this.pace);
 		await this.ports.files.write(indexPath(id), bytes);
-		return { id, rowCount, shardBits, salt };
+		return { id, rowCount, shardBits, salt, hasPlainSpellings: true };
 	}
 
 	private async addPart(): Promise<void> {

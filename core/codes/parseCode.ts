@@ -3,14 +3,14 @@ import { MalformedGs1Error } from "./gs1/identifiers";
 import { type Gs1Label, readGs1Label } from "./gs1/label";
 import { hasValidCheckDigit, isGtinShaped, toGtin14 } from "./gtin";
 import type { RawRead } from "./rawRead";
-import { readScaleLabel, type ScaleLabel } from "./scaleLabel";
+import { readScaleLabel, type ScaleLabel, type ScaleReading } from "./scaleLabel";
 import { expandUpcE } from "./upcE";
 
 /** What a read's text says, before the catalogue is asked. */
 export type ParsedCode =
 	| { kind: "gs1"; label: Gs1Label }
 	/** Eight digits can be valid both as EAN-8 and as UPC-E, so there may be two GTINs. */
-	| { kind: "gtin"; gtins: string[]; scale: ScaleLabel | null }
+	| ({ kind: "gtin"; gtins: string[] } & ScaleReading)
 	| { kind: "invalid"; cause: string; scale: ScaleLabel | null }
 	| { kind: "text" };
 
@@ -37,10 +37,12 @@ export function parseCode(
 	}
 	if (!isGtinShaped(read.text)) return { kind: "text" };
 	const gtin = toGtin14(read.text);
-	const scale =
-		read.text.length > 8 && gtin[0] === "0" ? readScaleLabel(gtin.slice(1), weightRules) : null;
+	const { scale, scaleFault }: ScaleReading =
+		read.text.length > 8 && gtin[0] === "0"
+			? readScaleLabel(gtin.slice(1), weightRules)
+			: { scale: null };
 	const gtins = gtinsOf(read);
 	return gtins.length > 0
-		? { kind: "gtin", gtins, scale }
+		? { kind: "gtin", gtins, scale, scaleFault }
 		: { kind: "invalid", cause: "its check digit is wrong", scale };
 }

@@ -10,6 +10,8 @@ export type Change =
 	| { kind: "entry"; key: number; value: ListEntry | null }
 	/** An item's serial number, and the seq of the line that counts it. */
 	| { kind: "serial"; key: string; value: number | null }
+	/** A likely form that the operator has said yes to. */
+	| { kind: "accepted"; key: string; value: true | null }
 	| { kind: "nextItem"; key: 0; value: Typed | null };
 
 /** Equal for two changes of one record. */

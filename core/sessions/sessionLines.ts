@@ -24,6 +24,7 @@ export class SessionLines {
 	readonly inTurn = createSerial();
 	private readonly entriesById = new Map<number, ListEntry>();
 	private readonly seqsBySerial = new Map<string, number>();
+	private readonly acceptedForms = new Set<string>();
 	private unwritten: Change[] = [];
 	private readonly log: Log;
 
@@ -80,6 +81,10 @@ export class SessionLines {
 		return this.seqsBySerial.get(key) ?? null;
 	}
 
+	hasAccepted(key: string): boolean {
+		return this.acceptedForms.has(key);
+	}
+
 	/** Stores all of the changes, or rejects and makes none. */
 	commit(changes: Change[]): Promise<void> {
 		return this.inTurn(async () => {
@@ -112,6 +117,8 @@ export class SessionLines {
 				return void (value === null
 					? this.seqsBySerial.delete(key)
 					: this.seqsBySerial.set(key, value));
+			case "accepted":
+				return void (value ? this.acceptedForms.add(key) : this.acceptedForms.delete(key));
 			case "nextItem":
 				this.nextItem = value ?? NOTHING_TYPED;
 		}

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import axios from "axios";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
-import { AppState, Keyboard } from "react-native";
+import { AppState, Keyboard, Platform } from "react-native";
 import { IDLE_MS } from "@/core/capture/flow";
 import { useAccount } from "@/stores/account";
 import { useCatalogue } from "@/stores/catalogue";
@@ -12,7 +12,7 @@ import { useSync } from "@/stores/sync";
 import { rowsOf, type StandIn, startStandIn } from "@/testing/standIn";
 import { disk } from "./fileSystem";
 import { phone } from "./hardware";
-import { dismissKeyboard, focusedId } from "./textInput";
+import { dismissKeyboard, focusedId, showKeyboard, tapInput, typeKeys } from "./textInput";
 
 const PATIENCE = { timeout: 20_000, interval: 20 };
 const appStateListeners = new Set<(state: string) => void>();
@@ -34,6 +34,8 @@ export const scannerIsReady = () => until(() => expect(focusedId()).toBe("scanne
 export function setAppState(state: string) {
 	AppState.currentState = state;
 	act(() => [...appStateListeners].forEach((listener) => listener(state)));
+	// Whatever `showSoftInputOnFocus` says.
+	if (state === "active" && Platform.OS === "android" && focusedId()) act(() => showKeyboard(true));
 }
 
 export function setConnected(isConnected: boolean) {
@@ -66,12 +68,14 @@ export async function signIn() {
 
 export async function openCapture(type = "inventory") {
 	await press(`type-${type}`);
+	await screen.findByTestId("line-count", {}, PATIENCE);
 	await scannerIsReady();
 }
 
 export async function openSettings() {
 	await pressLabel("Settings");
-	fireEvent.changeText(screen.getByTestId("pin"), "1234");
+	tapInput("pin");
+	typeKeys("1234", 200);
 	await press("unlock");
 	await sees("Sign out");
 }

@@ -194,11 +194,16 @@ test("the three signals differ, a problem is heard to its end, and beep can be s
 test("no button can take the focus, and every control has a name", async () => {
 	await signIn();
 	await openCapture("goodsIn");
-	const buttons = screen.getAllByRole("button");
+	const buttons = screen.UNSAFE_root.findAll(
+		({ type, props }) => type === "View" && (props.role ?? props.accessibilityRole) === "button",
+	);
 	expect(buttons.length).toBeGreaterThan(18);
 	for (const button of buttons) {
 		expect(button.props.tabIndex).toBe(-1);
 		expect(button).toHaveAccessibleName();
+		// On Android, that would make it a Tab stop.
+		expect(button.props.accessible).toBe(Platform.OS === "ios");
+		expect(button.props.screenReaderFocusable).toBe(true);
 	}
 });
 

@@ -1,12 +1,15 @@
-import { act } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Component, createElement } from "react";
-import { DeviceEventEmitter } from "react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 
 const COMMAND_DELAY_MS = 2;
 const mounted: NativeInput[] = [];
 let focused: NativeInput | null = null;
 /** React Native sends no focus command to the input that it believes to have the focus. */
 let believedFocused: NativeInput | null = null;
+/** The focus is on a button, where keys go nowhere. */
+let isOnButton = false;
+let isKeyboardShown = false;
 let refusals = 0;
 let eventTime = 0;
 
@@ -16,7 +19,9 @@ let eventTime = 0;
  */
 export class NativeInput extends Component<Record<string, any>> {
 	text = "";
+	private selection: { start: number; end: number } | null = null;
 	private keys = 0;
+	private drawnKeys = 0;
 	private isOnScreen = false;
 
 	componentDidMount() {
@@ -29,6 +34,7 @@ export class NativeInput extends Component<Record<string, any>> {
 	}
 
 	componentDidUpdate() {
+		this.drawnKeys = this.keys;
 		if (this.props.value !== undefined && this.props.value !== this.text)
 			this.setTextLater(this.props.value);
 	}
@@ -54,14 +60,33 @@ export class NativeInput extends Component<Record<string, any>> {
 	}
 
 	press(key: string) {
-		this.keys++;
-		this.text += key;
-		this.emit("onChange");
-		this.props.onChangeText?.(this.text);
+		const { text, selection } = this;
+		const { start, end } = selection ?? { start: text.length, end: text.length };
+		this.text = text.slice(0, start) + key + text.slice(end);
+		const caret = () => this.select(start + 1, start + 1);
+		if (Platform.OS === "ios") caret();
+		// Neither reports a key that replaces itself.
+		if (this.text !== text) {
+			this.keys++;
+			this.emit("onChange");
+			this.props.onChangeText?.(this.text);
+		}
+		if (Platform.OS === "android") caret();
 	}
 
-	emit(name: string) {
-		this.props[name]?.({ nativeEvent: { text: this.text }, timeStamp: eventTime });
+	select(start: number, end: number) {
+		this.selection = end > start ? { start, end } : null;
+		this.emit("onSelectionChange", { selection: { start, end } });
+	}
+
+	/** It carries the count of keys that React last drew, and is dropped if more have come. */
+	setSelection(start: number, end: number) {
+		const { drawnKeys } = this;
+		setTimeout(() => drawnKeys === this.keys && this.select(start, end), COMMAND_DELAY_MS);
+	}
+
+	emit(name: string, more = {}) {
+		this.props[name]?.({ nativeEvent: { text: this.text, ...more }, timeStamp: eventTime });
 	}
 
 	private setTextLater(text: string) {
@@ -74,18 +99,20 @@ export class NativeInput extends Component<Record<string, any>> {
 	}
 }
 
-function moveFocus(input: NativeInput | null) {
+function moveFocus(input: NativeInput | null, isByTab = false) {
 	if (focused === input || (input && !mounted.includes(input))) return;
 	const earlier = focused;
 	focused = believedFocused = input;
+	isOnButton = false;
 	earlier?.emit("onBlur");
 	earlier?.emit("onEndEditing");
 	input?.emit("onFocus");
-	if (input && input.props.showSoftInputOnFocus !== false) showKeyboard(true);
+	if (input && input.props.showSoftInputOnFocus !== false && !isByTab) showKeyboard(true);
 }
 
 /** As on Android, only a dismissal or Back hides it, not a move of the focus. */
 export function showKeyboard(isShown: boolean) {
+	isKeyboardShown = isShown;
 	DeviceEventEmitter.emit(isShown ? "keyboardDidShow" : "keyboardDidHide", {
 		endCoordinates: { height: isShown ? 300 : 0, screenY: 500 },
 	});
@@ -101,6 +128,7 @@ export function dismissKeyboard() {
 
 export const inputWith = (testID: string) =>
 	mounted.findLast((input) => input.props.testID === testID)!;
+export const hasKeyboard = () => isKeyboardShown;
 export const focusedId = () => focused?.props.testID;
 
 export function tapInput(testID: string, afterMs = 500) {
@@ -117,14 +145,37 @@ export function loseFocus() {
 	act(() => moveFocus(null));
 }
 
-/** No command from JavaScript gets through between these keys. A Tab moves the focus on. */
+function isHidden(node) {
+	return node !== null && (node.props["aria-hidden"] === true || isHidden(node.parent));
+}
+
+/** iOS goes to the next input. On Android, any view that is `accessible` is a stop too. */
+function pressTab() {
+	const stops = screen.UNSAFE_root.findAll(
+		({ type, instance, props, parent }) =>
+			(instance instanceof NativeInput ||
+				(Platform.OS === "android" && type === "View" && props.accessible)) &&
+			!isHidden(parent),
+	);
+	const next = stops[(stops.findIndex(({ instance }) => instance === focused) + 1) % stops.length];
+	const input = next.instance instanceof NativeInput ? next.instance : null;
+	moveFocus(input, true);
+	isOnButton = input === null;
+}
+
+/** React draws nothing between these keys, and no command from JavaScript gets through. */
 export function typeKeys(keys: string, gapMs = 5) {
-	for (const key of keys) {
-		eventTime += gapMs;
-		act(() => {
+	act(() => {
+		for (const key of keys) {
+			eventTime += gapMs;
+			if (isOnButton) continue;
 			if (key === "\n") focused?.emit("onSubmitEditing");
-			else if (key === "\t") moveFocus(mounted[(mounted.indexOf(focused!) + 1) % mounted.length]);
+			else if (key === "\t") pressTab();
 			else focused?.press(key);
-		});
-	}
+		}
+	});
+}
+
+export function selectAll() {
+	act(() => focused!.select(0, focused!.text.length));
 }

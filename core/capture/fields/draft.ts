@@ -1,4 +1,4 @@
-import type { ItemResolution } from "@/core/capture/resolve";
+import type { ItemResolution } from "@/core/capture/resolution";
 import { ONE } from "@/core/decimal";
 import {
 	FIELD_NAMES,

@@ -1,5 +1,6 @@
 import { parseISO } from "date-fns/parseISO";
 import { type Day, dayAt, dayOf } from "@/core/days";
+import { withPlainNumbers } from "@/core/digits";
 import { formatDay } from "@/core/format";
 
 const MONTHS =
@@ -25,7 +26,8 @@ function dayFrom(year: string, month: string, day: string | null): Day | null {
 const UNSEPARATED = [/^(\d\d)(\d\d)(\d\d|20\d\d)$/, /^(20\d\d)(\d\d)(\d\d)$/];
 
 /** Reads 2027-03-31, 31/03/2027, 31.3.27, 310327 or 31 Mar 2027, and 03/2027 as that month's last day. */
-export function parseExpiry(text: string, monthFirst: boolean): Day | null {
+export function parseExpiry(typed: string, monthFirst: boolean): Day | null {
+	const text = withPlainNumbers(typed);
 	for (const pattern of UNSEPARATED) {
 		const separated = pattern.exec(text.trim())?.slice(1).join(".");
 		const day = separated && parseExpiry(separated, monthFirst);

@@ -2,6 +2,7 @@ import type { CaptureTypeId } from "@/core/account/settings";
 import { allowsZero, noteIsPrice } from "@/core/capture/captureTypes";
 import type { Day } from "@/core/days";
 import type { Cents, Thousandths } from "@/core/decimal";
+import { withPlainNumbers } from "@/core/digits";
 import { parseExpiry } from "./expiry";
 import type { Parsed } from "./parsed";
 import { parsePriceNote } from "./price";
@@ -60,7 +61,7 @@ export function parseField(name: FieldName, text: string, rules: FieldRules): Pa
 	const { typeId, monthFirst, salePrice } = rules;
 	switch (name) {
 		case "qty":
-			return parseQuantity(text, { ...rules, allowsZero: allowsZero(typeId) });
+			return parseQuantity(withPlainNumbers(text), { ...rules, allowsZero: allowsZero(typeId) });
 		case "lot":
 			return limited({ value: text }, "Lot", MAX_LOT_LENGTH);
 		case "expiry": {
@@ -69,7 +70,9 @@ export function parseField(name: FieldName, text: string, rules: FieldRules): Pa
 			return value ? { value } : { why: `Expiry must be a real date, such as ${example}` };
 		}
 		case "note": {
-			const note = noteIsPrice(typeId) ? parsePriceNote(text, salePrice) : { value: text };
+			const note = noteIsPrice(typeId)
+				? parsePriceNote(withPlainNumbers(text), salePrice)
+				: { value: text };
 			return limited(note, "Note", MAX_NOTE_LENGTH);
 		}
 	}

@@ -17,9 +17,9 @@ import { clearCard } from "./clearCard";
 import type { Answer } from "./events";
 import { identify } from "./identify";
 import { holdForNext, verdictOf } from "./nextItem";
-import { beginRead, signalCard } from "./reads";
+import { beginRead, refuseRead, signalCard } from "./reads";
 import { confirmRead } from "./saveLine";
-import { CARD_INPUTS, isEditor, pinnedAt, type WaitingRead } from "./state";
+import { CARD_INPUTS, isEditor, NEXT_ITEM, pinnedAt, type WaitingRead } from "./state";
 import { storeCard } from "./storeCard";
 import { nameOnCard, type Turn } from "./turn";
 import { setTexts, settleCard } from "./typing";
@@ -86,6 +86,21 @@ function answerAhead(turn: Turn, isForCard: boolean): void {
 	} else if (isForCard) setTexts(turn, textsForItem(typed));
 }
 
+/** The read is then what it would have been had nothing been offered. */
+function declineOffer(turn: Turn, { read, draft, entryId }: WaitingRead): void {
+	const { otherwise } = read.resolution.likely!;
+	const ahead = retyped(read.ahead, { texts: draft.texts });
+	const label = `saying no to ${nameOnCard(turn.card)}`;
+	if (otherwise.kind === "item") beginRead(turn, read.raw, otherwise, ahead, entryId);
+	else {
+		turn.lines.putEntry(entryId!, null);
+		turn.card = NEXT_ITEM;
+		holdForNext(turn, ahead);
+		refuseRead(turn, read.raw, otherwise.why);
+	}
+	turn.startAction(label);
+}
+
 export function answer(turn: Turn, given: Answer): void {
 	storeCard(turn);
 	const { card } = turn;
@@ -94,6 +109,12 @@ export function answer(turn: Turn, given: Answer): void {
 			return readQuantityAsCode(turn);
 		case "pause":
 			return answerPause(turn, given.isTwoNumbers);
+		case "offer":
+			if (card.kind !== "waiting") return;
+			if (!given.isItem) return declineOffer(turn, card);
+			confirmRead(turn);
+			turn.startAction(`counting ${nameOnCard(card)}`);
+			break;
 		case "item":
 			if (card.kind === "waiting") chooseItem(turn, card, given.code);
 			break;

@@ -1,7 +1,13 @@
 import type { CaptureType } from "@/core/account/settings";
 import { MAX_QTY, totalOf } from "@/core/capture/fields/quantity";
 import type { Match } from "@/core/capture/match";
-import { INVALID_CODE, type ItemResolution, lineCodeOf } from "@/core/capture/resolve";
+import {
+	acceptanceKey,
+	INVALID_CODE,
+	type ItemResolution,
+	type Likely,
+	lineCodeOf,
+} from "@/core/capture/resolution";
 import type { Unit } from "@/core/catalogue/item";
 import type { ScaleLabel } from "@/core/codes/scaleLabel";
 import { divideRounded, ONE, type Thousandths } from "@/core/decimal";
@@ -14,6 +20,8 @@ export interface HoldReason {
 		| "choice"
 		| "quantity"
 		| "saveLine"
+		/** A yes to the item that is offered, which Save line also gives. */
+		| "yes"
 		| "numberOrSaveLine"
 		/** A yes or no to what was typed ahead. */
 		| "owner"
@@ -29,6 +37,8 @@ export interface Assessment {
 	pack: Thousandths | null;
 	/** Set for a serial number that is new to the session. */
 	serialKey: string | null;
+	/** Set for a likely form that the operator has yet to accept. */
+	acceptance: string | null;
 	holds: HoldReason[];
 }
 
@@ -60,14 +70,15 @@ function scaleQuantity(
 }
 
 function labelledQuantity(
-	{ gs1, scale }: ItemResolution,
+	{ gs1, scale, likely }: ItemResolution,
 	match: Match | null,
 	unit: Unit,
 	type: CaptureType,
 ): Labelled {
 	if (scale && match) return scaleQuantity(scale, match, type);
 	if (unit === "kg" && gs1?.weight !== undefined) return { qty: gs1.weight, isWeight: true };
-	const countsUnits = unit === "pc" || Boolean(match?.pack);
+	// The label of an unlisted case counts cases, of nobody knows what size.
+	const countsUnits = !likely?.isCase && (unit === "pc" || Boolean(match?.pack));
 	return { qty: countsUnits ? (gs1?.count ?? null) : null };
 }
 
@@ -83,6 +94,16 @@ function itemHold(
 		why: "Item not in catalogue",
 		needs: type.allowUnknown ? "numberOrSaveLine" : "anotherRead",
 	};
+}
+
+function offerHold({ reason, isCase }: Likely, { item }: Match, asksPieces: boolean): HoldReason {
+	const name = item.description || item.code;
+	return asksPieces
+		? {
+				why: `This seems to be a case of ${name}. How many ${item.unit === "kg" ? "kg" : "pieces"} in all?`,
+				needs: "quantity",
+			}
+		: { why: `Is this ${isCase ? "a case of " : ""}${name}? ${reason}`, needs: "yes" };
 }
 
 function quantityDoubt(
@@ -103,10 +124,10 @@ export function assess(
 	type: CaptureType,
 	lines: PendingLines,
 ): Assessment {
-	const { gs1 } = resolution;
+	const { gs1, likely } = resolution;
 	const unit = match?.item.unit ?? (gs1?.weight === undefined ? "pc" : "kg");
 	const labelled = labelledQuantity(resolution, match, unit, type);
-	const pack = labelled.isWeight ? null : (match?.pack ?? null);
+	const pack = labelled.isWeight || likely?.isCase ? null : (match?.pack ?? null);
 	const isUsable =
 		labelled.qty !== null && labelled.qty > 0 && totalOf(labelled.qty, pack) <= MAX_QTY;
 	const serialKey = gs1?.serial ? `${lineCodeOf(resolution, match)} ${gs1.serial}` : null;
@@ -115,6 +136,10 @@ export function assess(
 	const holds: HoldReason[] = [];
 	const aboutItem = match ? null : itemHold(resolution, type, lines);
 	if (aboutItem) holds.push(aboutItem);
+	const asksPieces = Boolean(match && likely?.isCase && type.fields.qty && !isUsable);
+	const offered = match && likely && !asksPieces ? acceptanceKey(likely, match.item.code) : null;
+	const acceptance = offered && !lines.stored.hasAccepted(offered) ? offered : null;
+	if (acceptance || asksPieces) holds.push(offerHold(likely!, match!, asksPieces));
 	if (resolution.wrongCheckDigit) holds.push({ why: INVALID_CODE, needs: "saveLine" });
 	if (isRepeat)
 		holds.push({ why: `Serial number ${gs1!.serial} is already counted`, needs: "saveLine" });
@@ -126,12 +151,14 @@ export function assess(
 		});
 	const why = quantityDoubt(labelled, isUsable, unit === "kg" && !pack && type.fields.qty);
 	if (gs1?.lostCount) holds.push({ why: "The label's count can't be read", needs: "quantity" });
-	else if (why) holds.push({ why, needs: type.fields.qty ? "quantity" : "saveLine" });
+	else if (why && !asksPieces)
+		holds.push({ why, needs: type.fields.qty ? "quantity" : "saveLine" });
 	return {
 		unit,
 		labelledQty: isUsable ? labelled.qty : null,
 		pack,
 		serialKey: isRepeat ? null : serialKey,
+		acceptance,
 		holds,
 	};
 }

@@ -1,6 +1,8 @@
 import type { FieldName, FieldTexts, FieldValue } from "@/core/capture/fields/fields";
 import type { CardInput, Edit } from "@/core/capture/inputs";
-import type { Resolution } from "@/core/capture/resolve";
+import type { Scan } from "@/core/capture/keys/judgeRun";
+import type { Cause, Key } from "@/core/capture/keys/key";
+import type { Resolution } from "@/core/capture/resolution";
 import type { Item } from "@/core/catalogue/item";
 import type { RawRead } from "@/core/codes/rawRead";
 import type { RecalledLine } from "./state";
@@ -9,6 +11,9 @@ import type { RecalledLine } from "./state";
 export type Answer =
 	| { kind: "item"; code: string }
 	| { kind: "value"; name: FieldName; value: FieldValue }
+	/** Whether the item that is offered is the one that was read. */
+	| { kind: "offer"; isItem: boolean }
+	| { kind: "reading"; entryId: number; choice: number }
 	| { kind: "quantityIsCode" }
 	| { kind: "pause"; isTwoNumbers: boolean }
 	/** Whether what was typed ahead is for the item on the card. */
@@ -24,13 +29,22 @@ export interface ReadEvent {
 	followsTakeBack?: boolean;
 }
 
+/** One way to split a run of keys. */
+export interface DoubtedReading {
+	typed: readonly Key[];
+	scan: Scan | null;
+}
+
 export type CaptureEvent =
 	| ReadEvent
 	/** Plain text that was scanned into the lot field. */
 	| { kind: "scannedLot"; lot: string }
 	| { kind: "edit"; edit: Edit & { name: CardInput }; at: number }
-	/** These edits were a scanner's keys. */
-	| { kind: "takeBack"; edits: readonly Edit[] }
+	/** These were a scanner's keys. */
+	| { kind: "takeBack"; causes: readonly Cause[] }
+	| { kind: "doubt"; readings: readonly DoubtedReading[] }
+	/** A key that was typed with no field tapped. */
+	| { kind: "keypadKey"; key: Key }
 	| { kind: "padKey"; key: string; at: number }
 	| { kind: "focus"; name: CardInput | null }
 	/** No key has come for a moment. */

@@ -1,5 +1,5 @@
-import type { Edit } from "@/core/capture/inputs";
-import { isEditor, type UndoEntry } from "./state";
+import type { Cause } from "@/core/capture/keys/key";
+import { type CaptureState, isEditor, type UndoEntry } from "./state";
 import { storeUnstoredKeys } from "./storeCard";
 import type { Turn } from "./turn";
 import { settleCard } from "./typing";
@@ -22,14 +22,22 @@ export function cancelEdit(turn: Turn): void {
 	if (isEditor(turn.card)) popAction(turn);
 }
 
+/** The keys of the latest steps, as far back as nothing else has happened. */
+export function latestCauses({ lastStep }: CaptureState): Set<Cause> {
+	const causes = new Set<Cause>();
+	for (let step = lastStep; step?.cause; step = step.before.lastStep)
+		if (step.cause !== "idle") causes.add(step.cause);
+	return causes;
+}
+
 /** Returns to the state before a scanner's first key. */
-export function takeBack(turn: Turn, edits: readonly Edit[]): void {
+export function takeBack(turn: Turn, causes: readonly Cause[]): void {
 	const { tapped } = turn.typing;
-	const left = new Set(edits);
+	const left = new Set(causes);
 	const isTheirs = ({ cause }: UndoEntry): boolean =>
 		cause === "idle" || (cause !== null && left.has(cause));
 	while (left.size > 0 && turn.lastStep && isTheirs(turn.lastStep))
-		left.delete(turn.popStep().cause as Edit);
+		left.delete(turn.popStep().cause as Cause);
 	turn.typing = { ...turn.typing, tapped };
 	if (left.size > 0) turn.reportProblem("A scan ran into what you typed. Check the last line.");
 }

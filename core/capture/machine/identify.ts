@@ -14,7 +14,7 @@ import {
 	textsForItem,
 	typedFields,
 } from "@/core/capture/fields/typed";
-import type { ItemResolution } from "@/core/capture/resolve";
+import type { ItemResolution } from "@/core/capture/resolution";
 import type { Gs1Label } from "@/core/codes/gs1/label";
 import { assess, type HoldReason } from "./assess";
 import type { Read, WaitingRead } from "./state";
@@ -54,7 +54,9 @@ function holdsAboutAhead(
 	const { id } = turn.session.rules.type;
 	const { ahead, resolution, assessment } = read;
 	const holds: HoldReason[] = [];
-	if (ahead.isDoubted && typedFields(ahead).length > 0)
+	// A number that was typed before an unlisted case was read may have meant cases.
+	const mayCountCases = resolution.likely?.isCase && typedFields(ahead).includes("qty");
+	if ((ahead.isDoubted || mayCountCases) && typedFields(ahead).length > 0)
 		holds.push({ why: `Use ${formatTyped(ahead, id)} for ${nameOfRead(read)}?`, needs: "owner" });
 	const hasOwnAmount = resolution.scale !== undefined || amountOn(resolution.gs1) !== null;
 	const said = { ...labelled, qty: assessment.labelledQty };

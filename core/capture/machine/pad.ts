@@ -1,9 +1,10 @@
 import type { CaptureType } from "@/core/account/settings";
 import { takesPrice } from "@/core/capture/captureTypes";
 import { type FieldName, isNumberField } from "@/core/capture/fields/fields";
-import { endsInTimes, TIMES } from "@/core/capture/fields/quantity";
+import { endsInTimes, hasTimes, TIMES } from "@/core/capture/fields/quantity";
 import { retyped, typedFields } from "@/core/capture/fields/typed";
 import { type CardInput, ERASE_KEY } from "@/core/capture/inputs";
+import type { Key } from "@/core/capture/keys/key";
 import { verdictOf } from "./nextItem";
 import type { CaptureState } from "./state";
 import type { Turn } from "./turn";
@@ -57,21 +58,26 @@ function hasValue({ card, next }: Turn, name: FieldName): boolean {
 	return card.kind === "next" ? typedFields(next).includes(name) : card.draft.values[name] !== null;
 }
 
-export function pressKey(turn: Turn, key: string, at: number): void {
+/** False when the key had nothing to work on. */
+function typeKey(turn: Turn, key: string, at: number, startsAnew: boolean): boolean {
 	const { type } = turn.session.rules;
 	const name = key === TIMES ? "qty" : padTarget(turn, type);
 	const held = textIn(turn, name, type);
-	const isStale = turn.typing.stale.includes(name) && key !== TIMES && key !== ERASE_KEY;
+	const isStale =
+		(turn.typing.stale.includes(name) || (startsAnew && !endsInTimes(held))) &&
+		key !== TIMES &&
+		key !== ERASE_KEY;
 	const before = isStale ? "" : held;
 	if (key === TIMES) {
 		if (held === "") {
 			turn.remark = "Type the quantity, then ×.";
-			return turn.reportProblem(null);
+			turn.reportProblem(null);
+			return false;
 		}
-		if (endsInTimes(held)) return;
+		if (endsInTimes(held)) return false;
 		turn.typing = { ...turn.typing, tapped: null, pinned: "qty" };
 	} else if (key === ERASE_KEY && held === "") {
-		if (name === "code" || !hasValue(turn, name)) return;
+		if (name === "code" || !hasValue(turn, name)) return false;
 		eraseValue(turn, name);
 	}
 	applyEdit(
@@ -81,5 +87,15 @@ export function pressKey(turn: Turn, key: string, at: number): void {
 		at,
 		before,
 	);
-	storeTyping(turn);
+	return true;
+}
+
+export function pressKey(turn: Turn, key: string, at: number): void {
+	if (typeKey(turn, key, at, false)) storeTyping(turn);
+}
+
+/** It works as the pad's key does, but a scanner may have sent it: it is not stored yet, and never joins the pad's digits. */
+export function pressKeypadKey(turn: Turn, { text, at }: Key): void {
+	typeKey(turn, hasTimes(text) ? TIMES : text, at, !turn.typing.isKeypad);
+	turn.typing = { ...turn.typing, isKeypad: true };
 }

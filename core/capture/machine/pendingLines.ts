@@ -106,6 +106,7 @@ export class PendingLines {
 		if (kind === "line") return stored.index.get(key);
 		if (kind === "entry") return stored.entry(key);
 		if (kind === "serial") return stored.seqOfSerial(key);
+		if (kind === "accepted") return stored.hasAccepted(key) || null;
 		return stored.nextItem === NOTHING_TYPED ? null : stored.nextItem;
 	}
 

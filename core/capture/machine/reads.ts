@@ -1,6 +1,6 @@
 import { isDoubt } from "@/core/capture/fields/draft";
 import { NOTHING_TYPED, retyped, type Typed } from "@/core/capture/fields/typed";
-import type { ItemResolution } from "@/core/capture/resolve";
+import type { ItemResolution } from "@/core/capture/resolution";
 import { MAX_READ_LENGTH, type RawRead } from "@/core/codes/rawRead";
 import { clearCard } from "./clearCard";
 import { identify } from "./identify";
@@ -28,10 +28,14 @@ export function signalCard(turn: Turn, isProblem = false): void {
 export function beginRead(
 	turn: Turn,
 	raw: RawRead,
-	resolution: ItemResolution,
+	found: ItemResolution,
 	ahead: Typed,
 	entryId: number | null = null,
 ): void {
+	// An offer that was turned down, in favour of an unknown item, is not made again.
+	const otherwise = found.likely?.otherwise;
+	const resolution =
+		otherwise?.kind === "item" && turn.lines.countsAsUnknown(otherwise.code) ? otherwise : found;
 	const match = resolution.matches.length === 1 ? resolution.matches[0] : null;
 	turn.typing = NOT_TYPING;
 	identify(turn, { raw, resolution, match, at: turn.session.now, ahead }, entryId);

@@ -1,14 +1,17 @@
 import type { CaptureType } from "@/core/account/settings";
 import type { Draft, Verdict } from "@/core/capture/fields/draft";
 import { retyped, type Typed } from "@/core/capture/fields/typed";
-import type { CardInput, Edit } from "@/core/capture/inputs";
+import type { CardInput } from "@/core/capture/inputs";
+import type { Cause } from "@/core/capture/keys/key";
 import type { Match } from "@/core/capture/match";
-import type { ItemResolution, ReadingRules } from "@/core/capture/resolve";
+import type { ItemResolution } from "@/core/capture/resolution";
+import type { ReadingRules } from "@/core/capture/resolve";
 import type { Item } from "@/core/catalogue/item";
 import type { RawRead } from "@/core/codes/rawRead";
 import type { Change } from "@/core/sessions/change";
 import type { Line } from "@/core/sessions/line";
 import type { Assessment, HoldReason } from "./assess";
+import type { DoubtedReading } from "./events";
 import type { Placement } from "./placement";
 
 /** The three sounds, each with its vibration. */
@@ -78,6 +81,8 @@ export interface Typing {
 	pinned: CardInput | null;
 	/** The input of the present run of keys, which is one step for Undo. */
 	run: CardInput | null;
+	/** The last key came from a hardware keypad, with no field tapped. */
+	isKeypad: boolean;
 	lastKeyAt: number;
 	pauseAt: number | null;
 	/** Inputs that hold text from before something else happened. The pad starts them anew. */
@@ -99,11 +104,21 @@ export interface UndoEntry {
 	/** The action was one on the lists, such as a dismissal, and not on the card. */
 	isReview: boolean;
 	/** For a step that a scanner's keys may have caused. */
-	cause: Edit | "idle" | null;
+	cause: Cause | "idle" | null;
+}
+
+/** Keys that could be split into typing and a scan in more than one way. */
+export interface ScanDoubt {
+	entryId: number;
+	/** Whose fields were being typed into. */
+	owner: string;
+	readings: readonly (DoubtedReading & { typedWords: string; scanWords: string })[];
 }
 
 export interface CaptureState {
 	card: Card;
+	/** It stands on "Next item" until the operator does anything else. */
+	doubt: ScanDoubt | null;
 	/** What is typed while the card says "Next item". It is only set aside while a line is back. */
 	next: Typed;
 	typing: Typing;
@@ -120,6 +135,7 @@ export const NOT_TYPING: Typing = {
 	tapped: null,
 	pinned: null,
 	run: null,
+	isKeypad: false,
 	lastKeyAt: 0,
 	pauseAt: null,
 	stale: CARD_INPUTS,
@@ -130,6 +146,7 @@ export const NOT_TYPING: Typing = {
 export function openingState(storedNext: Typed): CaptureState {
 	return {
 		card: NEXT_ITEM,
+		doubt: null,
 		next: retyped(storedNext, { isDoubted: true }),
 		typing: NOT_TYPING,
 		problem: null,
@@ -145,8 +162,9 @@ export function isEditor(card: Card): card is RecalledLine & { purpose: "edit" }
 
 export const idOf = (card: Card): number => (card.kind === "next" ? 0 : card.id);
 
-export const entryIdOf = (card: Card): number | null =>
-	card.kind === "next" ? null : card.entryId;
+/** The entry of what the operator is still deciding on. */
+export const openEntryId = ({ card, doubt }: CaptureState): number | null =>
+	card.kind === "next" ? (doubt?.entryId ?? null) : card.entryId;
 
 /** All that the card shows is in a line. */
 export function isWhole(card: Card): boolean {

@@ -1,46 +1,35 @@
-import { retyped } from "@/core/capture/fields/typed";
 import { answer, fillFields, finishAnswer } from "./answers";
+import { applyRead } from "./applyRead";
 import { clearCard } from "./clearCard";
 import { dismiss, putBack } from "./entries";
-import type { CaptureEvent, ReadEvent } from "./events";
+import type { CaptureEvent } from "./events";
 import { cancelEdit, takeBack, undo } from "./history";
-import { readLabel } from "./labels";
 import { leaveBehind } from "./listing";
 import { doubtNext, storeNext } from "./nextItem";
-import { moveFocus, pressKey } from "./pad";
-import { beginRead, refuseRead, takeAhead } from "./reads";
+import { moveFocus, pressKey, pressKeypadKey } from "./pad";
 import { deleteLine, recallLine } from "./recall";
 import { enter, saveLine } from "./saveLine";
-import { type CaptureState, entryIdOf, idOf, isWhole } from "./state";
-import { nameOnCard, type Outcome, type SessionContext, Turn } from "./turn";
+import { abandonDoubt, answerDoubt, doubtScan } from "./scanDoubt";
+import { type CaptureState, idOf, openEntryId } from "./state";
+import { type Outcome, type SessionContext, Turn } from "./turn";
 import { applyEdit, goIdle, textIn } from "./typing";
 
 /** These leave the last action's messages on screen. */
-const QUIET = new Set<CaptureEvent["kind"]>(["edit", "padKey", "focus", "idle", "leave"]);
+const QUIET = new Set<CaptureEvent["kind"]>([
+	"edit",
+	"padKey",
+	"keypadKey",
+	"focus",
+	"idle",
+	"leave",
+]);
 /** These mean nothing unless they are stored. The others end on the list if storage refuses them. */
 const ALL_OR_NOTHING = new Set<CaptureEvent["kind"]>(["undo", "takeBack", "delete", "dismiss"]);
 
-function read(turn: Turn, { raw, resolution, submittedBy }: ReadEvent): void {
-	const { blocked } = turn.session.rules;
-	const justTypedCode = submittedBy !== undefined && turn.typing.run === "code";
-	if (submittedBy) turn.next = retyped(turn.next, { code: "" });
-	if (blocked) refuseRead(turn, raw, blocked);
-	else if (resolution.kind === "refused") refuseRead(turn, raw, resolution.why);
-	else if (resolution.kind === "details") readLabel(turn, raw, resolution.gs1);
-	else {
-		clearCard(turn);
-		beginRead(turn, raw, resolution, takeAhead(turn, resolution));
-		turn.startAction(nameOnCard(turn.card));
-	}
-	// Typing a code and submitting it are one action.
-	if (justTypedCode) turn.record = { ...turn.record, startsAction: false };
-	if (submittedBy !== "saveLine") return;
-	if (isWhole(turn.card)) clearCard(turn);
-	else if (resolution.kind === "refused") doubtNext(turn);
-}
+const KEEPS_DOUBT = new Set<CaptureEvent["kind"]>(["focus", "idle", "undo", "answer"]);
 
 function reportLeftByKill(turn: Turn): void {
-	const ownId = entryIdOf(turn.card);
+	const ownId = openEntryId(turn);
 	for (const entry of turn.lines.stored.entries()) {
 		if (entry.isOnCard && entry.id !== ownId) leaveBehind(turn, entry);
 	}
@@ -49,7 +38,7 @@ function reportLeftByKill(turn: Turn): void {
 function handle(turn: Turn, event: CaptureEvent): void {
 	switch (event.kind) {
 		case "read":
-			return read(turn, event);
+			return applyRead(turn, event);
 		case "scannedLot":
 			fillFields(turn, { lot: event.lot });
 			return finishAnswer(turn);
@@ -59,7 +48,12 @@ function handle(turn: Turn, event: CaptureEvent): void {
 			return void (turn.record = { ...turn.record, cause: event.edit });
 		}
 		case "takeBack":
-			return takeBack(turn, event.edits);
+			return takeBack(turn, event.causes);
+		case "doubt":
+			return doubtScan(turn, event.readings);
+		case "keypadKey":
+			pressKeypadKey(turn, event.key);
+			return void (turn.record = { ...turn.record, cause: event.key });
 		case "padKey":
 			return pressKey(turn, event.key, event.at);
 		case "focus":
@@ -71,7 +65,9 @@ function handle(turn: Turn, event: CaptureEvent): void {
 		case "saveLine":
 			return saveLine(turn);
 		case "answer":
-			if (event.cardId === idOf(turn.card)) answer(turn, event.answer);
+			if (event.answer.kind === "reading")
+				answerDoubt(turn, event.answer.entryId, event.answer.choice);
+			else if (event.cardId === idOf(turn.card)) answer(turn, event.answer);
 			return;
 		case "recall":
 			return recallLine(turn, event.seq, event.purpose, event.item);
@@ -102,8 +98,10 @@ export function step(state: CaptureState, event: CaptureEvent, session: SessionC
 	const turn = new Turn(state, session);
 	const isQuiet = QUIET.has(event.kind) || (event.kind === "read" && event.followsTakeBack);
 	if (!isQuiet) turn.problem = turn.remark = null;
-	if (session.failure && ALL_OR_NOTHING.has(event.kind)) turn.reportProblem(session.failure);
+	const goesBack = ALL_OR_NOTHING.has(event.kind) || (event.kind === "answer" && state.doubt);
+	if (session.failure && goesBack) turn.reportProblem(session.failure);
 	else {
+		if (!KEEPS_DOUBT.has(event.kind)) abandonDoubt(turn);
 		handle(turn, event);
 		if (turn.typing.phase !== "unstored") storeNext(turn);
 	}

@@ -55,7 +55,8 @@ function storeRead(turn: Turn, card: ReadCard, verdict: Verdict): ReadCard {
 	const placement = counts
 		? place(lines, read, verdict.values, turn.session.rules.type, ownSeq)
 		: null;
-	const { serialKey } = read.assessment;
+	const { serialKey, acceptance } = read.assessment;
+	if (acceptance && placement) lines.put({ kind: "accepted", key: acceptance, value: true });
 	if (serialKey && (placement || card.kind === "counted"))
 		lines.put({ kind: "serial", key: serialKey, value: placement && placement.after.seq });
 	if (!placement) return { kind: "waiting", id, read, draft, verdict, entryId, ownSeq, holds };

@@ -1,6 +1,6 @@
 import type { DraftRules } from "@/core/capture/fields/draft";
 import { NOTHING_TYPED, type Typed } from "@/core/capture/fields/typed";
-import type { ItemResolution } from "@/core/capture/resolve";
+import type { ItemResolution } from "@/core/capture/resolution";
 import { truncate } from "@/core/format";
 import type { Change } from "@/core/sessions/change";
 import { nameOf } from "@/core/sessions/line";
@@ -11,6 +11,7 @@ import {
 	type Card,
 	isEditor,
 	type Read,
+	type ScanDoubt,
 	type Signal,
 	type Typing,
 	type UndoEntry,
@@ -37,6 +38,7 @@ export interface Outcome {
 /** The working copy on which one step makes the next state. */
 export class Turn implements CaptureState {
 	card: Card;
+	doubt: ScanDoubt | null;
 	next: Typed;
 	typing: Typing;
 	problem: string | null;
@@ -53,6 +55,7 @@ export class Turn implements CaptureState {
 		readonly session: SessionContext,
 	) {
 		this.card = before.card;
+		this.doubt = before.doubt;
 		this.next = before.next;
 		this.typing = before.typing;
 		this.problem = before.problem;
@@ -71,16 +74,23 @@ export class Turn implements CaptureState {
 	/** Takes back the last step. What this one does from here on follows the step before that. */
 	popStep(): UndoEntry {
 		const popped = this.lastStep!;
-		for (const change of popped.inverse) this.lines.put(change);
+		this.revert(popped);
 		this.lines.rebase();
-		const { card, next, typing, lastStep } = (this.before = popped.before);
-		Object.assign(this, { card, next, typing, lastStep });
+		this.before = popped.before;
+		this.lastStep = popped.before.lastStep;
 		return popped;
+	}
+
+	/** Goes back to how things stood before a step, which stays in the history. The later ones go first. */
+	revert({ inverse, before }: UndoEntry): void {
+		for (const change of inverse) this.lines.put(change);
+		const { card, doubt, next, typing } = before;
+		Object.assign(this, { card, doubt, next, typing });
 	}
 
 	finish(): Outcome {
 		const { changes, inverse } = this.lines.outcome();
-		const { card, next, typing, problem, remark, cardCount, record, signals } = this;
+		const { card, doubt, next, typing, problem, remark, cardCount, record, signals } = this;
 		let { lastStep } = this;
 		const label = record && (lastStep || record.startsAction) && (record.label ?? lastStep!.label);
 		if (label) {
@@ -88,7 +98,7 @@ export class Turn implements CaptureState {
 			lastStep = { before: this.before, inverse, startsAction, label, isReview, cause };
 		}
 		return {
-			state: { card, next, typing, problem, remark, cardCount, lastStep },
+			state: { card, doubt, next, typing, problem, remark, cardCount, lastStep },
 			changes,
 			signals,
 		};

@@ -9,6 +9,7 @@ import {
 import { endsInTimes } from "@/core/capture/fields/quantity";
 import { retyped, typedFields } from "@/core/capture/fields/typed";
 import type { CardInput } from "@/core/capture/inputs";
+import { withPlainDigits } from "@/core/digits";
 import { truncate } from "@/core/format";
 import { clearCard } from "./clearCard";
 import { verdictOf } from "./nextItem";
@@ -46,7 +47,9 @@ function pauseIn(turn: Turn, before: string, text: string, at: number): number |
 	const { pauseAt, lastKeyAt, run } = turn.typing;
 	if (!text.startsWith(before))
 		return pauseAt !== null && before.startsWith(text) && text.length > pauseAt ? pauseAt : null;
-	const isBetweenDigits = /\d$/.test(before) && /^\d/.test(text.slice(before.length));
+	const isBetweenDigits = /^\d\d$/.test(
+		withPlainDigits(text.slice(before.length - 1, before.length + 1)),
+	);
 	return isBetweenDigits && (run !== "qty" || at - lastKeyAt > LONG_PAUSE_MS)
 		? before.length
 		: pauseAt;
@@ -88,7 +91,15 @@ export function applyEdit(
 			isReview: false,
 		};
 	const stale = typing.stale.filter((other) => other !== name);
-	turn.typing = { ...typing, run: name, lastKeyAt: at, pauseAt, stale, phase: "unstored" };
+	turn.typing = {
+		...typing,
+		run: name,
+		isKeypad: false,
+		lastKeyAt: at,
+		pauseAt,
+		stale,
+		phase: "unstored",
+	};
 	turn.remark = null;
 }
 

@@ -6,7 +6,7 @@ import { formatNumber, formatQuantity, totalOf } from "@/core/capture/fields/qua
 import type { StoredLines } from "@/core/capture/machine/pendingLines";
 import { contributedQty } from "@/core/capture/machine/placement";
 import type { Card, ReadCard, RecalledLine } from "@/core/capture/machine/state";
-import { lineCodeOf } from "@/core/capture/resolve";
+import { lineCodeOf } from "@/core/capture/resolution";
 import type { Item } from "@/core/catalogue/item";
 import type { Cents } from "@/core/decimal";
 import type { Line } from "@/core/sessions/line";

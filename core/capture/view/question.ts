@@ -5,7 +5,12 @@ import { formatField } from "@/core/capture/fields/fields";
 import { formatTyped, NOTHING_TYPED } from "@/core/capture/fields/typed";
 import type { HoldReason } from "@/core/capture/machine/assess";
 import type { Answer } from "@/core/capture/machine/events";
-import { type CaptureState, isEditor, type WaitingRead } from "@/core/capture/machine/state";
+import {
+	type CaptureState,
+	isEditor,
+	type ScanDoubt,
+	type WaitingRead,
+} from "@/core/capture/machine/state";
 import { nameOnCard } from "@/core/capture/machine/turn";
 
 export interface Choice {
@@ -41,6 +46,11 @@ const aheadChoices = (yes: string, no: string): Choice[] => [
 	{ label: no, answer: { kind: "ahead", isForCard: false } },
 ];
 
+const offerChoice = (label: string, isItem: boolean): Choice => ({
+	label,
+	answer: { kind: "offer", isItem },
+});
+
 function aboutHolds({ holds, read }: WaitingRead, type: CaptureType): Question {
 	const [first] = holds;
 	if (first.needs === "choice") {
@@ -54,9 +64,24 @@ function aboutHolds({ holds, read }: WaitingRead, type: CaptureType): Question {
 	// One Save line or Yes answers them all, so all are said.
 	const text = holds.map(({ why }) => (/[.?]$/.test(why) ? why : `${why}.`)).join(" ");
 	const asksOwner = first.needs !== "anotherRead" && holds.some(({ needs }) => needs === "owner");
-	return asksOwner
-		? { text, wayOut: null, choices: aheadChoices("Yes", "No") }
-		: { text, wayOut: wayOut(first, type), choices: [] };
+	if (asksOwner) return { text, wayOut: null, choices: aheadChoices("Yes", "No") };
+	if (first.needs === "yes")
+		return { text, wayOut: null, choices: [offerChoice("Yes", true), offerChoice("No", false)] };
+	const isCase = read.match && read.resolution.likely?.isCase;
+	return {
+		text,
+		wayOut: wayOut(first, type),
+		choices: isCase ? [offerChoice("It is not", false)] : [],
+	};
+}
+
+function aboutScan({ entryId, owner, readings }: ScanDoubt): Question {
+	const choices = readings.map(({ typedWords, scanWords }, choice): Choice => ({
+		label: typedWords[0].toUpperCase() + typedWords.slice(1),
+		detail: `and ${scanWords}`,
+		answer: { kind: "reading", entryId, choice },
+	}));
+	return { text: `Typing for ${owner}, or a scan? Choose one.`, wayOut: null, choices };
 }
 
 function aboutDoubt(
@@ -85,6 +110,7 @@ export function questionOf(
 	type: CaptureType,
 ): Question | null {
 	const { card, next } = state;
+	if (state.doubt) return aboutScan(state.doubt);
 	const doubt = faults.find(isDoubt);
 	const holds = card.kind === "waiting" ? card.holds : [];
 	if (doubt && holds[0]?.needs !== "choice") return aboutDoubt(doubt, state);

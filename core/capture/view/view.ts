@@ -14,9 +14,9 @@ import { padTarget } from "@/core/capture/machine/pad";
 import {
 	type CaptureState,
 	type Card,
-	entryIdOf,
 	idOf,
 	isEditor,
+	openEntryId,
 } from "@/core/capture/machine/state";
 import { nameOnCard, type SessionContext } from "@/core/capture/machine/turn";
 import { textIn } from "@/core/capture/machine/typing";
@@ -95,8 +95,8 @@ function latestLines({ card }: CaptureState, { lines }: SessionContext): Line[] 
 		.slice(0, LATEST_LINES);
 }
 
-function entryCountsOf({ card }: CaptureState, { lines }: SessionContext): EntryCounts {
-	const ownId = entryIdOf(card);
+function entryCountsOf(state: CaptureState, { lines }: SessionContext): EntryCounts {
+	const ownId = openEntryId(state);
 	const own = ownId === null ? null : lines.entry(ownId);
 	const counts = { ...lines.entryCounts };
 	if (own) counts[own.kind]--;

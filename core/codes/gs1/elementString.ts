@@ -33,7 +33,7 @@ function seemsToRunOn({ ai, value }: Element, earlier: Element[], now: number): 
 	const date = /.1[57](\d{6})$/.exec(value)?.[1];
 	return (
 		(date !== undefined && readGs1Date(date, now) !== null) ||
-		/.310[0-5]\d{6}$/.test(value) ||
+		/.3[12]0[0-5]\d{6}$/.test(value) ||
 		swallowedCount(value, earlier) ||
 		(isCount(ai) && /^\d{1,8}10./.test(value))
 	);

@@ -28,6 +28,19 @@ function split({ text, symbology }: RawRead, now: number): Elements | null {
 	return isGs1 ? splitElementString(text, now) : null;
 }
 
+/** The net weight's AIs, each with its unit in hundred-thousandths of a gram. */
+const WEIGHT_UNITS = [
+	["310", 100_000_000],
+	["320", 45_359_237],
+] as const;
+
+function weightOf({ elements }: Elements): Thousandths | undefined {
+	for (const [start, unit] of WEIGHT_UNITS) {
+		const weight = elements.find(({ ai }) => ai.startsWith(start));
+		if (weight) return divideRounded(Number(weight.value) * unit, 10 ** (5 + Number(weight.ai[3])));
+	}
+}
+
 /** Null when the read is no GS1 data. Throws MalformedGs1Error when it is, but breaks the rules. */
 export function readGs1Label(read: RawRead, now: number): Gs1Label | null {
 	const parts = split(read, now);
@@ -44,7 +57,6 @@ export function readGs1Label(read: RawRead, now: number): Gs1Label | null {
 	const date = fields.get("17") ?? fields.get("15");
 	const expiry = date === undefined ? undefined : readGs1Date(date, now);
 	if (expiry === null) throw new MalformedGs1Error(`${date} is no date`);
-	const weight = parts.elements.find(({ ai }) => ai.startsWith("310"));
 	const count = fields.get("37") ?? fields.get("30");
 	return {
 		// 37 counts the contents that 02 names, not the carrier that 01 names.
@@ -52,7 +64,7 @@ export function readGs1Label(read: RawRead, now: number): Gs1Label | null {
 		lot: fields.get("10"),
 		expiry,
 		serial: fields.get("21"),
-		weight: weight && divideRounded(Number(weight.value) * ONE, 10 ** Number(weight.ai[3])),
+		weight: weightOf(parts),
 		count: count === undefined ? undefined : Number(count) * ONE,
 		runsOn: parts.runsOn ?? false,
 		lostCount: parts.lostCount,

@@ -52,6 +52,8 @@ const config: ExpoConfig = {
 			},
 		],
 		["./plugins/withHandheldSetup.js", { serverUrl }],
+		"./plugins/withPrivateCatalogue.js",
+		"./plugins/withoutUsageReports.js",
 	],
 	experiments: { typedRoutes: true },
 	extra: { serverUrl },

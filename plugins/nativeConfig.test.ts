@@ -31,9 +31,11 @@ async function prebuild(SERVER_URL) {
 			granted: permissions(false),
 			removed: permissions(true),
 			application: manifest.application[0].$,
+			services: manifest.application[0].service?.map(({ $ }) => $),
 			activity: manifest.application[0].activity[0].$,
 			gradle: text("android/gradle.properties"),
 			info: plist.parse(text("ios/StoreInventory/Info.plist")),
+			appDelegate: text("ios/StoreInventory/AppDelegate.swift"),
 			xcodeProject: text("ios/StoreInventory.xcodeproj/project.pbxproj"),
 		};
 	} finally {
@@ -64,6 +66,26 @@ describe("for an HTTPS server", () => {
 		);
 	});
 
+	test("Android opens no keyboard on return to the app, and still makes room for one", () => {
+		expect(native.activity["android:windowSoftInputMode"]).toBe("adjustResize|stateAlwaysHidden");
+	});
+
+	test("Android's decoder has no backend for its usage reports", () => {
+		expect(native.services).toEqual([
+			{
+				"android:name":
+					"com.google.android.datatransport.runtime.backends.TransportBackendDiscovery",
+				"tools:node": "remove",
+			},
+		]);
+	});
+
+	test("iOS keeps the catalogue out of backups, from before the app starts", () => {
+		expect(native.appDelegate).toMatch(
+			/didFinishLaunching[^}]*"private\/catalogue"[^}]*isExcludedFromBackup = true[^}]*startReactNative/,
+		);
+	});
+
 	test("iOS shares its files and carries the package's version", () => {
 		expect(native.info).toMatchObject({
 			UIFileSharingEnabled: true,
@@ -80,9 +102,12 @@ describe("for an HTTPS server", () => {
 		expect(native.xcodeProject).toContain('TARGETED_DEVICE_FAMILY = "1,2"');
 	});
 
-	test("plain HTTP is off", () => {
+	test("plain HTTP is off, except to Metro on the local network", () => {
 		expect(native.application["android:usesCleartextTraffic"]).toBe("false");
-		expect(native.info.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });
+		expect(native.info.NSAppTransportSecurity).toEqual({
+			NSAllowsArbitraryLoads: false,
+			NSAllowsLocalNetworking: true,
+		});
 	});
 });
 

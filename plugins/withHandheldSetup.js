@@ -33,6 +33,8 @@ module.exports = (config, { serverUrl }) => {
 		const activity = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults).$;
 		const changes = [...(activity["android:configChanges"] ?? "").split("|"), "navigation"];
 		activity["android:configChanges"] = [...new Set(changes)].join("|");
+		// The scanner's input always has the focus, and Android would open the keyboard for it on return.
+		activity["android:windowSoftInputMode"] = "adjustResize|stateAlwaysHidden";
 		return mod;
 	});
 	return withInfoPlist(config, (mod) => {
@@ -40,7 +42,9 @@ module.exports = (config, { serverUrl }) => {
 		const exception = { [hostname]: { NSExceptionAllowsInsecureHTTPLoads: true } };
 		mod.modResults.NSAppTransportSecurity = {
 			NSAllowsArbitraryLoads: false,
-			...(protocol === "http:" && { NSAllowsLocalNetworking: true, NSExceptionDomains: exception }),
+			// A debug build has this same file, and loads its code from Metro over plain HTTP.
+			NSAllowsLocalNetworking: true,
+			...(protocol === "http:" && { NSExceptionDomains: exception }),
 		};
 		mod.modResults.NSLocalNetworkUsageDescription =
 			"The app reaches your company's server on this network.";

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { privateFiles } from "@/device/files";
+import { CATALOGUE_PATH } from "@/plugins/withPrivateCatalogue";
 import { wireItem } from "@/testing/catalogueServer";
 import {
 	openCapture,
@@ -43,6 +44,16 @@ test("a computer can reach both copies of a file, and not the catalogue", async 
 	await openSettings();
 	await sees(Platform.OS === "ios" ? /under Files in Finder/ : /Choose a folder/);
 });
+
+(Platform.OS === "ios" ? test : test.skip)(
+	"the folder that is kept out of backups holds the whole catalogue",
+	async () => {
+		await signIn();
+		const excluded = new RegExp(`^file:///app/Library/Application Support/${CATALOGUE_PATH}/`);
+		expect(pathsLike(excluded)).toEqual(pathsLike(/./));
+		expect(pathsLike(excluded)).not.toEqual([]);
+	},
+);
 
 (Platform.OS === "android" ? test : test.skip)(
 	"a chosen folder gets each file once, and trouble with it holds nothing up",

@@ -5,20 +5,27 @@ import {
 	notificationAsync,
 	NotificationFeedbackType,
 } from "expo-haptics";
+import { Platform, Vibration } from "react-native";
 import type { Signal } from "@/core/capture/machine/state";
 import { ignore } from "@/core/errors";
+import { SignalQueue } from "./signalQueue";
 
 const SOUNDS: Record<Signal, number> = {
 	saved: require("@/assets/sounds/saved.wav"),
 	waiting: require("@/assets/sounds/waiting.wav"),
 	problem: require("@/assets/sounds/problem.wav"),
 };
-const VIBRATIONS: Record<Signal, NotificationFeedbackType> = {
+const NOTIFICATIONS: Record<Signal, NotificationFeedbackType> = {
 	saved: NotificationFeedbackType.Success,
 	waiting: NotificationFeedbackType.Warning,
 	problem: NotificationFeedbackType.Error,
 };
-const PROBLEM_MS = 600;
+/** Pulses and rests in milliseconds. Outside iOS, expo-haptics' success and warning feel alike. */
+const PATTERNS: Record<Signal, number[]> = {
+	saved: [70],
+	waiting: [70, 110, 70],
+	problem: [220, 100, 220],
+};
 
 export interface Outputs {
 	beep: boolean;
@@ -26,8 +33,7 @@ export interface Outputs {
 }
 
 const players: Partial<Record<Signal, AudioPlayer>> = {};
-let isProblemSounding = false;
-let afterProblem: (() => void) | null = null;
+const queue = new SignalQueue();
 
 // A device without a speaker or a vibrator must still count, so their failures are ignored.
 
@@ -40,28 +46,26 @@ export async function prepareSounds(): Promise<void> {
 	);
 }
 
-/** A problem is heard to its end; of the signals that come meanwhile, the last follows it. */
-export function giveSignal(signal: Signal, outputs: Outputs): void {
-	if (isProblemSounding) {
-		afterProblem = () => giveSignal(signal, outputs);
-		return;
-	}
-	const player = players[signal];
-	if (outputs.beep)
-		player
-			?.seekTo(0)
-			.then(() => player.play())
-			.catch(ignore);
-	if (outputs.vibrate) notificationAsync(VIBRATIONS[signal]).catch(ignore);
-	if (signal !== "problem") return;
-	isProblemSounding = true;
-	setTimeout(() => {
-		const next = afterProblem;
-		[isProblemSounding, afterProblem] = [false, null];
-		next?.();
-	}, PROBLEM_MS);
+async function sound(signal: Signal): Promise<void> {
+	await players[signal]?.seekTo(0);
+	players[signal]?.play();
 }
 
+async function vibrate(signal: Signal): Promise<void> {
+	// Android's patterns start with a rest, and a browser's with a pulse. Safari has none.
+	if (Platform.OS === "android") Vibration.vibrate([0, ...PATTERNS[signal]]);
+	else if (Platform.OS === "web" && "vibrate" in navigator) Vibration.vibrate(PATTERNS[signal]);
+	else await notificationAsync(NOTIFICATIONS[signal]);
+}
+
+export function giveSignal(signal: Signal, outputs: Outputs): void {
+	queue.add(signal, () => {
+		if (outputs.beep) sound(signal).catch(ignore);
+		if (outputs.vibrate) vibrate(signal).catch(ignore);
+	});
+}
+
+/** A phone has one vibrator, so a tap's haptic would end a refusal's. */
 export function giveTapHaptic(): void {
-	impactAsync(ImpactFeedbackStyle.Light).catch(ignore);
+	if (queue.isFree()) impactAsync(ImpactFeedbackStyle.Light).catch(ignore);
 }

@@ -2,10 +2,12 @@ import fs from "node:fs";
 import type { Signal } from "@/core/capture/machine/state";
 
 const RATE = 22_050;
+/** Android may not start a clip that is shorter than its audio buffer, so silence fills each up. */
+const SHORTEST_MS = 400;
 
 /** Pitch and rhythm both differ, so that they can be told apart in a noisy room. Pitch 0 is a rest. */
 const TUNES: Record<Signal, [hertz: number, ms: number][]> = {
-	saved: [[2093, 70]],
+	saved: [[2093, 120]],
 	waiting: [
 		[784, 90],
 		[0, 50],
@@ -48,8 +50,7 @@ function wavOf(samples: number[]): Buffer {
 }
 
 for (const [name, tune] of Object.entries(TUNES)) {
-	fs.writeFileSync(
-		`assets/sounds/${name}.wav`,
-		wavOf(tune.flatMap(([hertz, ms]) => samplesOf(hertz, ms))),
-	);
+	const samples = tune.flatMap(([hertz, ms]) => samplesOf(hertz, ms));
+	const silence = samplesOf(0, SHORTEST_MS).slice(samples.length);
+	fs.writeFileSync(`assets/sounds/${name}.wav`, wavOf([...samples, ...silence]));
 }

@@ -1,39 +1,31 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Linking, Platform, View } from "react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { View } from "react-native";
 import {
 	killApp,
 	launchApp,
 	openCapture,
-	openSettings,
 	press,
 	pressLabel,
 	scannerIsReady,
 	sees,
 	sendRows,
 	server,
-	setAppState,
 	setConnected,
 	signIn,
 	until,
 } from "./app";
+import { hold, showFrame } from "./camera";
 import { phone } from "./hardware";
 import { inputWith, loseFocus, showKeyboard, tapInput, typeKeys } from "./textInput";
 
 const [OIL, PASTA, PENNE] = ["8001234567895", "8009990000023", "8009990000030"];
-const hold = () => fireEvent(screen.getByTestId("scan-hold"), "responderGrant");
-const release = () => fireEvent(screen.getByTestId("scan-hold"), "responderRelease");
-const signals = () => phone.events.filter((event) => /^(sound|vibration|stored log)/.test(event));
 
 test("sign in, read by camera, scanner and keyboard, survive a kill, edit and send", async () => {
 	await signIn();
 	await openCapture();
 	hold();
-	const frame =
-		Platform.OS === "android"
-			? { type: "ean13", data: "null", raw: PASTA }
-			: { type: "ean13", data: PASTA };
-	await act(async () => [1, 2, 3].forEach(() => phone.camera.onBarcodeScanned(frame)));
-	await until(() => expect(signals()).toEqual(["stored log", "vibration success", "sound saved"]));
+	await showFrame({ text: PASTA });
+	await sees("1 line");
 	expect(phone.camera).toBeNull();
 	typeKeys(`${PENNE}\n`);
 	tapInput("manual-code");
@@ -136,59 +128,6 @@ test("the soft keyboard takes the pad's place, and gives it back after a read or
 		await sees("Hold to scan");
 		await scannerIsReady();
 	}
-});
-
-test("the camera runs only while held, lights its torch once ready, and stops in the background", async () => {
-	await signIn();
-	await openCapture();
-	await pressLabel("Torch");
-	expect(phone.camera).toBeNull();
-	hold();
-	const { onBarcodeScanned, onCameraReady, enableTorch } = phone.camera;
-	act(onCameraReady);
-	expect([enableTorch, phone.camera.enableTorch]).toEqual([false, true]);
-	release();
-	expect(phone.camera).toBeNull();
-	await act(async () => onBarcodeScanned({ type: "ean13", data: PASTA }));
-	hold();
-	setAppState("background");
-	expect(phone.camera).toBeNull();
-	typeKeys(`${OIL}\n`);
-	expect(await sendRows("code")).toEqual([OIL]);
-});
-
-test("a denied camera leads to the system's settings, and is checked again on return", async () => {
-	phone.cameraPermission = "undetermined";
-	const openSystemSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
-	await signIn();
-	await openCapture();
-	hold();
-	await sees("Camera off – enable in system settings");
-	hold();
-	expect([openSystemSettings.mock.calls.length, phone.camera]).toEqual([1, null]);
-	phone.cameraPermission = "granted";
-	setAppState("active");
-	await sees("Hold to scan");
-});
-
-test("the three signals differ, a problem is heard to its end, and beep can be switched off", async () => {
-	await signIn();
-	await openCapture();
-	typeKeys(`8710000999885\n${PASTA}\n`);
-	const heard = (kind) =>
-		phone.events.filter((event) => event.startsWith(kind)).map((event) => event.split(" ")[1]);
-	await until(() => expect(heard("sound")).toEqual(["waiting", "problem", "saved"]));
-	expect(heard("vibration")).toEqual(["warning", "error", "success"]);
-
-	await pressLabel("Back");
-	await openSettings();
-	await pressLabel("Beep");
-	await pressLabel("Home");
-	await openCapture();
-	phone.events = [];
-	typeKeys(`${PASTA}\n`);
-	await sees("Saved");
-	expect(signals()).toEqual(["stored log", "vibration success"]);
 });
 
 test("no button can take the focus, and every control has a name", async () => {

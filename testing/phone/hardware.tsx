@@ -1,11 +1,18 @@
-import { createElement, useEffect } from "react";
+import { readFileSync } from "node:fs";
+import { createElement, useEffect, useState } from "react";
+import { Platform } from "react-native";
 
 /** What the phone's modules were asked to do, and the state that tests give them. */
 export const phone = {
 	values: new Map<string, string>(),
 	/** Writes to AsyncStorage, sounds and vibrations, in order. */
 	events: [] as string[],
-	cameraPermission: "granted",
+	/** "askable" is Android's state after one refusal, or once "Only this time" has lapsed. */
+	cameraPermission: "granted" as "granted" | "undetermined" | "askable" | "denied",
+	/** What the person answers to the system's question, and how often it was shown. */
+	allowsCamera: false,
+	cameraQuestions: 0,
+	/** The running camera's props. */
 	camera: null as Record<string, any> | null,
 	networkListeners: new Set<(state: object) => void>(),
 	probesInternet: true,
@@ -13,6 +20,8 @@ export const phone = {
 		phone.values.clear();
 		phone.events = [];
 		phone.cameraPermission = "granted";
+		phone.allowsCamera = false;
+		phone.cameraQuestions = 0;
 	},
 };
 
@@ -40,45 +49,84 @@ export const netInfo = {
 	},
 };
 
+/** Android may not start a clip that is shorter than its audio buffer. */
+const SHORTEST_CLIP_MS = 250;
+
+function lengthOf(sound: string) {
+	const wav = readFileSync(`assets/sounds/${sound}.wav`);
+	return (1000 * wav.readUInt32LE(40)) / wav.readUInt32LE(28);
+}
+
 export const audio = {
 	setAudioModeAsync: async () => undefined,
 	createAudioPlayer(sound: string) {
 		let isAtEnd = false;
+		let staysSilent = Platform.OS === "android" && lengthOf(sound) < SHORTEST_CLIP_MS;
 		return {
 			seekTo: () => later(() => (isAtEnd = false)),
 			play() {
-				if (!isAtEnd) phone.events.push(`sound ${sound}`);
-				isAtEnd = true;
+				if (!isAtEnd && !staysSilent) phone.events.push(`sound ${sound}`);
+				[isAtEnd, staysSilent] = [true, false];
 			},
 		};
 	},
+};
+
+/** What a hand can tell of a pattern of rests and pulses: their number, and short from long. */
+export function vibrateByPattern(pattern: number[]) {
+	const pulses = pattern.filter((_ms, at) => at % 2 === 1);
+	phone.events.push(`vibration ${pulses.map((ms) => (ms < 150 ? "short" : "long")).join("-")}`);
+}
+
+const ANDROID_NOTIFICATIONS = {
+	success: [0, 40, 100, 40],
+	warning: [0, 40, 120, 60],
+	error: [0, 60, 100, 40, 80, 50],
 };
 
 export const haptics = {
 	ImpactFeedbackStyle: { Light: "light" },
 	NotificationFeedbackType: { Success: "success", Warning: "warning", Error: "error" },
 	impactAsync: async (style: string) => void phone.events.push(`haptic ${style}`),
-	/** iOS plays none while the camera runs. */
-	notificationAsync: async (type: string) =>
-		void (phone.camera || phone.events.push(`vibration ${type}`)),
+	async notificationAsync(type: string) {
+		if (Platform.OS === "android") vibrateByPattern(ANDROID_NOTIFICATIONS[type]);
+		// iOS plays none while the camera runs.
+		else if (!phone.camera) phone.events.push(`vibration ${type}`);
+	},
 };
 
 const permission = async () => ({
-	status: phone.cameraPermission,
+	status: phone.cameraPermission === "askable" ? "denied" : phone.cameraPermission,
 	granted: phone.cameraPermission === "granted",
+	canAskAgain: phone.cameraPermission !== "denied",
 });
+
+/** CameraView drops an event that equals the last one of its type, for this long. */
+const REPEAT_AFTER_MS = 500;
 
 export const camera = {
 	Camera: {
 		getCameraPermissionsAsync: permission,
 		requestCameraPermissionsAsync() {
-			if (phone.cameraPermission === "undetermined") phone.cameraPermission = "denied";
+			const before = phone.cameraPermission;
+			if (before === "undetermined" || before === "askable") {
+				phone.cameraQuestions++;
+				const asksAgain = Platform.OS === "android" && before === "undetermined";
+				phone.cameraPermission = phone.allowsCamera ? "granted" : asksAgain ? "askable" : "denied";
+			}
 			return permission();
 		},
 	},
 	CameraView(props) {
+		const [lastOfType] = useState(() => new Map());
 		useEffect(() => {
-			phone.camera = props;
+			function onBarcodeScanned(event) {
+				const [last, json] = [lastOfType.get(event.type), JSON.stringify(event)];
+				if (last?.json === json && Date.now() - last.at < REPEAT_AFTER_MS) return;
+				lastOfType.set(event.type, { json, at: Date.now() });
+				props.onBarcodeScanned(event);
+			}
+			phone.camera = { ...props, onBarcodeScanned };
 			return () => void (phone.camera = null);
 		});
 		return createElement("CameraView");

@@ -4,6 +4,8 @@ jest.mock("react-native/Libraries/Components/TextInput/TextInput", () => ({
 	__esModule: true,
 	default: jest.requireActual("./textInput").NativeInput,
 }));
+// jest-expo has every native module, Expo Go's own among them.
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 jest.mock("expo-file-system", () => jest.requireActual("./fileSystem"));
 jest.mock(
 	"@react-native-async-storage/async-storage",
@@ -12,6 +14,11 @@ jest.mock(
 jest.mock("@react-native-community/netinfo", () => jest.requireActual("./hardware").netInfo);
 jest.mock("expo-audio", () => jest.requireActual("./hardware").audio);
 jest.mock("expo-haptics", () => jest.requireActual("./hardware").haptics);
+jest.unmock("react-native/Libraries/Vibration/Vibration");
+jest.mock("react-native/Libraries/Vibration/NativeVibration", () => ({
+	__esModule: true,
+	default: { vibrateByPattern: jest.requireActual("./hardware").vibrateByPattern },
+}));
 jest.mock("expo-camera", () => jest.requireActual("./hardware").camera);
 jest.mock("@/assets/sounds/saved.wav", () => "saved");
 jest.mock("@/assets/sounds/waiting.wav", () => "waiting");

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from "expo";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 import { OpenFiles } from "@/core/openFiles";
@@ -40,9 +41,12 @@ function storeAt(root: Directory): FileStore {
 /** On iOS a computer can see all of these. */
 export const documents = storeAt(Paths.document);
 
-/** Never seen from a computer: the catalogue has cost prices. */
+/**
+ * Never seen from a computer: the catalogue has cost prices. `plugins/withPrivateCatalogue.js` names
+ * this folder too. Expo Go lets an app write only in the folders that it is given.
+ */
 export const privateFiles = storeAt(
-	Platform.OS === "ios"
+	Platform.OS === "ios" && !isRunningInExpoGo()
 		? new Directory(Paths.document.parentDirectory, "Library", "Application Support", "private")
 		: new Directory(Paths.document, "private"),
 );

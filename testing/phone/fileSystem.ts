@@ -1,3 +1,9 @@
+import { isRunningInExpoGo } from "expo";
+
+const DOCUMENTS = isRunningInExpoGo()
+	? "file:///app/Documents/ExponentExperienceData/store-inventory"
+	: "file:///app/Documents";
+
 /** expo-file-system as its Kotlin and Swift sources behave, on a disk in memory. */
 export const disk = {
 	files: new Map<string, Uint8Array>(),
@@ -10,6 +16,7 @@ export const disk = {
 	reset() {
 		disk.files.clear();
 		disk.folders = new Set(["file:///app", "file:///app/Documents", "file:///app/Library"]);
+		makeFolders(DOCUMENTS);
 		disk.isFull = false;
 		disk.picked = null;
 	},
@@ -62,6 +69,8 @@ export class File extends Entry {
 	}
 
 	create({ intermediates = false, overwrite = false } = {}) {
+		if (isRunningInExpoGo() && !this.path.startsWith(`${DOCUMENTS}/`))
+			throw new Error(`Missing permission for uri: ${this.path}`);
 		if (this.exists && !overwrite) throw new Error("File already exists");
 		if (intermediates) makeFolders(parentOf(this.path));
 		this.write(new Uint8Array());
@@ -151,5 +160,5 @@ export class Directory extends Entry {
 	}
 }
 
-export const Paths = { document: new Directory("file:///app/Documents") };
+export const Paths = { document: new Directory(DOCUMENTS) };
 export const FileMode = { ReadOnly: "r" };

@@ -1,11 +1,11 @@
+import type { PermissionResponse } from "expo-camera";
 import { Linking } from "react-native";
 
 /** Only a browser's camera needs preparing at launch. */
 export async function prepareCamera(): Promise<void> {}
 
-/** Called when a camera view mounts; gives what to call when it unmounts. */
-export function holdCamera(): () => void {
-	return () => undefined;
+export function canAskForCamera({ canAskAgain }: PermissionResponse): boolean {
+	return canAskAgain;
 }
 
 export function openCameraSettings(): Promise<void> {

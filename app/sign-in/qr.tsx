@@ -7,7 +7,7 @@ import { Column } from "@/components/Column";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { WordButton } from "@/components/WordButton";
-import type { Frame } from "@/core/codes/cameraFrames";
+import type { RawRead } from "@/core/codes/rawRead";
 import { CAMERA_OFF, useCameraAccess } from "@/hooks/useCameraAccess";
 import { useTask } from "@/hooks/useTask";
 import { signInWithQr } from "@/stores/account";
@@ -22,17 +22,19 @@ export default function DeviceQrScreen(): ReactElement {
 		if (status === "unasked") void ask();
 	}, [status, ask]);
 
-	async function onFrame({ raw, data }: Frame): Promise<void> {
+	async function onRead({ text }: RawRead): Promise<void> {
 		if (Date.now() < nextTryAt.current) return;
 		nextTryAt.current = Infinity;
-		await run(() => signInWithQr(raw ?? data));
+		await run(() => signInWithQr(text));
 		nextTryAt.current = Date.now() + RETRY_AFTER_MS;
 	}
 
 	return (
 		<Screen title="Scan device QR" onBack={() => router.dismissTo("/sign-in")}>
 			<View style={styles.camera}>
-				{status === "granted" && <Viewfinder types={["qr"]} onFrame={onFrame} />}
+				{status === "granted" && (
+					<Viewfinder types={["qr"]} isTrusted={async () => true} onRead={onRead} />
+				)}
 				{status === "denied" && (
 					<Column>
 						<WordButton word={CAMERA_OFF} size="input" onPress={ask} />

@@ -1,8 +1,8 @@
-import type { BarcodeType } from "expo-camera";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Viewfinder } from "@/components/camera/Viewfinder";
 import { MARGINS, TOUCH } from "@/components/theme";
+import { CODE_TYPES } from "@/core/codes/cameraCode";
 import { useHeldCamera } from "@/hooks/useHeldCamera";
 import type { SessionScreen } from "@/hooks/useSessionScreen";
 import { useSoftKeyboard } from "@/hooks/useSoftKeyboard";
@@ -13,18 +13,6 @@ import { useCaptureLayout } from "./layout";
 import { NumberPad } from "./NumberPad";
 import { ScanRow } from "./ScanRow";
 
-const BARCODE_TYPES: BarcodeType[] = [
-	"ean13",
-	"ean8",
-	"upc_a",
-	"upc_e",
-	"itf14",
-	"code128",
-	"code39",
-	"qr",
-	"datamatrix",
-];
-
 interface CaptureBodyProps {
 	screen: SessionScreen;
 	onSearch(): void;
@@ -33,7 +21,7 @@ interface CaptureBodyProps {
 /** What is read stands at the top or left, and what is pressed at the bottom or right. */
 export function CaptureBody({ screen, onSearch }: CaptureBodyProps): ReactElement {
 	const { isWide, isTablet, hasShortPad, sizes } = useCaptureLayout();
-	const camera = useHeldCamera(screen.flow, () => screen.keys.focusScanner());
+	const camera = useHeldCamera(screen);
 	const hasKeyboard = useSoftKeyboard();
 	const scanRow = !hasKeyboard && (
 		<ScanRow camera={camera} isRoomy={!sizes.isCompact} onSearch={onSearch} />
@@ -45,8 +33,8 @@ export function CaptureBody({ screen, onSearch }: CaptureBodyProps): ReactElemen
 			<View style={styles.fill}>
 				<View style={styles.fill}>
 					<CardPane screen={screen} sizes={sizes} />
-					{camera.onFrame && (
-						<Viewfinder types={BARCODE_TYPES} onFrame={camera.onFrame} torch={camera.torch} />
+					{camera.watcher && (
+						<Viewfinder types={CODE_TYPES} {...camera.watcher} torch={camera.torch} />
 					)}
 				</View>
 				{scansOnLeft && scanRow}

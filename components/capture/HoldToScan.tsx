@@ -12,14 +12,20 @@ interface HoldToScanProps {
 	height: number;
 }
 
+function wordsOf({ isDenied, watcher, wasTooShort }: HeldCamera): string {
+	if (isDenied) return CAMERA_OFF;
+	if (watcher) return "Aim at the code";
+	return wasTooShort ? "Hold it down" : "Hold to scan";
+}
+
 /** A plain responder: Pressable delays both ends of a short press, and lets go when the thumb drifts. */
 export function HoldToScan({ camera, height }: HoldToScanProps): ReactElement {
 	const view = useRef<View>(null);
 	const { ink, muted } = usePalette();
-	const words = camera.isDenied ? CAMERA_OFF : camera.onFrame ? "Aim at the code" : "Hold to scan";
+	const words = wordsOf(camera);
 	const fill = camera.isDenied
 		? { borderColor: muted }
-		: { borderColor: ink, backgroundColor: camera.onFrame ? muted : ink };
+		: { borderColor: ink, backgroundColor: camera.watcher ? muted : ink };
 	return (
 		<View
 			ref={view}
@@ -33,7 +39,7 @@ export function HoldToScan({ camera, height }: HoldToScanProps): ReactElement {
 			onResponderTerminationRequest={() => false}
 			onResponderGrant={camera.press}
 			onResponderRelease={camera.release}
-			onResponderTerminate={camera.release}
+			onResponderTerminate={camera.stop}
 			style={[styles.button, fill, { minHeight: height }]}
 		>
 			<AppText

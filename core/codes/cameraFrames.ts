@@ -1,45 +1,62 @@
-import { hasValidCheckDigit } from "./gtin";
-import type { RawRead, Symbology } from "./rawRead";
+import { offAimOf, type Ring } from "./aim";
+import { type CameraCode, readOf } from "./cameraCode";
+import type { RawRead } from "./rawRead";
 
-/** One code that the camera's decoder saw in one frame. */
-export interface Frame {
-	type: string;
-	data: string;
-	/** Android only, where `data` is a value for display and can be the text "null". */
-	raw?: string | null;
+/** A frame's codes come one by one, with no mark between frames. These are further apart than that. */
+const FRAMES_APART_MS = 80;
+/** expo-camera repeats an unchanged code only every 500 ms, so one may be in view unreported. */
+const IN_VIEW_MS = 600;
+const MEMORY_MS = 5000;
+/** A code without corners may be the aimed one, unless another lies about this near the centre. */
+const UNPLACED_OFF_AIM = 0.25;
+
+interface Sighting {
+	text: string;
+	offAim: number | null;
+	at: number;
 }
 
-const SYMBOLOGY_OF: Record<string, Symbology> = { ean8: "ean8", upc_e: "upcE" };
+export interface FramePorts {
+	/** Whether one frame is enough. Decoders now and then give a wrong value with a valid check digit. */
+	isTrusted(read: RawRead): Promise<boolean>;
+	/** Milliseconds that never go back. */
+	now(): number;
+}
 
-function readOf({ type, data, raw }: Frame): RawRead | null {
-	const text = raw ?? data;
-	// An ITF symbol that is partly out of the picture still decodes, as a shorter number.
-	const isPartialItf =
-		/itf|interleaved/i.test(type) && !(text.length === 14 && hasValidCheckDigit(text));
-	if (!text || isPartialItf) return null;
-	// iOS drops the leading 0 of an EAN-13.
-	const whole = type === "ean13" ? text.padStart(13, "0") : text;
-	return { text: whole, source: "camera", symbology: SYMBOLOGY_OF[type] };
+const isAimed = ({ offAim }: Sighting): boolean => offAim === null || offAim <= 1;
+
+/** Whether an earlier frame showed this code too, and none since has shown a likelier one. */
+function isConfirmed({ text, offAim, at }: Sighting, earlier: Sighting[]): boolean {
+	const before = earlier
+		.filter((each) => each.text === text && isAimed(each) && at - each.at >= FRAMES_APART_MS)
+		.pop();
+	if (!before) return false;
+	return earlier
+		.filter((other) => other.text !== text && other.at >= before.at - IN_VIEW_MS)
+		.every((other) => offAim !== null && offAim <= (other.offAim ?? UNPLACED_OFF_AIM));
 }
 
 /**
- * Turns the frames of one press into at most one read. Decoders now and then give a wrong value
- * with a valid check digit, so a code that is not trusted has to be seen twice.
+ * Judges each code that a running camera reports, and gives the read if it is the aimed one. Nothing
+ * can be nearer than a code on the ring's centre; any other waits for the rest of its frame.
  */
-export function createFrameLatch(
-	isTrusted: (read: RawRead) => Promise<boolean>,
-	onRead: (read: RawRead) => void,
-): (frame: Frame) => Promise<void> {
-	const seen = new Set<string>();
-	let latched = false;
-	return async (frame) => {
-		const read = latched ? null : readOf(frame);
-		if (!read) return;
-		const seenBefore = seen.has(read.text);
-		seen.add(read.text);
-		if ((seenBefore || (await isTrusted(read))) && !latched) {
-			latched = true;
-			onRead(read);
-		}
+export function createFrameJudge({
+	isTrusted,
+	now,
+}: FramePorts): (code: CameraCode, ring: Ring) => Promise<RawRead | null> {
+	let sightings: Sighting[] = [];
+	return async (code, ring) => {
+		const read = readOf(code);
+		if (!read) return null;
+		const sighting = {
+			text: read.text,
+			offAim: offAimOf(code.cornerPoints ?? [], ring),
+			at: now(),
+		};
+		const earlier = sightings.filter(({ at }) => sighting.at - at <= MEMORY_MS);
+		sightings = [...earlier, sighting];
+		if (!isAimed(sighting)) return null;
+		if (isConfirmed(sighting, earlier)) return read;
+		return sighting.offAim === 0 && (await isTrusted(read)) ? read : null;
 	};
 }

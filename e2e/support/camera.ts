@@ -59,6 +59,30 @@ export async function showBarcode(page: Page, bcid: string, text: string) {
 	await showPicture(page, await toBuffer({ bcid, text, scale: 4, backgroundcolor: "FFFFFF" }), 240);
 }
 
+/**
+ * Puts symbols in a frame of 1600 by 720, each with its middle `x` right of the frame's and `y` below
+ * it. An EAN-13 is 190 by 57. On a phone the ring's radius is about 110, and the preview ends 350 to
+ * each side.
+ */
+export async function showScene(page: Page, ...symbols: [text: string, x: number, y: number][]) {
+	const drawn = [];
+	for (const [text, x, y] of symbols) {
+		const png = await toBuffer({ bcid: "ean13", text, scale: 2, height: 10 });
+		drawn.push({ bytes: [...png], x, y });
+	}
+	await page.evaluate(async (all) => {
+		const scene = new OffscreenCanvas(1600, 720);
+		for (const { bytes, x, y } of all) {
+			const symbol = await createImageBitmap(new Blob([Uint8Array.from(bytes)]));
+			scene
+				.getContext("2d")!
+				.drawImage(symbol, 800 + x - (symbol.width >> 1), 360 + y - (symbol.height >> 1));
+		}
+		Object.assign(window.camera.canvas, { width: 1600, height: 720 });
+		window.camera.picture = scene.transferToImageBitmap();
+	}, drawn);
+}
+
 export function runningCameras(page: Page): Promise<number> {
 	return page.evaluate(
 		() => window.camera.tracks.filter((track) => track.readyState === "live").length,

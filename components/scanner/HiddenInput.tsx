@@ -60,6 +60,7 @@ export function HiddenInput({ isSpare = false }: HiddenInputProps): ReactElement
 			aria-label="Scanner input"
 			aria-hidden={isSpare}
 			onChange={onChange}
+			autoFocus={!isSpare}
 			inputMode="none"
 			showSoftInputOnFocus={false}
 			autoCapitalize="none"

@@ -43,7 +43,6 @@ export class KeyRouter {
 	readonly attachHiddenInput = (input: TextInput | null): void => {
 		this.hiddenInput = input;
 		if (!input) this.focused = null;
-		else if (!this.focusedField) this.focusScanner();
 	};
 
 	/** Gives what ends the listening. */
@@ -78,7 +77,7 @@ export class KeyRouter {
 
 	gotFocus(input: Focusable): void {
 		if (input === "hidden" && this.isFocusRequested) this.possibleTab = null;
-		if (input === "hidden") this.isFocusRequested = false;
+		this.isFocusRequested = false;
 		this.tapUntil = 0;
 		this.isKeyDown = false;
 		this.setFocused(input);

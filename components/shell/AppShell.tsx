@@ -39,10 +39,10 @@ export function AppShell({ children }: AppShellProps): ReactElement {
 	return (
 		<GestureHandlerRootView style={styles.fill}>
 			<StatusBar style={palette === NORMAL ? "light" : "dark"} />
+			{canShow && <ScannerInput />}
 			<Overlay cover={(!canShow || isTooOld) && <Barrier message={message} />}>
 				{canShow && children}
 			</Overlay>
-			{canShow && <ScannerInput />}
 			<Toasts />
 		</GestureHandlerRootView>
 	);

@@ -18,8 +18,9 @@ export function Toasts(): ReactElement {
 		) : null;
 	return (
 		<View style={styles.layer}>
+			{/* The library's own toast, which it keeps off screen, would be a Tab stop. */}
 			<Toast
-				config={{ info: render, error: render }}
+				config={{ success: render, info: render, error: render }}
 				position="bottom"
 				bottomOffset={bottom + ABOVE_BOTTOM_ROW}
 				swipeable={false}

@@ -1,9 +1,9 @@
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { ScannerSafeField } from "@/components/scanner/ScannerSafeField";
 import { IDLE_MS } from "@/core/capture/flow";
 import { MAX_REFERENCE_LENGTH } from "@/core/sessions/session";
-import { attempt } from "@/hooks/attempt";
+import { useSaveWhenStill } from "@/hooks/useSaveWhenStill";
 import { type SessionScreen, useView } from "@/hooks/useSessionScreen";
 import { saveReference } from "@/stores/sessions";
 
@@ -15,14 +15,7 @@ interface ReferenceFieldProps {
 export function ReferenceField({ screen, style }: ReferenceFieldProps): ReactElement {
 	const { flow, sessionId } = screen;
 	const text = useView(screen, ({ texts }) => texts.reference);
-	const [save] = useState(
-		() => () => void attempt(() => saveReference(sessionId, flow.view().texts.reference)),
-	);
-	useEffect(() => {
-		const timer = setTimeout(save, IDLE_MS);
-		return () => clearTimeout(timer);
-	}, [text, save]);
-	useEffect(() => save, [save]);
+	useSaveWhenStill(text, IDLE_MS, () => saveReference(sessionId, flow.view().texts.reference));
 	const isTooLong = [...text].length > MAX_REFERENCE_LENGTH;
 	return (
 		<ScannerSafeField

@@ -1,5 +1,6 @@
 import { UnreachableError } from "@/core/errors";
 import { cataloguePorts, catalogueWith, pagesOf, wireItem } from "@/testing/catalogueServer";
+import format1 from "@/testing/format1Catalogue.json";
 import { Catalogue } from "./catalogue";
 import { formatRefreshFailure, formatRefresh } from "./report";
 
@@ -177,4 +178,21 @@ test("disk use and the count of files stay level over 300 deltas", async () => {
 		expect(bytes()).toBeLessThan(atFirst * 1.3);
 		expect(ports.files.contents.size).toBeLessThanOrEqual(12);
 	}
+});
+
+test("a catalogue in format 1 is indexed anew, so that its printed numbers are found", async () => {
+	const ports = cataloguePorts();
+	for (const [key, value] of Object.entries(format1.values)) await ports.keyValues.set(key, value);
+	for (const [path, base64] of Object.entries(format1.files))
+		await ports.files.write(path, Buffer.from(base64, "base64"));
+	const catalogue = await Catalogue.open(ports);
+	const found = () =>
+		Promise.all(
+			["978-0-932633-39-2", "9780932633392"].map((code) => descriptions(catalogue, code)),
+		);
+	expect(await found()).toEqual([["Book"], []]);
+	await catalogue.compact();
+	expect(await found()).toEqual([["Book"], ["Book"]]);
+	await catalogue.refresh("acme", pagesOf([], { version: 2, removed: ["978-0-932633-39-2"] }));
+	expect(await found()).toEqual([[], []]);
 });

@@ -1,8 +1,18 @@
-import { expect, type Page } from "@playwright/test";
+import { type CDPSession, expect, type Page } from "@playwright/test";
 import { rowsOf, type StandIn } from "@/testing/standIn";
+
+function keyDown(key: string) {
+	if (key === "\n")
+		return { type: "keyDown" as const, key: "Enter", text: "\r", windowsVirtualKeyCode: 13 };
+	if (key === "\t") return { type: "rawKeyDown" as const, key: "Tab", windowsVirtualKeyCode: 9 };
+	return { type: "keyDown" as const, key, text: key };
+}
 
 /** Works the app as a person with a scanner does. */
 export class Operator {
+	private devtools: CDPSession | undefined;
+	private lastKeyAt = 0;
+
 	constructor(
 		readonly page: Page,
 		readonly server: StandIn,
@@ -74,17 +84,27 @@ export class Operator {
 	/** Sends the keys without waiting for the page to take each one, so that reads pile up. */
 	async scanWithoutPause(codes: string[]) {
 		const devtools = await this.page.context().newCDPSession(this.page);
-		const press = (key: string) =>
-			devtools.send(
-				"Input.dispatchKeyEvent",
-				key === "\r"
-					? { type: "keyDown", key: "Enter", text: key, windowsVirtualKeyCode: 13 }
-					: { type: "keyDown", key, text: key },
-			);
+		const press = (key: string) => devtools.send("Input.dispatchKeyEvent", keyDown(key));
 		for (let at = 0; at < codes.length; at += 50) {
-			await Promise.all([...`${codes.slice(at, at + 50).join("\r")}\r`].map(press));
+			await Promise.all([...`${codes.slice(at, at + 50).join("\n")}\n`].map(press));
 		}
 		await devtools.detach();
+	}
+
+	/** Each key is sent at its time and carries it, so that a busy host can't stretch a gap. */
+	async keys(text: string, { after = 0, gap = 5 } = {}) {
+		this.devtools ??= await this.page.context().newCDPSession(this.page);
+		for (const [at, key] of [...text].entries()) {
+			this.lastKeyAt =
+				at === 0 && (after === 0 || !this.lastKeyAt)
+					? Date.now() + after
+					: this.lastKeyAt + (at === 0 ? after : gap);
+			await new Promise((resolve) => setTimeout(resolve, this.lastKeyAt - Date.now()));
+			await this.devtools.send("Input.dispatchKeyEvent", {
+				...keyDown(key),
+				timestamp: this.lastKeyAt / 1000,
+			});
+		}
 	}
 
 	async typeCode(code: string) {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import {
 	killApp,
 	launchApp,

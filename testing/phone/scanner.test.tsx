@@ -14,6 +14,17 @@ import { focusedId, hasKeyboard, inputWith, selectAll, tapInput, typeKeys } from
 
 const [OIL, PASTA, PENNE] = ["8001234567895", "8009990000023", "8009990000030"];
 
+// It comes first, since another test's last sounds may still be queued.
+test("a scan on Home opens Look up, and does not sound as a saved one", async () => {
+	await signIn();
+	await scannerIsReady();
+	typeKeys(`${OIL}\n`);
+	await sees("Olive oil 1 l");
+	await until(() =>
+		expect(phone.events.filter((event) => event.startsWith("sound"))).toEqual(["sound waiting"]),
+	);
+});
+
 test.each([
 	["Enter", "\n"],
 	["Tab", "\t"],
@@ -26,16 +37,6 @@ test.each([
 	await until(() => expect(inputWith("search-query").text).toBe(PENNE));
 	typeKeys(OIL + suffix);
 	await sees("Olive oil 1 l");
-});
-
-test("a scan on Home opens Look up, and does not sound as a saved one", async () => {
-	await signIn();
-	await scannerIsReady();
-	typeKeys(`${OIL}\n`);
-	await sees("Olive oil 1 l");
-	await until(() =>
-		expect(phone.events.filter((event) => event.startsWith("sound"))).toEqual(["sound waiting"]),
-	);
 });
 
 test("scans that end in Tab follow each other faster than the focus comes back, and none is lost", async () => {

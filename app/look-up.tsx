@@ -1,13 +1,15 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
+import { Platform, type TextInput } from "react-native";
 import { TextField } from "@/components/scanner/TextField";
 import { Screen } from "@/components/Screen";
 import { ItemRow } from "@/components/search/ItemRow";
 import { SearchPanel } from "@/components/search/SearchPanel";
 import { goHome } from "@/hooks/goHome";
-import { setLookUpQuery, useLookUpQuery } from "@/hooks/lookUp";
+import { setLookUpQuery, useLookUp } from "@/hooks/lookUp";
 
 export default function LookUpScreen(): ReactElement {
-	const query = useLookUpQuery();
+	const { query, scanProblem } = useLookUp();
+	const field = useRef<TextInput>(null);
 	// After a scan, a keyboard would only cover the item.
 	const [autoFocus] = useState(query === "");
 	const [openCode, setOpenCode] = useState<string | null>(null);
@@ -15,8 +17,17 @@ export default function LookUpScreen(): ReactElement {
 		<Screen title="Look up" onBack={goHome}>
 			<SearchPanel
 				query={query}
+				problem={scanProblem}
 				renderInput={(input) => (
-					<TextField {...input} name="search" autoFocus={autoFocus} onText={setLookUpQuery} />
+					<TextField
+						{...input}
+						name="search"
+						autoFocus={autoFocus}
+						ref={field}
+						onText={setLookUpQuery}
+						// At a desk, Enter does not end the typing.
+						onEnter={() => Platform.OS === "web" && field.current?.focus()}
+					/>
 				)}
 				renderItem={(item, isOnly) => (
 					<ItemRow

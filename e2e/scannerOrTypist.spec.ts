@@ -108,7 +108,8 @@ test("a scan on any tab opens Look up, where the next takes its place, and none 
 	await app.tab("Home");
 	await app.by("open-search").click();
 	await expect(app.by("search-query")).toBeFocused();
-	await app.keys("cra", { gap: 200 });
+	await app.keys("cra\n", { gap: 200 });
+	await expect(app.by("search-query")).toBeFocused();
 	for (const [code, shown] of [
 		[B, /Passata/],
 		[ZERO_LED, /Cola/],

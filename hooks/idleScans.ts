@@ -4,30 +4,30 @@ import { type KeyRun, runOf } from "@/core/capture/keys/key";
 import type { KeyListener } from "@/core/capture/keys/keyStream";
 import { settleRun } from "@/core/capture/keys/settleRun";
 import { SpellingHabits } from "@/core/capture/keys/spellingHabits";
-import { namesCatalogueItem } from "@/core/capture/resolution";
+import { namesCatalogueItem, NOT_IN_CATALOGUE } from "@/core/capture/resolution";
 import { createSerial } from "@/core/serial";
 import { clock } from "@/device/system";
 import { signInWithQr, useAccount } from "@/stores/account";
 import { signal } from "@/stores/preferences";
 import { readingRules, resolve } from "@/stores/reading";
-import { attempt, hideToast, showProblem } from "./attempt";
+import { attempt, hideToast } from "./attempt";
 import { openLookUp } from "./lookUp";
 
-export interface FieldEffects {
-	/** Gives the field back the text that it had before this edit. */
-	restore(): void;
-	onEnter(): unknown;
-}
-
-const effectsOf = new WeakMap<Edit, FieldEffects>();
+const restorers = new WeakMap<Edit, () => void>();
 const habits = new SpellingHabits();
 const inTurn = createSerial();
-let latest: FieldEffects | undefined;
+let enterInField: () => unknown = () => undefined;
 
-export function noteEdit(name: InputName, text: string, effects: FieldEffects): Edit {
+/** `restore` gives the field back the text that it had before this edit. */
+export function noteEdit(name: InputName, text: string, restore: () => void): Edit {
 	const edit = { name, text };
-	effectsOf.set(edit, (latest = effects));
+	restorers.set(edit, restore);
 	return edit;
+}
+
+/** For the field that takes the focus: what a person's Enter in it does. */
+export function noteField(onEnter: () => unknown): void {
+	enterInField = onEnter;
 }
 
 /** Nothing is counted, so nothing sounds as a saved read does. */
@@ -37,9 +37,10 @@ async function handleScan({ text, resolution }: Scan): Promise<void> {
 	if (!grant) return signInWithQr(text);
 	if (!isPrepared)
 		throw new Error("That scan came before the device was ready, and counts nothing");
-	openLookUp(resolution.code);
-	signal(namesCatalogueItem(resolution) ? "waiting" : "problem");
-	if (resolution.kind === "refused") showProblem(resolution.why);
+	const why = resolution.kind === "refused" ? resolution.why : NOT_IN_CATALOGUE;
+	const problem = namesCatalogueItem(resolution) ? null : why;
+	openLookUp(resolution.code, problem);
+	signal(problem ? "problem" : "waiting");
 }
 
 async function endRun(run: KeyRun): Promise<void> {
@@ -52,13 +53,13 @@ async function endRun(run: KeyRun): Promise<void> {
 	});
 	const { scan, takenBack } = settleRun(run, readings, { typedCode: "", canAsk: false });
 	const first = takenBack.find(({ edit }) => edit !== null);
-	if (first) effectsOf.get(first.edit!)!.restore();
+	if (first) restorers.get(first.edit!)!();
 	if (scan)
 		await handleScan(scan).catch((error) => {
 			signal("problem");
 			throw error;
 		});
-	else if (run.name !== null && !run.mayBeNoKey) void attempt(() => latest?.onEnter());
+	else if (run.name !== null && !run.mayBeNoKey) void attempt(enterInField);
 }
 
 const onEnd = (run: KeyRun): void => void attempt(() => inTurn(() => endRun(run)));

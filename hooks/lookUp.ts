@@ -1,11 +1,18 @@
 import { router } from "expo-router";
 import { create } from "zustand";
 
-export const useLookUpQuery = create<string>(() => "");
+interface LookUp {
+	query: string;
+	/** Why the query, which was scanned, names no item. */
+	scanProblem: string | null;
+}
 
-export const setLookUpQuery = (query: string): void => useLookUpQuery.setState(query, true);
+export const useLookUp = create<LookUp>(() => ({ query: "", scanProblem: null }));
 
-export function openLookUp(query = ""): void {
-	setLookUpQuery(query);
+export const setLookUpQuery = (query: string): void =>
+	useLookUp.setState({ query, scanProblem: null });
+
+export function openLookUp(query = "", scanProblem: string | null = null): void {
+	useLookUp.setState({ query, scanProblem });
 	router.navigate("/look-up");
 }

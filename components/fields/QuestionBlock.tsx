@@ -33,7 +33,7 @@ export function QuestionBlock({
 			<View style={styles.choices}>
 				{choices.map((choice) => (
 					<PressTarget
-						key={choice.detail ?? choice.label}
+						key={`${choice.label} ${choice.detail}`}
 						testID={choice.detail ? "item-row" : "choice"}
 						onPress={() => onChoose(choice)}
 						style={choice.detail ? styles.item : styles.word}

@@ -63,6 +63,7 @@ export function ScannerSafeField({
 	// No platform lets a tap on an input be refused, so the focus is handed back.
 	function onFocus(event: FocusEvent): void {
 		handlers.onFocus?.(event);
+		rest.onFocus?.(event);
 		if (wasTappedAstray.current) keyRouter.focusScanner();
 		wasTappedAstray.current = false;
 	}

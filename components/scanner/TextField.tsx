@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useRef } from "react";
 import type { UnderlinedInputProps } from "@/components/UnderlinedInput";
 import type { SideInput } from "@/core/capture/inputs";
-import { noteEdit } from "@/hooks/idleScans";
+import { noteEdit, noteField } from "@/hooks/idleScans";
 import { ScannerSafeField } from "./ScannerSafeField";
 
 interface TextFieldProps extends Omit<UnderlinedInputProps, "onChangeText" | "onSubmitEditing"> {
@@ -29,13 +29,11 @@ export function TextField({
 		<ScannerSafeField
 			{...rest}
 			name={name}
+			onFocus={() => noteField(() => onEnter?.(latest.current))}
 			onEdit={(_name, text) => {
 				const before = latest.current;
 				setText(text);
-				return noteEdit(name, text, {
-					restore: () => setText(before),
-					onEnter: () => onEnter?.(latest.current),
-				});
+				return noteEdit(name, text, () => setText(before));
 			}}
 		/>
 	);

@@ -9,11 +9,18 @@ import { SEARCH_LIMIT, useSearch } from "@/hooks/useSearch";
 
 interface SearchPanelProps {
 	query: string;
+	/** Said in place of "No item matches". */
+	problem?: string | null;
 	renderInput(props: UnderlinedInputProps & { value: string }): ReactElement;
 	renderItem(item: Item, isOnly: boolean): ReactElement;
 }
 
-export function SearchPanel({ query, renderInput, renderItem }: SearchPanelProps): ReactElement {
+export function SearchPanel({
+	query,
+	problem,
+	renderInput,
+	renderItem,
+}: SearchPanelProps): ReactElement {
 	const { items, failure, answered } = useSearch(query);
 	const hint = "Type words of the description, in any order, or part of a code.";
 	return (
@@ -26,14 +33,16 @@ export function SearchPanel({ query, renderInput, renderItem }: SearchPanelProps
 					autoFocus: true,
 					enterKeyHint: "search",
 				})}
-				<Notice>{failure}</Notice>
+				<Notice>{failure ?? problem}</Notice>
 			</View>
 			<List
 				key={answered}
 				data={items}
 				keyExtractor={({ code }) => code}
 				renderItem={({ item }) => renderItem(item, items.length === 1)}
-				empty={failure ? "" : answered.trim() ? "No item matches. Try fewer words." : hint}
+				empty={
+					(failure ?? problem) ? "" : answered.trim() ? "No item matches. Try fewer words." : hint
+				}
 				ListFooterComponent={
 					<Notice tone="muted" style={styles.foot}>
 						{items.length === SEARCH_LIMIT

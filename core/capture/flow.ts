@@ -6,14 +6,10 @@ import { createSerial } from "@/core/serial";
 import type { SessionLines } from "@/core/sessions/sessionLines";
 import { type CardInput, type Edit, type InputName, isCardInput } from "./inputs";
 import { InputTexts } from "./inputTexts";
-import { judgeRun } from "./keys/judgeRun";
-import { cardCauseOf, type Key, type KeyRun, textOf } from "./keys/key";
-import { settleRun, withoutSettledKeys } from "./keys/settleRun";
-import { SpellingHabits } from "./keys/spellingHabits";
+import { CardKeys } from "./keys/cardKeys";
+import type { Key, KeyRun } from "./keys/key";
 import { Lookups } from "./lookups";
 import type { CaptureEvent, ReadEvent } from "./machine/events";
-import { latestCauses } from "./machine/history";
-import { padTarget } from "./machine/pad";
 import {
 	type CaptureRules,
 	type CaptureState,
@@ -52,7 +48,7 @@ export class CaptureFlow {
 	private readonly inputs: InputTexts;
 	private readonly inTurn = createSerial();
 	private readonly lookups: Lookups;
-	private readonly habits = new SpellingHabits();
+	private readonly keys: CardKeys;
 	private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
 	constructor(
@@ -65,6 +61,14 @@ export class CaptureFlow {
 		});
 		this.inputs = new InputTexts(reference);
 		this.state = openingState(ports.lines.nextItem);
+		this.keys = new CardKeys({
+			...ports,
+			lookups: this.lookups,
+			inputs: this.inputs,
+			state: () => this.state,
+			apply: (event) => this.apply(event),
+			enterIn: (name) => this.enterIn(name),
+		});
 	}
 
 	view(): FlowView {
@@ -120,45 +124,10 @@ export class CaptureFlow {
 		});
 	}
 
-	/** An Enter or Tab, and the keys that led up to it. A scan is a read, unless `onScan` takes it. Tells whether there was one. */
-	async endRun(whole: KeyRun, onScan?: (scanned: Resolution) => void): Promise<boolean> {
+	/** An Enter or Tab, and the keys that led up to it. Tells whether they were more than a field's own. */
+	async endRun(run: KeyRun, onScan?: (scanned: Resolution) => void): Promise<boolean> {
 		let wasScan = false;
-		await this.run(async () => {
-			const causes = whole.keys.some(cardCauseOf) ? latestCauses(this.state) : null;
-			const run = causes ? withoutSettledKeys(whole, causes) : whole;
-			const readings = await judgeRun(run, {
-				resolve: (text) => this.lookups.resolve({ text, source: "scanner" }),
-				habits: this.habits,
-				scannerPrefix: this.ports.rules().scannerPrefix,
-				hasKeypad: !onScan,
-				now: this.ports.clock(),
-			});
-			const settlement = settleRun(run, readings, {
-				typedCode: this.textIn("code"),
-				canAsk: !onScan,
-			});
-			const { takenBack, keypad, unfinished, scan, lot, doubt, isCodeEntered } = settlement;
-			wasScan = takenBack.length + keypad.length > 0;
-			const followsTakeBack = takenBack.length > 0 && (await this.takeBack(takenBack));
-			if (!onScan) {
-				if (keypad.length > 0) await this.typeKeypad(keypad);
-				if (unfinished.length > 0) await this.refuseUnfinished(unfinished);
-			}
-			if (doubt) await this.apply(doubt);
-			else if (lot !== undefined) await this.apply({ kind: "scannedLot", lot });
-			else if (isCodeEntered) await this.submit("enter");
-			else if (!scan) await this.enterByHand(run);
-			else if (onScan) onScan(scan.resolution);
-			else {
-				const raw: RawRead = { text: scan.text, source: "scanner" };
-				await this.apply({
-					kind: "read",
-					raw,
-					resolution: scan.resolution,
-					followsTakeBack: followsTakeBack || unfinished.length > 0,
-				});
-			}
-		});
+		await this.run(async () => void (wasScan = await this.keys.endRun(run, onScan)));
 		return wasScan;
 	}
 
@@ -168,15 +137,12 @@ export class CaptureFlow {
 	}
 
 	pressKeypad(keys: readonly Key[]): Promise<void> {
-		return this.run(() => this.typeKeypad(keys));
+		return this.run(() => this.keys.typeKeypad(keys));
 	}
 
 	/** For a scan that no Enter or Tab followed. */
 	abandonRun(keys: readonly Key[]): Promise<void> {
-		return this.run(async () => {
-			await this.takeBack(keys);
-			await this.refuseUnfinished(keys);
-		});
+		return this.run(() => this.keys.abandonRun(keys));
 	}
 
 	saveLine(): Promise<void> {
@@ -198,38 +164,6 @@ export class CaptureFlow {
 			const item = entry.kind === "unapplied" ? await this.itemOfLine(entry.seq) : null;
 			await this.apply({ kind: "putBack", id, resolution, item });
 		});
-	}
-
-	/** False when none of the keys had reached the card. */
-	private async takeBack(keys: readonly Key[]): Promise<boolean> {
-		this.inputs.takeBack(keys);
-		const causes = keys.flatMap((key) => cardCauseOf(key) ?? []);
-		if (causes.length > 0) await this.apply({ kind: "takeBack", causes });
-		return causes.length > 0;
-	}
-
-	private async typeKeypad(keys: readonly Key[]): Promise<void> {
-		for (const key of keys) {
-			await this.apply({ kind: "keypadKey", key });
-			await this.lookups.checkQuantity(this.textIn("qty"));
-		}
-	}
-
-	private refuseUnfinished(keys: readonly Key[]): Promise<void> {
-		const [text, why] = [textOf(keys), "The scanner sent no Enter or Tab after the code"];
-		const resolution: Resolution = { kind: "refused", code: text, why };
-		return this.apply({
-			kind: "read",
-			raw: { text, source: "scanner" },
-			resolution,
-			followsTakeBack: true,
-		});
-	}
-
-	private async enterByHand({ name, mayBeNoKey }: KeyRun): Promise<void> {
-		const endsNumber = name === null && this.state.typing.isKeypad;
-		const target = endsNumber ? padTarget(this.state, this.ports.rules().type) : name;
-		if (isCardInput(target) && !mayBeNoKey) await this.enterIn(target);
 	}
 
 	private enterIn(name: CardInput): Promise<void> {

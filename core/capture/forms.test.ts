@@ -168,7 +168,7 @@ describe("an unlisted case code", () => {
 		await rig.save();
 		expect([rig.lines(), asked(rig)]).toEqual([
 			[],
-			"This seems to be a case of Crackers. How many pieces in all?",
+			"This seems to be a case of Crackers. Type the number of pieces.",
 		]);
 		await rig.pad("24");
 		await rig.scan(`(02)${CASE}(37)5`);

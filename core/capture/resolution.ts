@@ -4,6 +4,7 @@ import type { ScaleLabel } from "@/core/codes/scaleLabel";
 import type { Match } from "./match";
 
 export const INVALID_CODE = "Invalid code, scan again";
+export const NOT_IN_CATALOGUE = "Item not in catalogue";
 
 /** Why a read's item is only offered. */
 export interface Likely extends Pick<LikelyForm, "name" | "reason" | "isCase"> {

@@ -2,7 +2,7 @@ import { ungrouped } from "@/core/codes/printedNumber";
 import { withPlainDigits } from "@/core/digits";
 
 const LONG_NUMBER = /^\d{8,}$/;
-const MAY_BE_RESPELLED = /^\d+[^!-,.-~]|[\u0660-\uff19]/;
+const MAY_BE_RESPELLED = /^\d+[\s\u2010-\u2013-]|[\u0660-\uff19]/;
 
 /** A code as a scanner would send it: in plain digits, and a long number without spaces or hyphens. */
 export function plainSpelling(code: string): string {

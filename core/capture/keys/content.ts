@@ -55,18 +55,18 @@ function isComingDate({ text, name, now }: Tail): boolean {
 /** A long catalogue code, or GS1 data. */
 function weighTelling(tail: Tail): Weight | null {
 	const { resolution, name, speed, lead } = tail;
-	const isSure = namesCatalogueItem(resolution) && !resolution.likely;
-	const namesItem = resolution.kind === "item" && !resolution.likely;
-	if (lead === "even" && (!namesItem || name === "code")) return null;
+	const isDetails = resolution.kind === "details";
+	const isLikely = resolution.kind === "item" && resolution.likely !== undefined;
+	if (lead === "even" && (isDetails || isLikely || name === "code")) return null;
+	const isDate = isComingDate(tail);
 	// Whoever types a code into a search or the code field means it for that.
-	if (speed === "person" && (name === "search" || name === "reference" || name === "code"))
-		return null;
-	if (speed === "person" && isComingDate(tail)) return null;
+	const takesCodes = name === "search" || name === "reference" || name === "code";
+	if (speed === "person" && (takesCodes || isDate)) return null;
+	const looksTyped = isDate || (isLikely && name !== null) || (isDetails && name === "note");
 	return {
-		cost: isSure || resolution.kind === "details" ? COSTS.code : COSTS.lessTelling,
-		mayBeTyped:
-			speed !== "scanner" &&
-			(isComingDate(tail) || (!namesItem && name !== null && resolution.kind === "item")),
+		cost:
+			isDetails || (namesCatalogueItem(resolution) && !isLikely) ? COSTS.code : COSTS.lessTelling,
+		mayBeTyped: looksTyped && speed !== "scanner",
 	};
 }
 

@@ -24,7 +24,7 @@ const COST_WITHIN: Record<GapKind, number> = { even: 0, hiccup: 3, pause: 3, lon
 const COST_BEFORE: Record<GapKind, number> = { even: 13, hiccup: 6, pause: 0, longPause: 0 };
 const UNUSUAL_SPELLING = 2;
 const PREFIX_BONUS = 7;
-/** With no gap before it, a code is looked for only among so many last keys. */
+/** With no gap before it, or typed by hand, a code is looked for only among so many last keys. */
 const MAX_UNMARKED_LENGTH = 64;
 const MAX_READINGS = 3;
 
@@ -99,11 +99,12 @@ export async function judgeRun(run: KeyRun, context: JudgeContext): Promise<Read
 	let least = Infinity;
 	for (const { start, lead, isPrefixed, cost: timing } of startsOf(run, scannerPrefix)) {
 		if (timing >= least + MARGIN) break;
+		const speed = speedFrom(run, start);
+		if (speed === "person" && keys.length - start > MAX_UNMARKED_LENGTH) continue;
 		const text = textOf(keys.slice(start));
 		const resolution = await resolve(text);
 		const name = keys[start].edit?.name ?? null;
 		const mayBeKeypad = hasKeypad && isKeypadNumber(keys.slice(stretchStart(keys, start)));
-		const speed = speedFrom(run, start);
 		const weight = weighContent({
 			text,
 			resolution,

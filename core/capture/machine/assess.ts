@@ -7,10 +7,12 @@ import {
 	type ItemResolution,
 	type Likely,
 	lineCodeOf,
+	NOT_IN_CATALOGUE,
 } from "@/core/capture/resolution";
 import type { Unit } from "@/core/catalogue/item";
 import type { ScaleLabel } from "@/core/codes/scaleLabel";
 import { divideRounded, ONE, type Thousandths } from "@/core/decimal";
+import { truncate } from "@/core/format";
 import type { PendingLines } from "./pendingLines";
 
 /** Why saving a read would be a guess, and what the operator can do about it. */
@@ -91,16 +93,16 @@ function itemHold(
 		return { why: `${matches.length} items share this code`, needs: "choice" };
 	if (type.allowUnknown && lines.countsAsUnknown(code)) return null;
 	return {
-		why: "Item not in catalogue",
+		why: NOT_IN_CATALOGUE,
 		needs: type.allowUnknown ? "numberOrSaveLine" : "anotherRead",
 	};
 }
 
 function offerHold({ reason, isCase }: Likely, { item }: Match, asksPieces: boolean): HoldReason {
-	const name = item.description || item.code;
+	const name = truncate(item.description || item.code, 30);
 	return asksPieces
 		? {
-				why: `This seems to be a case of ${name}. How many ${item.unit === "kg" ? "kg" : "pieces"} in all?`,
+				why: `This seems to be a case of ${name}. Type the ${item.unit === "kg" ? "weight" : "number of pieces"}`,
 				needs: "quantity",
 			}
 		: { why: `Is this ${isCase ? "a case of " : ""}${name}? ${reason}`, needs: "yes" };

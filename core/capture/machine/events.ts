@@ -26,7 +26,8 @@ export interface ReadEvent {
 	resolution: Resolution;
 	/** Set when the read is the typed code: the key that submitted it. */
 	submittedBy?: "enter" | "saveLine";
-	followsTakeBack?: boolean;
+	/** What the same keys have just caused stays on screen. */
+	keepsMessages?: boolean;
 }
 
 /** One way to split a run of keys. */

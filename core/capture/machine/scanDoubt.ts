@@ -27,7 +27,7 @@ function describeScan({ resolution }: Scan): string {
 	const code = truncate(resolution.code, 40);
 	if (resolution.kind === "refused") return `${code}, which is invalid`;
 	const name = resolution.kind === "item" && resolution.matches[0]?.item.description;
-	return name ? `${truncate(name, 40)} (${code})` : code;
+	return name ? truncate(name, 40) : code;
 }
 
 /** None of the readings is applied. The card is cleared, so that what is typed next lands on no wrong item. */

@@ -96,7 +96,7 @@ function handle(turn: Turn, event: CaptureEvent): void {
 /** The whole of capture's rules. It reads the session, and changes nothing itself. */
 export function step(state: CaptureState, event: CaptureEvent, session: SessionContext): Outcome {
 	const turn = new Turn(state, session);
-	const isQuiet = QUIET.has(event.kind) || (event.kind === "read" && event.followsTakeBack);
+	const isQuiet = QUIET.has(event.kind) || (event.kind === "read" && event.keepsMessages);
 	if (!isQuiet) turn.problem = turn.remark = null;
 	const goesBack = ALL_OR_NOTHING.has(event.kind) || (event.kind === "answer" && state.doubt);
 	if (session.failure && goesBack) turn.reportProblem(session.failure);

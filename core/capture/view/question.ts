@@ -12,6 +12,7 @@ import {
 	type WaitingRead,
 } from "@/core/capture/machine/state";
 import { nameOnCard } from "@/core/capture/machine/turn";
+import { truncate } from "@/core/format";
 
 export interface Choice {
 	label: string;
@@ -67,12 +68,9 @@ function aboutHolds({ holds, read }: WaitingRead, type: CaptureType): Question {
 	if (asksOwner) return { text, wayOut: null, choices: aheadChoices("Yes", "No") };
 	if (first.needs === "yes")
 		return { text, wayOut: null, choices: [offerChoice("Yes", true), offerChoice("No", false)] };
-	const isCase = read.match && read.resolution.likely?.isCase;
-	return {
-		text,
-		wayOut: wayOut(first, type),
-		choices: isCase ? [offerChoice("It is not", false)] : [],
-	};
+	const isCase = first.needs === "quantity" && read.resolution.likely?.isCase;
+	if (isCase) return { text, wayOut: null, choices: [offerChoice("Not this item", false)] };
+	return { text, wayOut: wayOut(first, type), choices: [] };
 }
 
 function aboutScan({ entryId, owner, readings }: ScanDoubt): Question {
@@ -81,7 +79,11 @@ function aboutScan({ entryId, owner, readings }: ScanDoubt): Question {
 		detail: `and ${scanWords}`,
 		answer: { kind: "reading", entryId, choice },
 	}));
-	return { text: `Typing for ${owner}, or a scan? Choose one.`, wayOut: null, choices };
+	return {
+		text: `Was it typed for ${truncate(owner, 30)}, or scanned? Choose one.`,
+		wayOut: null,
+		choices,
+	};
 }
 
 function aboutDoubt(

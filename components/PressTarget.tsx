@@ -8,6 +8,7 @@ import {
 	type ViewStyle,
 } from "react-native";
 import { attempt } from "@/hooks/attempt";
+import { keyRouter } from "@/hooks/keyRouting";
 import { tapHaptic } from "@/stores/preferences";
 import { isStrayTap, noteTap } from "./doubleTap";
 import { NO_TAB_STOP } from "./tabStops";
@@ -34,6 +35,7 @@ export function PressTarget({ onPress, style, ...rest }: PressTargetProps): Reac
 				if (isStrayTap(event, view.current)) return;
 				noteTap(event, view.current);
 				tapHaptic();
+				keyRouter.beforePress();
 				void attempt(onPress);
 			}}
 			style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

@@ -5,6 +5,8 @@ const PLAIN_MARKS: Record<string, string> = { "٫": ".", "٬": "'", "．": ".", 
 const OTHER_MARKS = new RegExp(`[${Object.keys(PLAIN_MARKS).join("")}]`, "g");
 
 export function withPlainDigits(text: string): string {
+	// Nearly every read is a plain number, and a conversion is quicker than a pattern where there is no JIT.
+	if (+text >= 0) return text;
 	return text.replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
 }
 

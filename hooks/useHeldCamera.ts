@@ -63,6 +63,7 @@ export function useHeldCamera({ flow, view }: SessionScreen): HeldCamera {
 
 	function press(): void {
 		tapHaptic();
+		keyRouter.beforePress();
 		setWasTooShort(false);
 		if (status !== "granted") return void ask();
 		const thisPress = { readyAt: Infinity };

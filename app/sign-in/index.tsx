@@ -59,6 +59,7 @@ export default function SignInScreen(): ReactElement {
 					inputMode="email"
 					autoComplete="email"
 					enterKeyHint="next"
+					submitBehavior="submit"
 					value={email}
 					onChangeText={setEmail}
 					onSubmitEditing={({ nativeEvent }) => endEmail(nativeEvent.text)}

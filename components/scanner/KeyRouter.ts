@@ -70,6 +70,15 @@ export class KeyRouter {
 		this.hiddenInput.focus();
 	}
 
+	/** After the app or its keyboard has been away. A sign-in form keeps the focus, for a password manager. */
+	reclaimFocus(): void {
+		if (this.focused !== "other") this.focusScanner();
+	}
+
+	beforePress(): void {
+		this.stream.passOnKeypad();
+	}
+
 	expectTap(): void {
 		this.cancelReturn();
 		this.tapUntil = Date.now() + FOCUS_MOVE_MS;
@@ -80,8 +89,9 @@ export class KeyRouter {
 		this.isFocusRequested = false;
 		this.tapUntil = 0;
 		this.isKeyDown = false;
-		this.setFocused(input);
 		this.reportTab();
+		if (fieldOf(input)) this.beforePress();
+		this.setFocused(input);
 		if (input === "spare") this.returnFocusAtPause();
 	}
 

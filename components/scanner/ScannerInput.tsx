@@ -8,13 +8,13 @@ import { HiddenInput } from "./HiddenInput";
 
 /** Where a scanner's keys go while no field is tapped. */
 export function ScannerInput(): ReactElement {
-	useEffect(() => onForegroundChange((isActive) => isActive && keyRouter.focusScanner()), []);
+	useEffect(() => onForegroundChange((isActive) => isActive && keyRouter.reclaimFocus()), []);
 	const hasKeyboard = useSoftKeyboard();
 	useEffect(() => {
 		if (!hasKeyboard) return;
 		keyRouter.keyboardOpened();
 		// Android's Back hides the keyboard, but leaves the focus in its field.
-		return () => keyRouter.focusScanner();
+		return () => keyRouter.reclaimFocus();
 	}, [hasKeyboard]);
 
 	// A phone's Tab can't be held back. It leads to the spare input, which loses none of the next scan's keys.

@@ -5,11 +5,19 @@ import {
 	MAX_READ_LENGTH,
 	type RawRead,
 	type ScannerAffixes,
+	type Source,
 } from "@/core/codes/rawRead";
 import { messageOf } from "@/core/errors";
 import { formatCount } from "@/core/format";
 import type { LookUp } from "./match";
-import { INVALID_CODE, isPlainText, namesCatalogueItem, type Resolution } from "./resolution";
+import {
+	INVALID_CODE,
+	isPlainText,
+	type ItemResolution,
+	namesCatalogueItem,
+	type Refusal,
+	type Resolution,
+} from "./resolution";
 import { resolveText } from "./resolveText";
 
 export interface ReadingRules extends ScannerAffixes {
@@ -33,7 +41,30 @@ function rankOf(resolution: Resolution): number {
 	return resolution.kind === "refused" ? 0 : 2;
 }
 
-async function resolveInAnyLayout(raw: RawRead, ports: ReadingPorts): Promise<Resolution> {
+type Retry = (layout: LayoutName) => Promise<Resolution>;
+
+/** The scanner may have been set right meanwhile, and a person types what they see. */
+function prefersScanned(scanned: Resolution, received: Resolution, source: Source): boolean {
+	const lead = rankOf(scanned) - rankOf(received);
+	const isMisread =
+		scanned.kind === "refused" && isPlainText(received) && /^\d+$/.test(scanned.code);
+	return lead > 0 || (source === "scanner" && (lead === 0 || isMisread));
+}
+
+async function offerByLayout(
+	otherwise: ItemResolution | Refusal,
+	retry: Retry,
+): Promise<Resolution> {
+	for (const name of LAYOUT_NAMES) {
+		const scanned = await retry(name);
+		if (namesCatalogueItem(scanned) && !scanned.likely)
+			return { ...scanned, likely: { name, reason: LAYOUT_REASON, isLayout: true, otherwise } };
+	}
+	return otherwise;
+}
+
+/** The one way from a camera, scanner or typed read to its item. A damaged catalogue refuses the read. */
+export async function resolveRead(raw: RawRead, ports: ReadingPorts): Promise<Resolution> {
 	if (raw.text.length > MAX_READ_LENGTH) {
 		const why = `${INVALID_CODE}: it has more than ${formatCount(MAX_READ_LENGTH)} characters`;
 		return { kind: "refused", code: raw.text, why };
@@ -41,42 +72,21 @@ async function resolveInAnyLayout(raw: RawRead, ports: ReadingPorts): Promise<Re
 	const rules = ports.rules();
 	const context = { lookUp: ports.lookUp, weightRules: rules.weightRules, now: ports.clock() };
 	const read = cleanRead(raw, rules);
-	const received = await resolveText(read, context);
-	if (raw.source === "camera") return received;
-
-	async function through(layout: LayoutName): Promise<Resolution> {
-		const text = asScanned(read.text, layout);
-		return text === read.text
-			? received
-			: resolveText(cleanRead({ ...read, text }, rules), context);
+	try {
+		const received = await resolveText(read, context);
+		if (raw.source === "camera") return received;
+		const retry: Retry = async (layout) => {
+			const text = asScanned(read.text, layout);
+			return text === read.text
+				? received
+				: resolveText(cleanRead({ ...read, text }, rules), context);
+		};
+		const agreed = ports.layout();
+		const scanned = agreed && (await retry(agreed));
+		if (scanned && prefersScanned(scanned, received, raw.source)) return scanned;
+		const isCode = received.kind === "details" || rankOf(received) > 1;
+		return isCode ? received : await offerByLayout(received, retry);
+	} catch (error) {
+		return { kind: "refused", code: raw.text, why: messageOf(error) };
 	}
-	const agreed = ports.layout();
-	if (agreed) {
-		// The scanner may have been set right meanwhile, and a person types what they see.
-		const scanned = await through(agreed);
-		const lead = rankOf(scanned) - rankOf(received);
-		const isMisread =
-			scanned.kind === "refused" && isPlainText(received) && /^\d+$/.test(scanned.code);
-		const isScanned = raw.source === "scanner" && (lead === 0 || isMisread);
-		if (lead > 0 || isScanned) return scanned;
-	}
-	if (received.kind === "details" || rankOf(received) > 1) return received;
-	for (const name of LAYOUT_NAMES) {
-		const scanned = await through(name);
-		if (rankOf(scanned) === 3 && scanned.kind === "item")
-			return {
-				...scanned,
-				likely: { name, reason: LAYOUT_REASON, isLayout: true, otherwise: received },
-			};
-	}
-	return received;
-}
-
-/** The one way from a camera, scanner or typed read to its item. A damaged catalogue refuses the read. */
-export function resolveRead(raw: RawRead, ports: ReadingPorts): Promise<Resolution> {
-	return resolveInAnyLayout(raw, ports).catch((error) => ({
-		kind: "refused",
-		code: raw.text,
-		why: messageOf(error),
-	}));
 }

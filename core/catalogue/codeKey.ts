@@ -6,7 +6,8 @@ const MAY_BE_RESPELLED = /^\d+[\s\u2010-\u2013-]|[\u0660-\uff19]/;
 
 /** A code as a scanner would send it: in plain digits, and a long number without spaces or hyphens. */
 export function plainSpelling(code: string): string {
-	return MAY_BE_RESPELLED.test(code) ? ungrouped(withPlainDigits(code)) : code;
+	// Most codes are numbers, and a conversion is quicker than a pattern where there is no JIT.
+	return !(+code >= 0) && MAY_BE_RESPELLED.test(code) ? ungrouped(withPlainDigits(code)) : code;
 }
 
 /**

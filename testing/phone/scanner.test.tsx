@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import {
+	launchApp,
 	openCapture,
 	press,
 	scannerIsReady,
@@ -81,4 +82,32 @@ test("coming back to the app leaves no keyboard over the pad", async () => {
 	await scannerIsReady();
 	typeKeys(`${PASTA}\n`);
 	await sees("1 line");
+});
+
+test("a press does not overtake a keypad's last digits", async () => {
+	await signIn();
+	await openCapture();
+	typeKeys(`${PASTA}\n`);
+	await sees("1 line");
+	typeKeys("12", 200);
+	fireEvent.press(screen.getByTestId("save-line"));
+	await sees("Next item");
+	typeKeys(PENNE[0], 2000);
+	typeKeys(`${PENNE.slice(1)}\n`);
+	await sees("2 lines");
+	expect(await sendRows("qty")).toEqual(["12.000", "1.000"]);
+});
+
+test("the sign-in form keeps the focus from field to field, and over a visit to a password manager", async () => {
+	launchApp();
+	await scannerIsReady();
+	tapInput("email");
+	typeKeys("demo@example.com\n", 200);
+	await until(() => expect(focusedId()).toBe("password"));
+	setAppState("inactive");
+	setAppState("active");
+	await new Promise((resolve) => setTimeout(resolve, 100));
+	typeKeys("demo", 200);
+	await press("sign-in");
+	await sees("Demo Grocer");
 });

@@ -149,6 +149,12 @@ function isHidden(node) {
 	return node !== null && (node.props["aria-hidden"] === true || isHidden(node.parent));
 }
 
+function pressEnter() {
+	const input = focused;
+	input?.emit("onSubmitEditing");
+	if (input && input.props.submitBehavior !== "submit") moveFocus(null);
+}
+
 /** iOS goes to the next input. On Android, any view that is `accessible` is a stop too. */
 function pressTab() {
 	const stops = screen.UNSAFE_root.findAll(
@@ -169,7 +175,7 @@ export function typeKeys(keys: string, gapMs = 5) {
 		for (const key of keys) {
 			eventTime += gapMs;
 			if (isOnButton) continue;
-			if (key === "\n") focused?.emit("onSubmitEditing");
+			if (key === "\n") pressEnter();
 			else if (key === "\t") pressTab();
 			else focused?.press(key);
 		}

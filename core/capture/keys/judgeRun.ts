@@ -21,7 +21,7 @@ import {
  */
 const MARGIN = 4;
 const COST_WITHIN: Record<GapKind, number> = { even: 0, hiccup: 3, pause: 3, longPause: 7 };
-const COST_BEFORE: Record<GapKind, number> = { even: 13, hiccup: 6, pause: 0, longPause: 0 };
+const COST_BEFORE: Record<GapKind, number> = { even: 13, hiccup: 7, pause: 0, longPause: 0 };
 const UNUSUAL_SPELLING = 2;
 const PREFIX_BONUS = 7;
 /** With no gap before it, or typed by hand, a code is looked for only among so many last keys. */

@@ -56,13 +56,18 @@ export class KeyStream {
 
 	/** What was typed stays with the old listener. A scan that is under way goes on to the new one. */
 	handOver(listener: KeyListener): void {
-		this.passOn(sortLooseKeys(this.keys).keypad);
+		this.passOnKeypad();
 		this.keys = this.keys.filter(({ edit, wasPassedOn }) => !edit && !wasPassedOn);
 		this.listener = listener;
 	}
 
-	private atPause(): void {
+	/** A press must not overtake the digits that were typed before it. */
+	passOnKeypad(): void {
 		this.passOn(sortLooseKeys(this.keys).keypad);
+	}
+
+	private atPause(): void {
+		this.passOnKeypad();
 		this.after(UNFINISHED_AFTER_MS - PAUSE_MS, () => {
 			this.reportUnfinished();
 			this.after(FORGET_AFTER_MS - UNFINISHED_AFTER_MS, () => (this.keys = []));

@@ -168,6 +168,16 @@ describe("when the gaps can't tell two splits apart", () => {
 		expect(rig.outcome()).toEqual([`${PASSATA} 1 2028-01-21`]);
 	});
 
+	test("so is a misread with a hiccup just where an item's code starts", async () => {
+		const rig = await play("qty", [["5", 0], scan("036000291452", 100)], {
+			items: [...items, wireItem("036000291452")],
+		});
+		expect([rig.lines(), rig.choices()[1]]).toEqual([
+			[`#1 ${PASSATA} 1`],
+			"Nothing typed and a scan of 5036000291452, which is invalid",
+		]);
+	});
+
 	test("so is a typed note that looks like a lot label", async () => {
 		const rig = await play("note", [typed("(10) dented\n")]);
 		await rig.choose("Note (10) dented");

@@ -41,7 +41,7 @@ export function QuestionBlock({
 						<AppText
 							size={choice.detail ? "title" : "input"}
 							numberOfLines={2}
-							isUnderlined={!choice.detail}
+							isUnderlined={choice.answer.kind !== "item"}
 						>
 							{choice.label}
 						</AppText>

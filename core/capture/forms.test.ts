@@ -53,6 +53,7 @@ test.each([
 test.each([
 	["a wrong check digit before an add-on", "09788417751813", "978841775181300001"],
 	["a wrong ISBN-10", "9788074477768", "8074477763"],
+	["a book whose ISBN-10 ends in an EAN-8", "20004095", "9780020004097"],
 	["a book that has no ISBN-10", "8074477762", "9798074477767"],
 	["another grouping of a shop's own code", "1234-5679", "123-45679"],
 	["a short code with a hyphen", "123456", "123-456"],

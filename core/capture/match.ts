@@ -46,10 +46,10 @@ export async function ungroupedMatches(lookUp: LookUp, digits: string): Promise<
 	return matchesAmong(await lookUp(digits), (code) => code === digits);
 }
 
-/** What else a GTIN-14 is written as. A spreadsheet takes an ISBN's leading zero off. */
+/** What else a GTIN-14 is written as. An ISBN may have lost one zero; without two, it could be an EAN-8. */
 function otherCodesOf(gtin: string): string[] {
 	const isbn = isbn10OfGtin(gtin)?.toLowerCase();
-	return isbn ? [isbn, isbn.replace(/^0+/, "")] : upcEFormsOf(gtin);
+	return isbn ? [isbn, isbn.replace(/^0/, "")] : upcEFormsOf(gtin);
 }
 
 /** The items that hold one of these numbers with any count of leading zeros, or as UPC-E or ISBN-10. */

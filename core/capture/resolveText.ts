@@ -30,7 +30,7 @@ export interface TextContext {
 
 type Unmatched = ItemResolution | Refusal;
 
-/** One PZN in five also passes as an EAN-8 or a UPC-E, so in a grocer's catalogue it proves nothing. */
+/** Some PZNs also pass as an EAN-8 or a UPC-E, and in a grocer's catalogue those prove nothing. */
 const ALSO_A_BARCODE: Omit<Likely, "otherwise"> = {
 	name: "pharmacyNumber",
 	reason: "This pharmacy number is also the digits of a barcode",

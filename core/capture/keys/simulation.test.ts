@@ -1,3 +1,4 @@
+import { digits } from "@/bench/keys/episodes";
 import { keySimulation } from "@/bench/keys/simulation";
 import { withCheckDigit } from "@/core/codes/gtin";
 import { wireItem } from "@/testing/catalogueServer";
@@ -6,13 +7,12 @@ import { seededRandom } from "@/testing/products";
 jest.useFakeTimers({ now: Date.parse("2027-01-06T10:00:00Z") });
 
 const random = seededRandom(7);
-const digits = (count) => Array.from({ length: count }, () => random(10)).join("");
 // As among real products, a quarter are UPC-As with a 0 before them, and a few are EAN-8s.
 const bodies = [
-	() => `0${digits(11)}`,
-	() => `3${digits(11)}`,
-	() => `8${digits(11)}`,
-	() => `4${digits(random(5) === 0 ? 6 : 11)}`,
+	() => `0${digits(random, 11)}`,
+	() => `3${digits(random, 11)}`,
+	() => `8${digits(random, 11)}`,
+	() => `4${digits(random, random(5) === 0 ? 6 : 11)}`,
 ];
 const products = Array.from({ length: 2000 }, (_, at) =>
 	wireItem(withCheckDigit(bodies[at % 4]()), { altCodes: at % 5 === 0 ? [`SKU-${at}`] : [] }),

@@ -2,17 +2,28 @@ const { defineConfig } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 
 const PLATFORM = ["react", "react-*", "expo", "expo-*", "@expo/*", "@react-native*/*", "zustand"];
-const LAYERS = ["app", "components", "hooks", "stores", "core", "api", "device", "stand-in"];
+const LAYERS = [
+	"app",
+	"components",
+	"hooks",
+	"stores",
+	"core",
+	"api",
+	"device",
+	"contract",
+	"stand-in",
+];
 
 /** Lets the files of `layer` import only from `allowed`, and none of the `banned` packages. */
 function layerRule(layer, allowed, banned = []) {
-	const others = LAYERS.filter((other) => other !== layer && !allowed.includes(other));
+	const open = [...new Set([layer, ...allowed, ...(layer === "app" ? [] : ["contract"])])];
+	const others = LAYERS.filter((other) => !open.includes(other));
 	const patterns = [
 		{
 			group: others.map((other) => `@/${other}/*`),
 			// Screens hold no rules, but they pass the rules' values along.
 			allowTypeImports: layer === "app",
-			message: `${layer}/ may import only from: ${[layer, ...allowed].join(", ")}.`,
+			message: `${layer}/ may import only from: ${open.join(", ")}.`,
 		},
 		{ group: ["../*"], message: "Use @/ for anything outside this folder." },
 		...(banned.length > 0 ? [{ group: banned, message: `${layer}/ stays free of these.` }] : []),
@@ -40,6 +51,7 @@ module.exports = defineConfig([
 	layerRule("hooks", ["components", "stores", "core", "device"]),
 	layerRule("stores", ["core", "api", "device"]),
 	layerRule("core", [], [...PLATFORM, "axios", "node:*"]),
+	layerRule("contract", [], [...PLATFORM, "axios", "node:*"]),
 	layerRule("api", ["core"], PLATFORM),
 	layerRule("device", ["core"]),
 	layerRule("stand-in", ["api", "core"], PLATFORM),

@@ -28,7 +28,7 @@ module.exports = {
 			displayName: "node",
 			testEnvironment: "node",
 
-			testMatch: ["<rootDir>/{api,core,device,plugins,stand-in}/**/*.test.ts"],
+			testMatch: ["<rootDir>/{api,contract,core,device,plugins,stand-in}/**/*.test.ts"],
 		},
 		phone("ios"),
 		phone("android"),

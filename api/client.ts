@@ -1,25 +1,25 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import type { ZodType } from "zod";
-import { RefusedError, UnreachableError } from "@/core/errors";
-import type { ExportedSession } from "@/core/sessions/session";
 import {
 	type AppInfo,
 	appInfoSchema,
-	CHECKSUM_HEADER,
-	COMPANY_HEADER,
-	CSV_CONTENT_TYPE,
 	type DeviceQr,
-	type ExportMeta,
-	exportMetaSchema,
 	type Grant,
 	grantSchema,
 	type Login,
-	PATHS,
-	refusalSchema,
+} from "@/contract/accounts";
+import { CSV_CONTENT_TYPE } from "@/contract/csv";
+import {
+	CHECKSUM_HEADER,
+	type ExportMeta,
+	exportMetaSchema,
 	SESSION_HEADERS,
-	type Settings,
-	settingsSchema,
-} from "./contract";
+} from "@/contract/exports";
+import { COMPANY_HEADER, PATHS } from "@/contract/paths";
+import { refusalSchema, RefusedError } from "@/contract/refusal";
+import { type Settings, settingsSchema } from "@/contract/settings";
+import { UnreachableError } from "@/core/errors";
+import type { ExportedSession } from "@/core/sessions/session";
 
 const TIMEOUT_MS = 15_000;
 const PAGE_TIMEOUT_MS = 30_000;

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { CaptureType } from "@/core/account/settings";
+import type { CaptureType } from "@/contract/settings";
 import { formatPrice } from "@/core/capture/fields/price";
 import { formatNumber, formatQuantity } from "@/core/capture/fields/quantity";
 import type { Item } from "@/core/catalogue/item";

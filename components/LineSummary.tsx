@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { CaptureType } from "@/core/account/settings";
+import type { CaptureType } from "@/contract/settings";
 import { takesPrice } from "@/core/capture/captureTypes";
 import { lineText } from "@/core/capture/view/lineText";
 import type { Line } from "@/core/sessions/line";

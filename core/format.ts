@@ -1,22 +1,9 @@
 import { format } from "date-fns/format";
 
-export function formatCount(value: number | string): string {
-	const digits = String(value);
-	return digits.length <= 3 ? digits : digits.replace(/\B(?=(\d{3})+$)/g, ",");
-}
-
-export function pluralise(count: number, noun: string): string {
-	return `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;
-}
-
 export function formatDay(time: number | Date): string {
 	return format(time, "d MMM yyyy");
 }
 
 export function formatMoment(time: number): string {
 	return format(time, "d MMM yyyy, HH:mm");
-}
-
-export function truncate(text: string, length: number): string {
-	return text.length > length ? `${text.slice(0, length - 1)}…` : text;
 }

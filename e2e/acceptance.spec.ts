@@ -1,4 +1,4 @@
-import { CAPTURE_TYPE_IDS } from "@/core/account/settings";
+import { CAPTURE_TYPE_IDS } from "@/contract/settings";
 import { rowsOf } from "@/testing/standIn";
 import { expect, OIL, PASTA, PENNE, test } from "./support/fixtures";
 

@@ -1,4 +1,4 @@
-import { CAPTURE_TYPE_IDS } from "@/core/account/settings";
+import { CAPTURE_TYPE_IDS } from "@/contract/settings";
 import { expect, OIL, PASTA, test } from "./support/fixtures";
 
 test.use({ hasTouch: true, viewport: { width: 360, height: 640 } });

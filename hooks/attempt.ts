@@ -1,5 +1,5 @@
 import Toast from "react-native-toast-message";
-import { messageOf } from "@/core/errors";
+import { messageOf } from "@/contract/wording";
 
 export function showRemark(text: string): void {
 	Toast.show({ type: "info", text1: text, visibilityTime: 2500 });

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
+import { messageOf } from "@/contract/wording";
 import type { Item } from "@/core/catalogue/item";
-import { messageOf } from "@/core/errors";
 import { catalogue, useCatalogue } from "@/stores/catalogue";
 import { findItems } from "@/stores/reading";
 

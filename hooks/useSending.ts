@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { pluralise } from "@/core/format";
+import { pluralise } from "@/contract/wording";
 import { sendWarnings } from "@/core/sessions/sendWarnings";
 import type { Capture } from "@/stores/capture";
 import { sendSession } from "@/stores/exports";

@@ -1,8 +1,8 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
+import { truncate } from "@/contract/wording";
 import { runOf } from "@/core/capture/keys/key";
 import { namesCatalogueItem, type Resolution } from "@/core/capture/resolution";
-import { truncate } from "@/core/format";
 import { findLines } from "@/core/sessions/findLines";
 import type { Line } from "@/core/sessions/line";
 import type { ListEntry } from "@/core/sessions/listEntry";

@@ -1,5 +1,5 @@
 import { useCallback, useState } from "react";
-import { messageOf } from "@/core/errors";
+import { messageOf } from "@/contract/wording";
 
 interface Task {
 	run(job: () => Promise<void>): Promise<void>;

@@ -9,6 +9,7 @@ const SOURCE_FOLDERS = [
 	"app",
 	"assets",
 	"components",
+	"contract",
 	"core",
 	"device",
 	"hooks",

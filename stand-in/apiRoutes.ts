@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import express, { type Request, Router } from "express";
 import { z } from "zod";
-import { CHECKSUM_HEADER, COMPANY_HEADER, PATHS } from "@/api/contract";
-import { RefusedError } from "@/core/errors";
+import { CHECKSUM_HEADER } from "@/contract/exports";
+import { COMPANY_HEADER, PATHS } from "@/contract/paths";
+import { RefusedError } from "@/contract/refusal";
 import type { Backend } from "./backend";
 
 const MAX_EXPORT_SIZE = "64mb";

@@ -1,7 +1,7 @@
 import express, { type Response, Router } from "express";
-import { deviceQrSchema, loginSchema, PATHS, refreshTokenSchema } from "@/api/contract";
-import { hasLicence } from "@/core/account/licence";
-import { RefusedError } from "@/core/errors";
+import { deviceQrSchema, hasLicence, loginSchema, refreshTokenSchema } from "@/contract/accounts";
+import { PATHS } from "@/contract/paths";
+import { RefusedError } from "@/contract/refusal";
 import type { Backend } from "./backend";
 import { DEMO_ACCOUNT } from "./demo/companies";
 

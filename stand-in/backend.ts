@@ -1,7 +1,10 @@
 import { createHash } from "node:crypto";
 import { hashSync } from "bcryptjs";
-import type { AppInfo, DeviceQr, ExportMeta, Grant, Settings, WireItem } from "@/api/contract";
-import { RefusedError } from "@/core/errors";
+import type { AppInfo, DeviceQr, Grant } from "@/contract/accounts";
+import type { WireItem } from "@/contract/catalogue";
+import type { ExportMeta } from "@/contract/exports";
+import { RefusedError } from "@/contract/refusal";
+import type { Settings } from "@/contract/settings";
 import { version as appVersion } from "@/package.json";
 import { CatalogueHistory } from "./catalogueHistory";
 import type { Faults, SettingsChange } from "./controlSchemas";

@@ -1,5 +1,5 @@
-import type { CataloguePage, WireItem } from "@/api/contract";
-import { MAX_PAGE_ITEMS } from "@/core/catalogue/limits";
+import type { CataloguePage, WireItem } from "@/contract/catalogue";
+import { MAX_PAGE_ITEMS } from "@/contract/limits";
 
 /** A catalogue that can answer "what changed since this version". */
 export class CatalogueHistory {

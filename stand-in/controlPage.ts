@@ -1,8 +1,8 @@
 import { toSVG } from "bwip-js/node";
 import escape from "escape-html";
-import { hasLicence } from "@/core/account/licence";
-import { CAPTURE_TYPE_NAMES } from "@/core/capture/captureTypes";
-import { formatDecimal } from "@/core/decimal";
+import { hasLicence } from "@/contract/accounts";
+import { formatDecimal } from "@/contract/decimal";
+import { CAPTURE_TYPE_NAMES } from "@/contract/settings";
 import { version as appVersion } from "@/package.json";
 import type { Backend } from "./backend";
 import { EXPORT_FAULTS, type Faults } from "./controlSchemas";

@@ -1,6 +1,6 @@
 import express, { type Request, Router } from "express";
-import type { WireItem } from "@/api/contract";
-import { RefusedError } from "@/core/errors";
+import type { WireItem } from "@/contract/catalogue";
+import { RefusedError } from "@/contract/refusal";
 import type { Backend } from "./backend";
 import { controlPage } from "./controlPage";
 import { catalogueChangeSchema, faultsSchema, settingsChangeSchema } from "./controlSchemas";

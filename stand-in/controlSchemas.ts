@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { captureTypeSchema, dateTimeSchema, weightRuleSchema } from "@/core/account/settings";
+import { dateTimeSchema } from "@/contract/accounts";
+import { captureTypeSchema, weightRuleSchema } from "@/contract/settings";
 
 const version = z.string().regex(/^\d+(\.\d+)*$/, "Expected a version such as 1.2.0");
 

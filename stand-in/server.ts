@@ -2,7 +2,7 @@ import { once } from "node:events";
 import type { Server } from "node:http";
 import express, { type ErrorRequestHandler } from "express";
 import { prettifyError, ZodError } from "zod";
-import { messageOf } from "@/core/errors";
+import { messageOf } from "@/contract/wording";
 import { apiRoutes } from "./apiRoutes";
 import { authRoutes } from "./authRoutes";
 import type { Backend } from "./backend";

@@ -6,9 +6,9 @@ import {
 	deviceQrSchema,
 	type Grant,
 	type Login,
-} from "@/api/contract";
+} from "@/contract/accounts";
+import type { Settings } from "@/contract/settings";
 import { PinGate } from "@/core/account/pin";
-import type { Settings } from "@/core/account/settings";
 import { UnreachableError } from "@/core/errors";
 import { createSerial } from "@/core/serial";
 import { loadStored, saveStored } from "@/core/stored";

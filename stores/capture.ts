@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from "zustand";
-import type { CaptureType, Settings } from "@/core/account/settings";
+import type { CaptureType, Settings } from "@/contract/settings";
 import { CaptureFlow, type FlowView } from "@/core/capture/flow";
 import type { CaptureRules } from "@/core/capture/machine/state";
 import type { Session } from "@/core/sessions/session";

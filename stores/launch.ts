@@ -1,5 +1,6 @@
 import { create } from "zustand";
-import { ignore, messageOf } from "@/core/errors";
+import { messageOf } from "@/contract/wording";
+import { ignore } from "@/core/errors";
 import { prepareCamera } from "@/device/camera";
 import { onConnectionChange } from "@/device/network";
 import { prepareSounds } from "@/device/signals";

@@ -1,6 +1,7 @@
 import { create } from "zustand";
+import { messageOf } from "@/contract/wording";
 import { formatRefreshFailure } from "@/core/catalogue/report";
-import { ignore, messageOf } from "@/core/errors";
+import { ignore } from "@/core/errors";
 import { api, updateAccount, useAccount } from "./account";
 import { catalogue, followSettings, refreshCatalogue } from "./catalogue";
 import { sessions } from "./sessions";

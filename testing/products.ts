@@ -1,6 +1,8 @@
-import type { CataloguePage, WireItem } from "@/api/contract";
+import type { CataloguePage, WireItem } from "@/contract/catalogue";
 import { withCheckDigit } from "@/core/codes/gtin";
 import { hasTestData, realProductsJson } from "@/testing/testData";
+
+export type SampleItem = WireItem & { altCodes: string[]; description: string };
 
 const SYLLABLES = "ba ré lo mi tu cho col ate pain ver dü sa ti on ka fé ro ni el ast bio ex".split(
 	" ",
@@ -14,7 +16,7 @@ export function seededRandom(seed: number): (below: number) => number {
 	};
 }
 
-function generatedItems(count: number): WireItem[] {
+function generatedItems(count: number): SampleItem[] {
 	const random = seededRandom(count);
 	const word = (): string =>
 		Array.from({ length: 2 + random(3) }, () => SYLLABLES[random(SYLLABLES.length)]).join("");
@@ -33,9 +35,9 @@ function generatedItems(count: number): WireItem[] {
 	}));
 }
 
-export function sampleCatalogue(count: number): { items: WireItem[]; name: string } {
+export function sampleCatalogue(count: number): { items: SampleItem[]; name: string } {
 	const real = count === 100_000 && hasTestData;
-	const items: WireItem[] = real ? JSON.parse(realProductsJson()) : generatedItems(count);
+	const items: SampleItem[] = real ? JSON.parse(realProductsJson()) : generatedItems(count);
 	return {
 		items,
 		name: `${items.length.toLocaleString("en")} ${real ? "real products" : "generated items"}`,
@@ -43,7 +45,7 @@ export function sampleCatalogue(count: number): { items: WireItem[]; name: strin
 }
 
 /** Download 0 is the whole catalogue, and the later ones are deltas. */
-export function pagesOfItems(items: WireItem[], download: number): string[] {
+export function pagesOfItems(items: SampleItem[], download: number): string[] {
 	const pageCount = Math.ceil(items.length / 1000);
 	return Array.from({ length: pageCount }, (_, at) => {
 		const page: CataloguePage = {

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
+import { messageOf } from "@/contract/wording";
 import type { CameraCode } from "@/core/codes/cameraCode";
-import { ignore, messageOf } from "@/core/errors";
+import { ignore } from "@/core/errors";
 import { decodeFrame, loadDecoder } from "@/device/cameraDecoder";
 import { setTorch, showCamera } from "@/device/cameraStream";
 import type { FeedProps } from "./feedProps";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { LineSummary } from "@/components/LineSummary";
 import { PressTarget } from "@/components/PressTarget";
 import type { TextSize } from "@/components/theme";
-import type { CaptureType } from "@/core/account/settings";
+import type { CaptureType } from "@/contract/settings";
 import type { Line } from "@/core/sessions/line";
 import { usePalette } from "@/hooks/usePalette";
 import { type SessionScreen, useView } from "@/hooks/useSessionScreen";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { FIXED_ROW_SCALE } from "@/components/theme";
-import { formatCount, pluralise } from "@/core/format";
+import { formatCount, pluralise } from "@/contract/wording";
 import { formatEntryCounts } from "@/core/sessions/listEntry";
 import { useView } from "@/hooks/useSessionScreen";
 import type { Capture } from "@/stores/capture";

@@ -4,9 +4,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { AppText } from "@/components/AppText";
 import { PressTarget } from "@/components/PressTarget";
 import { FIXED_ROW_SCALE, MARGINS } from "@/components/theme";
-import type { Settings } from "@/core/account/settings";
-import { CAPTURE_TYPE_NAMES } from "@/core/capture/captureTypes";
-import { pluralise } from "@/core/format";
+import { CAPTURE_TYPE_NAMES, type Settings } from "@/contract/settings";
+import { pluralise } from "@/contract/wording";
 import type { Session } from "@/core/sessions/session";
 import { usePalette } from "@/hooks/usePalette";
 import { sessions } from "@/stores/sessions";

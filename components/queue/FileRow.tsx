@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Notice } from "@/components/Notice";
 import { WordButton } from "@/components/WordButton";
-import { pluralise } from "@/core/format";
+import { pluralise } from "@/contract/wording";
 import type { ExportedSession } from "@/core/sessions/session";
 import { cableAccess } from "@/device/cable";
 import { handOverFile, runQueue } from "@/stores/exports";

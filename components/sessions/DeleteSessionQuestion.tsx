@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Confirmation } from "@/components/Confirmation";
-import { CAPTURE_TYPE_NAMES } from "@/core/capture/captureTypes";
-import { pluralise } from "@/core/format";
+import { CAPTURE_TYPE_NAMES } from "@/contract/settings";
+import { pluralise } from "@/contract/wording";
 import { formatEntryCounts } from "@/core/sessions/listEntry";
 import type { Session } from "@/core/sessions/session";
 import { deleteSession } from "@/stores/exports";

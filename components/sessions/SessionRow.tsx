@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { WordButton } from "@/components/WordButton";
-import { CAPTURE_TYPE_NAMES } from "@/core/capture/captureTypes";
+import { CAPTURE_TYPE_NAMES } from "@/contract/settings";
 import { formatMoment } from "@/core/format";
 import { formatEntryCounts } from "@/core/sessions/listEntry";
 import type { Session } from "@/core/sessions/session";

@@ -4,7 +4,7 @@ import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/R
 import { AppText } from "@/components/AppText";
 import { LineSummary } from "@/components/LineSummary";
 import { PressTarget } from "@/components/PressTarget";
-import type { CaptureType } from "@/core/account/settings";
+import type { CaptureType } from "@/contract/settings";
 import type { Line } from "@/core/sessions/line";
 import { usePalette } from "@/hooks/usePalette";
 

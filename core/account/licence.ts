@@ -1,8 +1,5 @@
+import { hasLicence } from "@/contract/accounts";
 import { formatMoment } from "@/core/format";
-
-export function hasLicence(validUntil: string, now: number): boolean {
-	return Date.parse(validUntil) > now;
-}
 
 /** An expired licence is shown with the device's date, since a wrong clock can be the cause. */
 export function formatLicence(validUntil: string, now: number): string {

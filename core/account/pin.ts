@@ -1,6 +1,7 @@
 import { compare } from "bcryptjs";
+import { PIN_PATTERN } from "@/contract/accounts";
+import { pluralise } from "@/contract/wording";
 import { withPlainDigits } from "@/core/digits";
-import { pluralise } from "@/core/format";
 import type { Clock, KeyValueStore } from "@/core/ports";
 import { createSerial } from "@/core/serial";
 import { loadStored, saveStored } from "@/core/stored";
@@ -33,7 +34,7 @@ export class PinGate {
 		return this.inTurn(async () => {
 			const before = await this.tries();
 			const refusal =
-				this.lock(before) ?? (/^\d{4,6}$/.test(pin) ? null : "The PIN has 4 to 6 digits");
+				this.lock(before) ?? (PIN_PATTERN.test(pin) ? null : "The PIN has 4 to 6 digits");
 			if (refusal) return refusal;
 			// The try is stored first, so that a kill during the comparison wins no extra one.
 			const tries = { wrong: before.wrong + 1, lastAt: this.clock() };

@@ -1,7 +1,8 @@
+import { hasLicence } from "@/contract/accounts";
+import type { Settings } from "@/contract/settings";
 import type { CatalogueInfo } from "@/core/catalogue/types";
 import type { Session } from "@/core/sessions/session";
-import { hasLicence, formatLicence } from "./licence";
-import type { Settings } from "./settings";
+import { formatLicence } from "./licence";
 import type { VersionStanding } from "./version";
 
 export interface Standing {

@@ -1,19 +1,4 @@
-import type { CaptureType, CaptureTypeId } from "@/core/account/settings";
-
-export const CAPTURE_TYPE_NAMES: Record<CaptureTypeId, string> = {
-	check: "Check",
-	directOrder: "Direct order",
-	labelPick: "Labels",
-	orderProposal: "Order proposal",
-	priceChange: "Price change",
-	inventory: "Inventory",
-	promotion: "Promotion",
-	competitorPrice: "Competitor price",
-	sale: "Sale",
-	goodsIn: "Goods in",
-	goodsOut: "Goods out",
-	transfer: "Transfer",
-};
+import type { CaptureType, CaptureTypeId } from "@/contract/settings";
 
 export const CAPTURE_TYPE_PURPOSES: Record<CaptureTypeId, string> = {
 	check: "Check the shelf: scan an item to see its price",

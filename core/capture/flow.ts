@@ -1,7 +1,7 @@
+import { messageOf } from "@/contract/wording";
 import type { Item } from "@/core/catalogue/item";
 import { LAYOUT_NAMES } from "@/core/codes/keyboardLayouts";
 import type { RawRead } from "@/core/codes/rawRead";
-import { messageOf } from "@/core/errors";
 import { createSerial } from "@/core/serial";
 import type { SessionLines } from "@/core/sessions/sessionLines";
 import { type CardInput, type Edit, type InputName, isCardInput } from "./inputs";

@@ -1,9 +1,9 @@
+import type { Thousandths } from "@/contract/decimal";
 import { codeKey, plainSpelling } from "@/core/catalogue/codeKey";
 import type { Item } from "@/core/catalogue/item";
 import type { Spellings } from "@/core/codes/forms";
 import { isbn10OfGtin } from "@/core/codes/isbn";
 import { upcEFormsOf } from "@/core/codes/upcE";
-import type { Thousandths } from "@/core/decimal";
 import { withPlainDigits } from "@/core/digits";
 
 export type LookUp = (code: string) => Promise<Item[]>;

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { csvOf } from "@/core/exports/csv";
+import { csvOf } from "@/contract/csv";
 import { captureRig, CASE, CRACKERS, PASSATA } from "@/testing/captureRig";
 import { rowsOf } from "@/testing/standIn";
 import { IDLE_MS } from "./flow";

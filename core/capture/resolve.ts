@@ -1,4 +1,5 @@
-import type { WeightRule } from "@/core/account/settings";
+import type { WeightRule } from "@/contract/settings";
+import { formatCount, messageOf } from "@/contract/wording";
 import { asScanned, LAYOUT_NAMES, type LayoutName } from "@/core/codes/keyboardLayouts";
 import {
 	cleanRead,
@@ -7,8 +8,6 @@ import {
 	type ScannerAffixes,
 	type Source,
 } from "@/core/codes/rawRead";
-import { messageOf } from "@/core/errors";
-import { formatCount } from "@/core/format";
 import type { LookUp } from "./match";
 import {
 	INVALID_CODE,

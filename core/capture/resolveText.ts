@@ -1,4 +1,4 @@
-import type { WeightRule } from "@/core/account/settings";
+import type { WeightRule } from "@/contract/settings";
 import { type Clues, LIKELY_FORMS, PROVED_FORMS } from "@/core/codes/forms";
 import { hasValidCheckDigit } from "@/core/codes/gtin";
 import { type ParsedCode, parseCode } from "@/core/codes/parseCode";

@@ -1,7 +1,7 @@
+import { MAX_ITEMS } from "@/contract/limits";
+import { formatCount, pluralise } from "@/contract/wording";
 import { ignore, UnreachableError } from "@/core/errors";
-import { pluralise, formatCount } from "@/core/format";
 import type { Pause } from "@/core/ports";
-import { MAX_ITEMS } from "./limits";
 import { type Page, PageLimitError, parsePage } from "./page";
 import type { Row } from "./row";
 import type { PageSource, RefreshProgress, RefreshResult } from "./types";

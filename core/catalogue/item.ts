@@ -1,12 +1,5 @@
-import type { Cents, Thousandths } from "@/core/decimal";
-
-export type Unit = "pc" | "kg";
-
-/** A case or tray: one read of `code` counts `qty` of the item. */
-export interface Pack {
-	code: string;
-	qty: Thousandths;
-}
+import type { Pack, Unit } from "@/contract/catalogue";
+import type { Cents, Thousandths } from "@/contract/decimal";
 
 export interface Item {
 	code: string;

@@ -1,8 +1,7 @@
-import { messageOf } from "@/core/errors";
-import { truncate, formatCount } from "@/core/format";
-import { MAX_PAGE_CHARACTERS, MAX_PAGE_ITEMS, MAX_PAGES } from "./limits";
-import type { ItemRow } from "./row";
-import { readCode, readWireItem } from "./wireItem";
+import type { ItemRow } from "@/contract/catalogue";
+import { MAX_PAGE_CHARACTERS, MAX_PAGE_ITEMS, MAX_PAGES } from "@/contract/limits";
+import { readCode, readWireItem } from "@/contract/readItem";
+import { formatCount, messageOf, truncate } from "@/contract/wording";
 
 export interface Page {
 	companyId: string | null;

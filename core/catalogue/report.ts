@@ -1,6 +1,7 @@
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
-import { messageOf, UnreachableError } from "@/core/errors";
-import { pluralise, formatDay, formatCount } from "@/core/format";
+import { formatCount, messageOf, pluralise } from "@/contract/wording";
+import { UnreachableError } from "@/core/errors";
+import { formatDay } from "@/core/format";
 import type { CatalogueInfo, RefreshResult } from "./types";
 
 export function formatRefresh({

@@ -1,18 +1,6 @@
-import type { Cents, Thousandths } from "@/core/decimal";
-import type { Item, Pack, Unit } from "./item";
+import type { ItemRow } from "@/contract/catalogue";
+import type { Item } from "./item";
 
-/** An item as stored: an array, since field names would be most of its bytes. */
-export type ItemRow = [
-	code: string,
-	description: string,
-	salePrice: Cents,
-	costPrice: Cents | null,
-	promoPrice: Cents | null,
-	stock: Thousandths,
-	unit: Unit,
-	altCodes?: string[],
-	packs?: Pack[],
-];
 export type RemovalRow = [code: string];
 /** Of the rows with one primary code, the last one stored counts. */
 export type Row = ItemRow | RemovalRow;

@@ -1,4 +1,4 @@
-import type { WeightRule } from "@/core/account/settings";
+import type { WeightRule } from "@/contract/settings";
 import { MalformedGs1Error } from "./gs1/identifiers";
 import { type Gs1Label, readGs1Label } from "./gs1/label";
 import { hasValidCheckDigit, isGtinShaped, toGtin14 } from "./gtin";

@@ -1,4 +1,4 @@
-import type { WeightRule } from "@/core/account/settings";
+import type { WeightRule } from "@/contract/settings";
 import { withCheckDigit } from "./gtin";
 
 export interface ScaleLabel {

@@ -1,4 +1,8 @@
-import { ignore, messageOf, RefusedError } from "@/core/errors";
+import { csvOf } from "@/contract/csv";
+import { type ExportMeta, NAME_TAKEN } from "@/contract/exports";
+import { RefusedError } from "@/contract/refusal";
+import { messageOf } from "@/contract/wording";
+import { ignore } from "@/core/errors";
 import type { Clock } from "@/core/ports";
 import { createSerial } from "@/core/serial";
 import { entryText } from "@/core/sessions/listEntry";
@@ -13,16 +17,14 @@ import type { SessionLines } from "@/core/sessions/sessionLines";
 import type { Sessions } from "@/core/sessions/sessions";
 import { totalsOfLines } from "@/core/sessions/totals";
 import { BACKUP_FOLDER, Copies, type CopyPorts, LOCAL_FOLDER } from "./copies";
-import { csvOf } from "./csv";
 import { freeFileName } from "./fileName";
 import { isDue, retryDelay } from "./retry";
 
-const NAME_TAKEN = 409;
 const MAX_RENAMES_PER_ATTEMPT = 5;
 
 export interface ExportServer {
 	upload(session: ExportedSession, bytes: Uint8Array): Promise<void>;
-	storedMeta(companyId: string, name: string): Promise<{ size: number; checksum: string }>;
+	storedMeta(companyId: string, name: string): Promise<ExportMeta>;
 }
 
 export interface QueuePorts extends CopyPorts {

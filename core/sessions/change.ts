@@ -1,5 +1,5 @@
+import type { Unit } from "@/contract/catalogue";
 import type { Typed } from "@/core/capture/fields/typed";
-import type { Unit } from "@/core/catalogue/item";
 import type { Source } from "@/core/codes/rawRead";
 import type { Line } from "./line";
 import { type ListEntry, remarkEntry } from "./listEntry";

@@ -1,7 +1,7 @@
-import type { Unit } from "@/core/catalogue/item";
+import type { Unit } from "@/contract/catalogue";
+import type { Cents, Thousandths } from "@/contract/decimal";
 import type { Source } from "@/core/codes/rawRead";
 import type { Day } from "@/core/days";
-import type { Cents, Thousandths } from "@/core/decimal";
 
 /** It keeps its own description, unit and sale price, so that no change of the catalogue changes it. */
 export interface Line {

@@ -1,4 +1,4 @@
-import type { Thousandths } from "@/core/decimal";
+import type { Thousandths } from "@/contract/decimal";
 import { isEarlier, type Line, type MergeFields, mergeKey } from "./line";
 
 /** All that a session holds of one item. */

@@ -1,9 +1,9 @@
-import type { CaptureTypeId } from "@/core/account/settings";
+import type { Thousandths } from "@/contract/decimal";
+import type { CaptureTypeId } from "@/contract/settings";
+import { formatCount, pluralise } from "@/contract/wording";
 import type { FieldValues } from "@/core/capture/fields/fields";
 import { formatTyped, NOTHING_TYPED, type Typed, typedFields } from "@/core/capture/fields/typed";
 import type { RawRead } from "@/core/codes/rawRead";
-import type { Thousandths } from "@/core/decimal";
-import { formatCount, pluralise } from "@/core/format";
 
 interface Entry {
 	id: number;

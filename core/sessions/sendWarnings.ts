@@ -1,8 +1,8 @@
-import type { CaptureType } from "@/core/account/settings";
+import type { CaptureType } from "@/contract/settings";
+import { pluralise } from "@/contract/wording";
 import { takesPrice } from "@/core/capture/captureTypes";
 import { splitPrice } from "@/core/capture/fields/price";
 import { formatTyped, NOTHING_TYPED } from "@/core/capture/fields/typed";
-import { pluralise } from "@/core/format";
 import type { SessionLines } from "./sessionLines";
 
 /** What the operator should know before a session is sent or discarded: none, if all is well. */

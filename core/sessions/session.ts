@@ -1,4 +1,4 @@
-import type { CaptureTypeId } from "@/core/account/settings";
+import type { CaptureTypeId } from "@/contract/settings";
 import type { EntryCounts, EntryText } from "./listEntry";
 import type { Totals } from "./totals";
 

@@ -1,5 +1,5 @@
+import { pluralise } from "@/contract/wording";
 import { NOTHING_TYPED } from "@/core/capture/fields/typed";
-import { pluralise } from "@/core/format";
 import type { KeyValueStore } from "@/core/ports";
 import { createSerial } from "@/core/serial";
 import type { Change } from "./change";

@@ -1,6 +1,6 @@
+import type { Thousandths } from "@/contract/decimal";
+import { pluralise } from "@/contract/wording";
 import { formatNumber, formatQuantity } from "@/core/capture/fields/quantity";
-import type { Thousandths } from "@/core/decimal";
-import { pluralise } from "@/core/format";
 import type { Line } from "./line";
 
 export interface Totals {

@@ -1,5 +1,5 @@
-import type { WireItem } from "@/api/contract";
-import type { CaptureType, CaptureTypeId, WeightRule } from "@/core/account/settings";
+import type { WireItem } from "@/contract/catalogue";
+import type { CaptureType, CaptureTypeId, WeightRule } from "@/contract/settings";
 import { grocerItems } from "./grocer";
 import { hardwareItems } from "./hardware";
 

@@ -1,4 +1,4 @@
-import type { WireItem } from "@/api/contract";
+import type { WireItem } from "@/contract/catalogue";
 import { demoItem, itemsOfRanges, type Range } from "./items";
 
 const RANGES: Range[] = [

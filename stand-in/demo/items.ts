@@ -1,6 +1,6 @@
-import type { WireItem } from "@/api/contract";
+import type { WireItem } from "@/contract/catalogue";
+import { formatDecimal } from "@/contract/decimal";
 import { withCheckDigit } from "@/core/codes/gtin";
-import { formatDecimal } from "@/core/decimal";
 
 /** A product, its price in cents at the first size, its kinds and its sizes. */
 export type Range = [product: string, cents: number, kinds: string, sizes: string];

@@ -1,5 +1,5 @@
+import { ONE } from "@/contract/decimal";
 import type { ItemResolution } from "@/core/capture/resolution";
-import { ONE } from "@/core/decimal";
 import {
 	FIELD_NAMES,
 	type FieldName,

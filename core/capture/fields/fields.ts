@@ -1,7 +1,7 @@
-import type { CaptureTypeId } from "@/core/account/settings";
+import type { Cents, Thousandths } from "@/contract/decimal";
+import type { CaptureTypeId } from "@/contract/settings";
 import { allowsZero, noteIsPrice } from "@/core/capture/captureTypes";
 import type { Day } from "@/core/days";
-import type { Cents, Thousandths } from "@/core/decimal";
 import { withPlainNumbers } from "@/core/digits";
 import { parseExpiry } from "./expiry";
 import type { Parsed } from "./parsed";

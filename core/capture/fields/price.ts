@@ -1,4 +1,4 @@
-import { type Cents, formatDecimal, parseDecimal, withoutGrouping } from "@/core/decimal";
+import { type Cents, formatDecimal, parseDecimal, withoutGrouping } from "@/contract/decimal";
 import type { Parsed } from "./parsed";
 
 /** A price further than this from the sale price is more often a slip than meant. */

@@ -1,4 +1,4 @@
-import type { Unit } from "@/core/catalogue/item";
+import type { Unit } from "@/contract/catalogue";
 import {
 	divideRounded,
 	formatDecimal,
@@ -6,7 +6,7 @@ import {
 	parseDecimal,
 	type Thousandths,
 	withoutGrouping,
-} from "@/core/decimal";
+} from "@/contract/decimal";
 import type { Parsed } from "./parsed";
 
 export const MAX_QTY: Thousandths = 99_999_999;

@@ -1,6 +1,6 @@
-import type { CaptureTypeId } from "@/core/account/settings";
+import type { CaptureTypeId } from "@/contract/settings";
+import { truncate } from "@/contract/wording";
 import type { Gs1Label } from "@/core/codes/gs1/label";
-import { truncate } from "@/core/format";
 import { FIELD_NAMES, type FieldName, type FieldTexts, fieldWord } from "./fields";
 import { formatNumber, formatQuantity, withoutLastTimes } from "./quantity";
 

@@ -1,4 +1,7 @@
-import type { CaptureType } from "@/core/account/settings";
+import type { Unit } from "@/contract/catalogue";
+import { divideRounded, ONE, type Thousandths } from "@/contract/decimal";
+import type { CaptureType } from "@/contract/settings";
+import { truncate } from "@/contract/wording";
 import { MAX_QTY, totalOf } from "@/core/capture/fields/quantity";
 import type { Match } from "@/core/capture/match";
 import {
@@ -9,10 +12,7 @@ import {
 	lineCodeOf,
 	NOT_IN_CATALOGUE,
 } from "@/core/capture/resolution";
-import type { Unit } from "@/core/catalogue/item";
 import type { ScaleLabel } from "@/core/codes/scaleLabel";
-import { divideRounded, ONE, type Thousandths } from "@/core/decimal";
-import { truncate } from "@/core/format";
 import type { PendingLines } from "./pendingLines";
 
 /** Why saving a read would be a guess, and what the operator can do about it. */

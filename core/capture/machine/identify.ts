@@ -1,4 +1,4 @@
-import type { CaptureType } from "@/core/account/settings";
+import type { CaptureType } from "@/contract/settings";
 import { judgeDraft, NO_TEXTS, settleDraft, untouched } from "@/core/capture/fields/draft";
 import {
 	FIELD_NAMES,

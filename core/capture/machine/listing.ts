@@ -1,8 +1,8 @@
+import { truncate } from "@/contract/wording";
 import { splitOf, textsOf } from "@/core/capture/fields/draft";
 import { type FieldTexts, fieldWord } from "@/core/capture/fields/fields";
 import { formatTyped, NOTHING_TYPED, retyped, type Typed } from "@/core/capture/fields/typed";
 import type { RawRead } from "@/core/codes/rawRead";
-import { truncate } from "@/core/format";
 import type { Line } from "@/core/sessions/line";
 import type { ListEntry } from "@/core/sessions/listEntry";
 import { contributedQty } from "./placement";

@@ -1,4 +1,4 @@
-import type { CaptureType } from "@/core/account/settings";
+import type { CaptureType } from "@/contract/settings";
 import { takesPrice } from "@/core/capture/captureTypes";
 import { type FieldName, isNumberField } from "@/core/capture/fields/fields";
 import { endsInTimes, hasTimes, TIMES } from "@/core/capture/fields/quantity";

@@ -1,9 +1,9 @@
-import type { CaptureType } from "@/core/account/settings";
+import type { Thousandths } from "@/contract/decimal";
+import type { CaptureType } from "@/contract/settings";
 import { noteIsPrice } from "@/core/capture/captureTypes";
 import { type FieldValues, lengthOf, MAX_NOTE_LENGTH } from "@/core/capture/fields/fields";
 import { MAX_QTY, totalOf } from "@/core/capture/fields/quantity";
 import { lineCodeOf } from "@/core/capture/resolution";
-import type { Thousandths } from "@/core/decimal";
 import type { Line } from "@/core/sessions/line";
 import type { PendingLines } from "./pendingLines";
 import type { Read } from "./state";

@@ -1,9 +1,9 @@
+import { truncate } from "@/contract/wording";
 import { fieldWord } from "@/core/capture/fields/fields";
 import { NOTHING_TYPED } from "@/core/capture/fields/typed";
 import { isCardInput } from "@/core/capture/inputs";
 import type { Scan } from "@/core/capture/keys/judgeRun";
 import { type Key, textOf } from "@/core/capture/keys/key";
-import { truncate } from "@/core/format";
 import { applyRead } from "./applyRead";
 import { clearCard } from "./clearCard";
 import type { DoubtedReading } from "./events";

@@ -1,4 +1,4 @@
-import type { CaptureType } from "@/core/account/settings";
+import type { CaptureType } from "@/contract/settings";
 import type { Draft, Verdict } from "@/core/capture/fields/draft";
 import { retyped, type Typed } from "@/core/capture/fields/typed";
 import type { CardInput } from "@/core/capture/inputs";

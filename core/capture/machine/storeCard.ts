@@ -1,3 +1,4 @@
+import { formatCount } from "@/contract/wording";
 import {
 	hasTypedValue,
 	judgeDraft,
@@ -7,7 +8,6 @@ import {
 } from "@/core/capture/fields/draft";
 import { FIELD_NAMES, type FieldName, isNumberField } from "@/core/capture/fields/fields";
 import { typedFields } from "@/core/capture/fields/typed";
-import { formatCount } from "@/core/format";
 import type { HoldReason } from "./assess";
 import { listCard } from "./listing";
 import { joinsLine, MAX_LINES, place, takeBack } from "./placement";

@@ -1,7 +1,7 @@
+import { truncate } from "@/contract/wording";
 import type { DraftRules } from "@/core/capture/fields/draft";
 import { NOTHING_TYPED, type Typed } from "@/core/capture/fields/typed";
 import type { ItemResolution } from "@/core/capture/resolution";
-import { truncate } from "@/core/format";
 import type { Change } from "@/core/sessions/change";
 import { nameOf } from "@/core/sessions/line";
 import { PendingLines, type StoredLines } from "./pendingLines";

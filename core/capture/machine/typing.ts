@@ -1,4 +1,5 @@
-import type { CaptureType } from "@/core/account/settings";
+import type { CaptureType } from "@/contract/settings";
+import { truncate } from "@/contract/wording";
 import { isDoubt, settleDraft, splitOf } from "@/core/capture/fields/draft";
 import {
 	type FieldTexts,
@@ -10,7 +11,6 @@ import { endsInTimes } from "@/core/capture/fields/quantity";
 import { retyped, typedFields } from "@/core/capture/fields/typed";
 import type { CardInput } from "@/core/capture/inputs";
 import { withPlainDigits } from "@/core/digits";
-import { truncate } from "@/core/format";
 import { clearCard } from "./clearCard";
 import { verdictOf } from "./nextItem";
 import { type CaptureState, isEditor, NOT_TYPING } from "./state";

@@ -1,4 +1,5 @@
-import type { CaptureType } from "@/core/account/settings";
+import type { Cents } from "@/contract/decimal";
+import type { CaptureType } from "@/contract/settings";
 import { leadsWithPrice, takesPrice } from "@/core/capture/captureTypes";
 import { formatExpiry } from "@/core/capture/fields/expiry";
 import { formatPrice, formatPriceChange, splitPrice } from "@/core/capture/fields/price";
@@ -8,7 +9,6 @@ import { contributedQty } from "@/core/capture/machine/placement";
 import type { Card, ReadCard, RecalledLine } from "@/core/capture/machine/state";
 import { lineCodeOf } from "@/core/capture/resolution";
 import type { Item } from "@/core/catalogue/item";
-import type { Cents } from "@/core/decimal";
 import type { Line } from "@/core/sessions/line";
 import type { Choice } from "./question";
 

@@ -1,4 +1,4 @@
-import type { CaptureType } from "@/core/account/settings";
+import type { CaptureType } from "@/contract/settings";
 import { CAPTURE_TYPE_PURPOSES, leadsWithPrice, takesPrice } from "@/core/capture/captureTypes";
 import type { Verdict } from "@/core/capture/fields/draft";
 import { formatTyped, NOTHING_TYPED, type Typed } from "@/core/capture/fields/typed";

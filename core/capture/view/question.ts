@@ -1,4 +1,5 @@
-import type { CaptureType } from "@/core/account/settings";
+import type { CaptureType } from "@/contract/settings";
+import { truncate } from "@/contract/wording";
 import { takesPrice } from "@/core/capture/captureTypes";
 import { type FieldFault, isDoubt } from "@/core/capture/fields/draft";
 import { formatField } from "@/core/capture/fields/fields";
@@ -12,7 +13,6 @@ import {
 	type WaitingRead,
 } from "@/core/capture/machine/state";
 import { nameOnCard } from "@/core/capture/machine/turn";
-import { truncate } from "@/core/format";
 
 export interface Choice {
 	label: string;

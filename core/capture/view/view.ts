@@ -1,5 +1,6 @@
-import type { CaptureType } from "@/core/account/settings";
-import { CAPTURE_TYPE_NAMES, noteIsPrice } from "@/core/capture/captureTypes";
+import { ONE } from "@/contract/decimal";
+import { CAPTURE_TYPE_NAMES, type CaptureType } from "@/contract/settings";
+import { noteIsPrice } from "@/core/capture/captureTypes";
 import { isDoubt, textsOf } from "@/core/capture/fields/draft";
 import {
 	FIELD_NAMES,
@@ -20,7 +21,6 @@ import {
 } from "@/core/capture/machine/state";
 import { nameOnCard, type SessionContext } from "@/core/capture/machine/turn";
 import { textIn } from "@/core/capture/machine/typing";
-import { ONE } from "@/core/decimal";
 import type { Line } from "@/core/sessions/line";
 import type { EntryCounts } from "@/core/sessions/listEntry";
 import { type ItemView, itemViewOf, seqOnCard } from "./card";

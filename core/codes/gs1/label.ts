@@ -1,7 +1,7 @@
+import { divideRounded, ONE, type Thousandths } from "@/contract/decimal";
 import { hasValidCheckDigit } from "@/core/codes/gtin";
 import { GROUP_SEPARATOR, type RawRead } from "@/core/codes/rawRead";
 import type { Day } from "@/core/days";
-import { divideRounded, ONE, type Thousandths } from "@/core/decimal";
 import { readGs1Date } from "./date";
 import { splitDigitalLink } from "./digitalLink";
 import { type Elements, splitBracketed, splitElementString } from "./elementString";

@@ -1,5 +1,17 @@
-import { formatDecimal } from "@/core/decimal";
-import type { Line } from "@/core/sessions/line";
+import { formatDecimal, type Thousandths } from "./decimal";
+
+export const CSV_CONTENT_TYPE = "text/csv; charset=utf-8";
+
+export interface CsvLine {
+	seq: number;
+	code: string;
+	qty: Thousandths;
+	note: string | null;
+	lot: string | null;
+	expiry: string | null;
+	scannedAt: number;
+	source: string;
+}
 
 const HEADER = "seq;code;qty;note;lot;expiry;scannedAt;source";
 
@@ -10,7 +22,7 @@ function textCell(text: string | null): string {
 	return /[;"\r\n]/.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
 }
 
-function rowOf({ seq, code, qty, note, lot, expiry, scannedAt, source }: Line): string {
+function rowOf({ seq, code, qty, note, lot, expiry, scannedAt, source }: CsvLine): string {
 	const time = new Date(scannedAt).toISOString();
 	return [
 		seq,
@@ -24,6 +36,6 @@ function rowOf({ seq, code, qty, note, lot, expiry, scannedAt, source }: Line): 
 	].join(";");
 }
 
-export function csvOf(lines: readonly Line[]): Uint8Array {
+export function csvOf(lines: readonly CsvLine[]): Uint8Array {
 	return new TextEncoder().encode([HEADER, ...lines.map(rowOf), ""].join("\r\n"));
 }

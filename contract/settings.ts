@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { dateTimeSchema } from "./accounts";
 
 export const CAPTURE_TYPE_IDS = [
 	"check",
@@ -15,9 +16,20 @@ export const CAPTURE_TYPE_IDS = [
 	"transfer",
 ] as const;
 
-export const dateTimeSchema = z
-	.string()
-	.refine((text) => !Number.isNaN(Date.parse(text)), "Expected a date and time");
+export const CAPTURE_TYPE_NAMES: Record<CaptureTypeId, string> = {
+	check: "Check",
+	directOrder: "Direct order",
+	labelPick: "Labels",
+	orderProposal: "Order proposal",
+	priceChange: "Price change",
+	inventory: "Inventory",
+	promotion: "Promotion",
+	competitorPrice: "Competitor price",
+	sale: "Sale",
+	goodsIn: "Goods in",
+	goodsOut: "Goods out",
+	transfer: "Transfer",
+};
 
 export const captureTypeSchema = z.object({
 	id: z.enum(CAPTURE_TYPE_IDS),

@@ -1,8 +1,7 @@
-import { parseDecimal } from "@/core/decimal";
-import { truncate } from "@/core/format";
-import type { Pack, Unit } from "./item";
+import type { ItemRow, Pack, Unit } from "./catalogue";
+import { parseDecimal } from "./decimal";
 import { MAX_CODE_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_OTHER_CODES } from "./limits";
-import type { ItemRow } from "./row";
+import { truncate } from "./wording";
 
 type Fields = Record<string, unknown>;
 

@@ -1,0 +1,13 @@
+/** Paths below the server's address. */
+export const PATHS = {
+	login: "/auth/login",
+	deviceLogin: "/auth/device",
+	refreshToken: "/auth/refresh",
+	settings: "/settings",
+	catalogue: "/catalogue",
+	exports: "/exports",
+	appInfo: "/app-info",
+} as const;
+
+/** Percent-encoded. */
+export const COMPANY_HEADER = "X-Company-Id";

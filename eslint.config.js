@@ -11,7 +11,7 @@ const LAYERS = [
 	"api",
 	"device",
 	"contract",
-	"stand-in",
+	"server",
 ];
 
 /** Lets the files of `layer` import only from `allowed`, and none of the `banned` packages. */
@@ -36,7 +36,7 @@ function layerRule(layer, allowed, banned = []) {
 }
 
 module.exports = defineConfig([
-	{ ignores: ["dist", ".expo", "android", "ios", "test-results", "expo-env.d.ts"] },
+	{ ignores: ["data", "dist", ".expo", "android", "ios", "test-results", "expo-env.d.ts"] },
 	expo,
 	{
 		files: ["**/*.ts", "**/*.tsx"],
@@ -54,5 +54,5 @@ module.exports = defineConfig([
 	layerRule("contract", [], [...PLATFORM, "axios", "node:*"]),
 	layerRule("api", ["core"], PLATFORM),
 	layerRule("device", ["core"]),
-	layerRule("stand-in", ["api", "core"], PLATFORM),
+	layerRule("server", ["core"], [...PLATFORM, "@/core/*", "!@/core/codes"]),
 ]);

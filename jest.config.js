@@ -8,7 +8,7 @@ const phone = (platform) => ({
 	displayName: platform,
 	preset: `jest-expo/${platform}`,
 	resolver: "react-native-worklets/jest/resolver.js",
-	// Node has no XMLHttpRequest, so these tests reach the stand-in through axios's Node build.
+	// Node has no XMLHttpRequest, so these tests reach the server through axios's Node build.
 	moduleNameMapper: {
 		...shared.moduleNameMapper,
 		"^axios$": require.resolve("axios"),
@@ -22,13 +22,16 @@ const phone = (platform) => ({
 
 module.exports = {
 	testTimeout: 60_000,
+	globalTeardown: "<rootDir>/testing/saySkipped.js",
 	projects: [
 		{
 			...shared,
 			displayName: "node",
 			testEnvironment: "node",
-
-			testMatch: ["<rootDir>/{api,contract,core,device,plugins,stand-in}/**/*.test.ts"],
+			// s3mini comes only as an ES module.
+			transform: { "\\.m?[jt]sx?$": "babel-jest" },
+			transformIgnorePatterns: ["/node_modules/(?!s3mini/)"],
+			testMatch: ["<rootDir>/{api,contract,core,device,plugins,server}/**/*.test.ts"],
 		},
 		phone("ios"),
 		phone("android"),

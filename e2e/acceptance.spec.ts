@@ -1,5 +1,5 @@
 import { CAPTURE_TYPE_IDS } from "@/contract/settings";
-import { rowsOf } from "@/testing/standIn";
+import { rowsOf } from "@/testing/demoServer";
 import { expect, OIL, PASTA, PENNE, test } from "./support/fixtures";
 
 test("check 1: sign-in downloads the catalogue, and Home shows only the enabled types", async ({

@@ -14,7 +14,7 @@ test("each reason for a failed sign-in is named", async ({ app, server, page }) 
 	await app.submitSignIn();
 	await page.clock.fastForward(15_000);
 	await app.sees("The server did not answer within 15 seconds. Check the network and try again.");
-	server.stop();
+	await server.stop();
 	await app.submitSignIn();
 	await app.sees("The server can't be reached. Check the network and try again.");
 	await showBarcode(page, "qrcode", "https://example.com");

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
 import { wireItem } from "@/testing/catalogueServer";
-import { startStandIn } from "@/testing/standIn";
+import { startDemo } from "@/testing/demoServer";
 import { installCamera, showBarcode } from "./support/camera";
 import { expect, test } from "./support/fixtures";
 import { Operator } from "./support/operator";
@@ -28,7 +28,7 @@ for (const [name, sourceIn] of Object.entries(SOURCES)) {
 		try {
 			fs.writeFileSync(path.join(folder, "package.json"), "{}");
 			npm(folder, "install", sourceIn(folder));
-			server = await startStandIn(JSON.stringify([wireItem(CODE)]), [
+			server = await startDemo(JSON.stringify([wireItem(CODE)]), [
 				path.join(folder, "node_modules/.bin/store-inventory-scanning"),
 			]);
 			await installCamera(page);
@@ -38,7 +38,7 @@ for (const [name, sourceIn] of Object.entries(SOURCES)) {
 			await app.holdCamera(() => app.hasLines(1));
 			expect(await app.sendRows("code", "source")).toEqual([[CODE, "camera"]]);
 		} finally {
-			server?.stop();
+			await server?.stop();
 			fs.rmSync(folder, { recursive: true });
 		}
 	});

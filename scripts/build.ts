@@ -1,9 +1,11 @@
 import { createHash } from "node:crypto";
 import fs from "node:fs";
 import { buildSync } from "esbuild";
+import { FONT_PATH } from "@/server/office/page";
 import { runExpo } from "./expo";
 
 const STAMP = "dist/sources.sha256";
+const FONT = require.resolve("@expo-google-fonts/public-sans/400Regular/PublicSans_400Regular.ttf");
 const SOURCE_FOLDERS = [
 	"api",
 	"app",
@@ -13,7 +15,7 @@ const SOURCE_FOLDERS = [
 	"core",
 	"device",
 	"hooks",
-	"stand-in",
+	"server",
 	"stores",
 ];
 const SOURCE_FILES = [
@@ -41,9 +43,10 @@ const sources = fingerprint();
 if (!fs.existsSync(STAMP) || fs.readFileSync(STAMP, "utf8") !== sources) {
 	fs.rmSync(STAMP, { force: true });
 	runExpo(["export", "--platform", "web", "--output-dir", "dist/web"]);
+	fs.copyFileSync(FONT, `dist/web${FONT_PATH}`);
 	buildSync({
-		entryPoints: ["stand-in/main.ts"],
-		outfile: "dist/stand-in.cjs",
+		entryPoints: ["server/main.ts"],
+		outfile: "dist/server.cjs",
 		bundle: true,
 		platform: "node",
 		packages: "external",

@@ -1,6 +1,7 @@
 import { spawn } from "node:child_process";
 import { networkInterfaces } from "node:os";
-import { serveFromCommandLine } from "@/stand-in/command";
+import { demoCommand, runCommand } from "@/server/cli/run";
+import { serveDemo } from "@/server/cli/serving";
 import { EXPO_CLI } from "./expo";
 
 const ownAddress = Object.values(networkInterfaces())
@@ -12,7 +13,8 @@ if (!host) {
 	process.exit(1);
 }
 
-void serveFromCommandLine({ host: "0.0.0.0" }).then((port) => {
+const command = demoCommand(async (options) => {
+	const port = await serveDemo(options, { host: "0.0.0.0" });
 	const SERVER_URL = `http://${host}:${port}/api`;
 	console.log(`Server:   ${SERVER_URL}`);
 	const env = {
@@ -25,3 +27,5 @@ void serveFromCommandLine({ host: "0.0.0.0" }).then((port) => {
 		process.exit(code),
 	);
 });
+
+void runCommand(command, process.argv.slice(2));

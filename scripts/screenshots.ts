@@ -1,6 +1,6 @@
 import { chromium } from "@playwright/test";
 import { Operator } from "@/e2e/support/operator";
-import { startStandIn } from "@/testing/standIn";
+import { startDemo } from "@/testing/demoServer";
 import { chromiumOptions } from "./chromium";
 
 const STRIP = "assets/images/screens.png";
@@ -32,7 +32,7 @@ async function takeScreens(app: Operator): Promise<Buffer[]> {
 }
 
 async function makeStrip(): Promise<void> {
-	const server = await startStandIn();
+	const server = await startDemo();
 	const browser = await chromium.launch(chromiumOptions());
 	try {
 		const page = await browser.newPage({
@@ -51,7 +51,7 @@ async function makeStrip(): Promise<void> {
 		await page.locator("main").screenshot({ path: STRIP });
 	} finally {
 		await browser.close();
-		server.stop();
+		await server.stop();
 	}
 }
 

@@ -72,7 +72,7 @@ export function refreshCatalogue(): Promise<void> {
 	return refreshing ?? Promise.resolve();
 }
 
-/** Wipes another company's catalogue, and refreshes one that is missing, damaged or behind. */
+/** Wipes another company's catalogue, and refreshes one that is missing, damaged or of another version. */
 export async function followSettings(): Promise<void> {
 	const company = useAccount.getState().settings?.company;
 	if (!company) return;
@@ -84,6 +84,7 @@ export async function followSettings(): Promise<void> {
 		automaticAfter = 0;
 	}
 	const info = catalogue.info();
-	const isBehind = !info || info.damaged || info.version < company.catalogueVersion;
+	// A lower version is new too: the server has been restored from a backup.
+	const isBehind = !info || info.damaged || info.version !== company.catalogueVersion;
 	if (isBehind && clock() >= automaticAfter) await refreshCatalogue();
 }

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { csvOf } from "@/contract/csv";
 import { captureRig, CASE, CRACKERS, PASSATA } from "@/testing/captureRig";
-import { rowsOf } from "@/testing/standIn";
+import { rowsOf } from "@/testing/demoServer";
 import { IDLE_MS } from "./flow";
 
 jest.useFakeTimers();

@@ -24,6 +24,13 @@ export interface ScaleReading {
 	scaleFault?: string;
 }
 
+/** Why the rule can't be used for one of its prefixes. */
+export function scaleRuleFault(rule: WeightRule): string | undefined {
+	return (rule.prefixes ?? DEFAULT_PREFIXES)
+		.map((prefix) => readScaleLabel(prefix.padEnd(DATA_DIGITS + 1, "0"), [rule]).scaleFault)
+		.find(Boolean);
+}
+
 /** Reads 13 digits by the rule with the longest prefix that fits. The check digit is not looked at. */
 export function readScaleLabel(ean13: string, rules: readonly WeightRule[]): ScaleReading {
 	for (const prefix of [ean13.slice(0, 3), ean13.slice(0, 2)]) {

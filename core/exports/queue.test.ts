@@ -3,9 +3,9 @@ import { uploadHeldBecause } from "@/core/account/standing";
 import { remarkEntry } from "@/core/sessions/listEntry";
 import { tidyReference } from "@/core/sessions/session";
 import { captureType, NOW, openSessions, OWNER } from "@/testing/captureRig";
-import { liveServer, shortenTimeouts } from "@/testing/liveServer";
+import { rowsOf } from "@/testing/demoServer";
 import { Faults, memoryFiles, memoryKeyValues, sha256 } from "@/testing/memoryStores";
-import { rowsOf } from "@/testing/standIn";
+import { signedInDemo, shortenTimeouts } from "@/testing/signedInDemo";
 import { ExportQueue } from "./queue";
 
 const MINUTE = 60_000;
@@ -26,11 +26,11 @@ const LINE = {
 const CSV =
 	"seq;code;qty;note;lot;expiry;scannedAt;source\r\n1;A;2.000;;;;2027-01-06T10:00:00.000Z;scanner\r\n";
 
-let live;
-beforeEach(async () => (live = await liveServer()));
-afterEach(() => {
-	live.close();
+let demo;
+beforeEach(async () => (demo = await signedInDemo()));
+afterEach(async () => {
 	jest.restoreAllMocks();
+	await demo.close();
 });
 
 async function deviceRig() {
@@ -58,12 +58,12 @@ async function deviceRig() {
 				sha256,
 				clock: () => rig.now,
 				server: {
-					upload: whileAlive(live.api.upload.bind(live.api)),
-					storedMeta: whileAlive(live.api.storedMeta.bind(live.api)),
+					upload: whileAlive(demo.api.upload.bind(demo.api)),
+					storedMeta: whileAlive(demo.api.storedMeta.bind(demo.api)),
 				},
 				isOnline: () => rig.isOnline,
 				pullSettings: async () => undefined,
-				heldBecause: (session) => uploadHeldBecause(session, live.backend.settings()),
+				heldBecause: (session) => uploadHeldBecause(session, demo.settings),
 				onCopied() {},
 			});
 			await rig.queue.recover();
@@ -87,7 +87,7 @@ async function deviceRig() {
 	return rig;
 }
 
-const received = () => live.backend.exports().map(({ text }) => text);
+const received = async () => (await demo.exports()).map(({ text }) => text);
 
 test("a sent session keeps its totals and two copies, and frees its lines", async () => {
 	const rig = await deviceRig();
@@ -103,7 +103,7 @@ test("a sent session keeps its totals and two copies, and frees its lines", asyn
 		`exports/grocer/${name}`,
 		`backup/grocer/${name}`,
 	]);
-	expect([received(), [...rig.keyValues.values.keys()]]).toEqual([[CSV], [`session:${id}`]]);
+	expect([await received(), [...rig.keyValues.values.keys()]]).toEqual([[CSV], [`session:${id}`]]);
 });
 
 describe.each([false, "refuse", "hang", "html", "dropAnswer", "wrongChecksum"])(
@@ -113,11 +113,11 @@ describe.each([false, "refuse", "hang", "html", "dropAnswer", "wrongChecksum"])(
 			"and %s every step, the file arrives once and whole",
 			async (cut) => {
 				for (let step = 0, finished = false; !finished; step++) {
-					live.close();
-					live = await liveServer();
+					await demo.close();
+					demo = await signedInDemo();
 					const rig = await deviceRig();
 					const id = await rig.capture();
-					live.backend.faults.exports = fault;
+					demo.faults.exports = fault;
 					if (fault === "hang") shortenTimeouts(20);
 					rig.faults[cut] = rig.faults.operations + step;
 					await rig.queue
@@ -130,14 +130,14 @@ describe.each([false, "refuse", "hang", "html", "dropAnswer", "wrongChecksum"])(
 					await rig.launch();
 					const { state, file } = rig.sessions.get(id);
 					expect(["uploading", "verifying"]).not.toContain(file?.status);
-					if (state === "sent") expect([fault, received()]).toEqual([false, [CSV]]);
+					if (state === "sent") expect([fault, await received()]).toEqual([false, [CSV]]);
 					if (state === "open")
-						expect([rig.sessions.linesOf(id).lineCount, received()]).toEqual([1, []]);
-					live.backend.faults.exports = false;
+						expect([rig.sessions.linesOf(id).lineCount, await received()]).toEqual([1, []]);
+					demo.faults.exports = false;
 					rig.now += 60 * MINUTE;
 					await rig.queue.send(id);
 					await rig.queue.run();
-					expect([rig.sessions.all().map((each) => each.state), received()]).toEqual([
+					expect([rig.sessions.all().map((each) => each.state), await received()]).toEqual([
 						["sent"],
 						[CSV],
 					]);
@@ -152,7 +152,7 @@ describe.each([false, "refuse", "hang", "html", "dropAnswer", "wrongChecksum"])(
 
 test("retries follow after 1, 5, 15 and then every 60 minutes, over restarts", async () => {
 	const rig = await deviceRig();
-	live.backend.faults.exports = true;
+	demo.faults.exports = true;
 	const id = await rig.send();
 	for (const [at, minutes] of [1, 5, 15, 60, 60].entries()) {
 		await rig.launch();
@@ -167,7 +167,7 @@ test("retries follow after 1, 5, 15 and then every 60 minutes, over restarts", a
 		rig.now += 1;
 		await rig.queue.run();
 	}
-	live.backend.faults.exports = false;
+	demo.faults.exports = false;
 	rig.now -= 1;
 	await rig.queue.run();
 	expect(rig.file(id).status).toBe("delivered");
@@ -200,10 +200,11 @@ test.each([
 	damage(rig, copies());
 	rig.isOnline = true;
 	await rig.launch();
-	const upload = jest.spyOn(live.backend, "storeExport");
+	const methods = [];
+	demo.server.on("request", ({ method }) => methods.push(method));
 	await rig.queue.run();
-	expect([upload.mock.calls.length, received()[1], Buffer.from(copies()[0]).toString()]).toEqual([
-		1,
+	expect([methods, (await received())[1], Buffer.from(copies()[0]).toString()]).toEqual([
+		["PUT", "GET"],
 		CSV,
 		CSV,
 	]);
@@ -216,7 +217,7 @@ test("a taken name moves on by a second, on the device and on the server", async
 	const rig = await deviceRig();
 	await rig.send([LINE], { filePrefix: "INV" });
 	expect(
-		live.backend.exports().map(({ fileName, text }) => [fileName.slice(-6), rowsOf(text)[0].code]),
+		(await demo.exports()).map(({ fileName, text }) => [fileName.slice(-6), rowsOf(text)[0].code]),
 	).toEqual([
 		["00.csv", "B"],
 		["01.csv", "C"],
@@ -247,29 +248,29 @@ test("a run that comes while an attempt decides to wait is not lost", async () =
 
 test("a hanging file holds up no other", async () => {
 	const rig = await deviceRig();
-	live.backend.faults.exports = "hang";
+	demo.faults.exports = "hang";
 	const arrived = new Promise((resolve) =>
-		live.server.once("request", (request) => request.once("end", resolve)),
+		demo.server.once("request", (request) => request.once("end", resolve)),
 	);
 	const first = await rig.capture();
 	await rig.queue.send(first);
 	const hanging = rig.queue.run();
 	await arrived;
 	await new Promise(setImmediate);
-	live.backend.faults.exports = false;
+	demo.faults.exports = false;
 	const second = await rig.capture();
 	await rig.queue.send(second);
 	void rig.queue.run();
 	while (rig.file(second).status !== "delivered") await new Promise(setImmediate);
 	expect(rig.file(first).status).toBe("uploading");
-	live.server.closeAllConnections();
+	demo.server.closeAllConnections();
 	await hanging;
 });
 
 test("a file goes to the company that it was captured for, or waits and says why", async () => {
 	const rig = await deviceRig();
 	const id = await rig.capture();
-	live.backend.changeSettings({ companyId: "hardware", formerCompanyIds: [] });
+	await demo.changeSettings({ companyId: "hardware", formerCompanyIds: [] });
 	await rig.sessions.closeOthersThan("hardware");
 	expect(rig.sessions.get(id).state).toBe("closed");
 	await rig.queue.send(id);
@@ -278,9 +279,9 @@ test("a file goes to the company that it was captured for, or waits and says why
 		status: "pending",
 		lastError: "Captured for Demo Grocer, to which this device may no longer send",
 	});
-	live.backend.changeSettings({ formerCompanyIds: ["grocer"] });
+	await demo.changeSettings({ formerCompanyIds: ["grocer"] });
 	await rig.queue.run();
-	expect(live.backend.exports()).toMatchObject([{ companyId: "grocer", text: CSV }]);
+	expect(await demo.exports()).toMatchObject([{ companyId: "grocer", text: CSV }]);
 });
 
 test("a session without lines is discarded, and a sent one takes no more", async () => {
@@ -296,7 +297,7 @@ test("a session without lines is discarded, and a sent one takes no more", async
 		"has been sent",
 	);
 	await rig.queue.run();
-	expect(received()).toEqual([CSV]);
+	expect(await received()).toEqual([CSV]);
 });
 
 test("any text comes back through an independent parser, and none is a formula or a path", async () => {
@@ -318,8 +319,10 @@ test("any text comes back through an independent parser, and none is a formula o
 		{ filePrefix: "../Größe 1" },
 	);
 	const expected = texts.map((text, at) => Array(3).fill(at < 4 ? text : `'${text}`));
-	expect(rowsOf(received()[0]).map(({ code, note, lot }) => [code, note, lot])).toEqual(expected);
-	expect(live.backend.exports()[0].fileName).toBe("---Gro-e-1_device-01_20270106100000.csv");
+	expect(rowsOf((await received())[0]).map(({ code, note, lot }) => [code, note, lot])).toEqual(
+		expected,
+	);
+	expect((await demo.exports())[0].fileName).toBe("---Gro-e-1_device-01_20270106100000.csv");
 });
 
 test("a sent session keeps its list to check, and its upload names it", async () => {

@@ -1,5 +1,5 @@
 import { test as base, expect } from "@playwright/test";
-import { type StandIn, startStandIn } from "@/testing/standIn";
+import { type DemoServer, startDemo } from "@/testing/demoServer";
 import { installCamera } from "./camera";
 import { Operator } from "./operator";
 
@@ -18,16 +18,16 @@ export const ALL_FIELDS = { qty: true, note: true, lot: true, expiry: true };
 interface Fixtures {
 	/** Gives the JSON to serve in place of the demo catalogue. */
 	catalogue: { json(): string } | null;
-	server: StandIn;
+	server: DemoServer;
 	app: Operator;
 }
 
 export const test = base.extend<Fixtures>({
 	catalogue: [null, { option: true }],
 	async server({ catalogue }, provide) {
-		const server = await startStandIn(catalogue?.json());
+		const server = await startDemo(catalogue?.json());
 		await provide(server);
-		server.stop();
+		await server.stop();
 	},
 	/** Every test also checks that the page asked no other host for anything, and threw nothing. */
 	async app({ page, server }, provide) {

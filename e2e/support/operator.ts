@@ -1,5 +1,5 @@
 import { type CDPSession, expect, type Page } from "@playwright/test";
-import { rowsOf, type StandIn } from "@/testing/standIn";
+import { rowsOf, type DemoServer } from "@/testing/demoServer";
 
 function keyDown(key: string) {
 	if (key === "\n")
@@ -15,7 +15,7 @@ export class Operator {
 
 	constructor(
 		readonly page: Page,
-		readonly server: StandIn,
+		readonly server: DemoServer,
 	) {}
 
 	/** Screens that lie under the present one stay in the page. */

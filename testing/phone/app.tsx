@@ -9,7 +9,7 @@ import { useCatalogue } from "@/stores/catalogue";
 import { useLaunch } from "@/stores/launch";
 import { usePreferences } from "@/stores/preferences";
 import { useSync } from "@/stores/sync";
-import { rowsOf, type StandIn, startStandIn } from "@/testing/standIn";
+import { rowsOf, type DemoServer, startDemo } from "@/testing/demoServer";
 import { disk } from "./fileSystem";
 import { phone } from "./hardware";
 import { dismissKeyboard, focusedId, showKeyboard, tapInput, typeKeys } from "./textInput";
@@ -21,7 +21,7 @@ const routes = getMockContext("./app");
 // Routes load on first use, which from a cold cache would outlast any wait below.
 routes.keys().forEach(routes);
 
-export let server: StandIn;
+export let server: DemoServer;
 
 export const until = (check: () => unknown) => waitFor(check, PATIENCE);
 export const sees = (text: string | RegExp) => screen.findByText(text, {}, PATIENCE);
@@ -98,7 +98,7 @@ beforeEach(async () => {
 	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 	disk.reset();
 	phone.reset();
-	server = await startStandIn();
+	server = await startDemo();
 	AppState.currentState = "active";
 	AppState.addEventListener = (_name, listener) => {
 		appStateListeners.add(listener);

@@ -1,6 +1,6 @@
 import { documents, privateFiles } from "@/device/files";
+import { rowsOf } from "@/testing/demoServer";
 import stored from "@/testing/format1.json";
-import { rowsOf } from "@/testing/standIn";
 import { launchApp, openCapture, press, pressLabel, sees, server, until } from "./app";
 import { phone } from "./hardware";
 import { focusedId, typeKeys } from "./textInput";

@@ -1,0 +1,30 @@
+import type { Bucket } from "@/server/files/bucket";
+
+const BUCKET_FORM = "https://KEY:SECRET@HOST/BUCKET[/PREFIX]?region=REGION";
+
+/** No message repeats a URL, since it has a password in it. */
+export function readDatabaseUrl(): string | undefined {
+	const text = process.env.DATABASE_URL?.trim();
+	if (!text) return undefined;
+	// A socket's URL has no host.
+	if (!/^postgres(ql)?:\/\//.test(text) || !URL.canParse(text.replace("@/", "@localhost/")))
+		throw new Error("DATABASE_URL should have the form postgres://USER:PASSWORD@HOST/DATABASE");
+	return text;
+}
+
+export function readBucket(): Bucket | undefined {
+	const text = process.env.S3_URL?.trim();
+	if (!text) return undefined;
+	const url = URL.canParse(text) ? new URL(text) : null;
+	const [bucket, ...folders] = url?.pathname.split("/").filter(Boolean) ?? [];
+	if (!url || !/^https?:$/.test(url.protocol) || !bucket || !url.username || !url.password) {
+		throw new Error(`S3_URL should have the form ${BUCKET_FORM}. Write a / in the secret as %2F.`);
+	}
+	return {
+		endpoint: `${url.origin}/${bucket}`,
+		prefix: folders.map((folder) => `${decodeURIComponent(folder)}/`).join(""),
+		region: url.searchParams.get("region") ?? "us-east-1",
+		accessKeyId: decodeURIComponent(url.username),
+		secretAccessKey: decodeURIComponent(url.password),
+	};
+}

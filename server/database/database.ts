@@ -1,0 +1,49 @@
+import { setImmediate } from "node:timers/promises";
+import { CamelCasePlugin, type Dialect, Kysely, type RawBuilder } from "kysely";
+import pLimit, { type Limit } from "p-limit";
+import type { Tables } from "./tables";
+
+/** The database, or a transaction in it. */
+export type Queries = Kysely<Tables>;
+
+export type Job<T> = (queries: Queries) => Promise<T>;
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine {
+	dialect: Dialect;
+	ddl: { bytes: string; generatedId: string; clustered: string };
+	/** A table with a row for each element of a JSON array, in the column `value`. */
+	jsonRows(json: string): RawBuilder<unknown>;
+	hasTable(name: string): RawBuilder<unknown>;
+	/** Keeps other servers from running a job with the same key. */
+	lockServers<T>(database: Queries, key: string, job: Job<T>): Promise<T>;
+	/** Gets the database once it is known to be ours. */
+	tune?(database: Queries): Promise<void>;
+}
+
+export class Database extends Kysely<Tables> {
+	private readonly turns = new Map<string, Limit>();
+
+	constructor(readonly engine: Engine) {
+		super({ dialect: engine.dialect, plugins: [new CamelCasePlugin()] });
+	}
+
+	/**
+	 * Runs one job with this key at a time, over all servers, and holds up nothing else. On SQLite
+	 * the job is not a transaction, so it must leave nothing half done in view.
+	 */
+	exclusively<T>(key: string, job: Job<T>): Promise<T> {
+		if (!this.turns.has(key)) this.turns.set(key, pLimit(1));
+		return this.turns.get(key)!(() => this.engine.lockServers(this, key, job));
+	}
+}
+
+/** Runs `job` in a transaction, which may be one that is already open. */
+export function atomically<T>(queries: Queries, job: Job<T>): Promise<T> {
+	return queries.isTransaction ? job(queries) : queries.transaction().execute(job);
+}
+
+/** SQLite answers without leaving the thread, so long work calls this between its steps. */
+export function letOthersRun(): Promise<void> {
+	return setImmediate();
+}

@@ -1,0 +1,46 @@
+import { CompiledQuery, PostgresDialect, sql } from "kysely";
+import { Pool, TypeOverrides, types } from "pg";
+import { ignore } from "@/server/errors";
+import type { Engine } from "./database";
+
+const CONNECT_TIMEOUT_MS = 10_000;
+/** A server that hangs, or is cut off, loses its locks after this long. */
+const IDLE_TRANSACTION_MS = 60_000;
+
+// A 2xx for an upload means that it is on disk. Stricter settings, for replicas, are left alone.
+const SESSION_SETTINGS = `
+	select set_config('idle_in_transaction_session_timeout', '${IDLE_TRANSACTION_MS}', false),
+		set_config('jit', 'off', false),
+		set_config('synchronous_commit', replace(current_setting('synchronous_commit'), 'off', 'on'), false)`;
+
+export function postgresEngine(url: string): Engine {
+	const numbers = new TypeOverrides();
+	numbers.setTypeParser(types.builtins.INT8, Number);
+	const pool = new Pool({
+		connectionString: url,
+		connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+		keepAlive: true,
+		types: numbers,
+	});
+	// A lost connection fails its query, and the pool opens another. Unheard, it would end the process.
+	pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+	return {
+		dialect: new PostgresDialect({
+			pool,
+			onCreateConnection: async (connection) =>
+				void (await connection.executeQuery(CompiledQuery.raw(SESSION_SETTINGS))),
+		}),
+		ddl: {
+			bytes: "bytea",
+			generatedId: "bigint generated always as identity primary key",
+			clustered: "",
+		},
+		jsonRows: (json) => sql`jsonb_array_elements(${json}::jsonb)`,
+		hasTable: (name) => sql`select 1 where to_regclass(${name}) is not null`,
+		lockServers: (database, key, job) =>
+			database.transaction().execute(async (transaction) => {
+				await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(transaction);
+				return job(transaction);
+			}),
+	};
+}

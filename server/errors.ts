@@ -1,0 +1,46 @@
+import { ZodError } from "zod";
+import { RefusedError } from "@/contract/refusal";
+import { messageOf, truncate } from "@/contract/wording";
+
+const MAX_ISSUES_NAMED = 5;
+/** SQLite's, PostgreSQL's and the system's. A quota or a cap on file size fails SQLite's write. */
+const DISK_FULL = /^(SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100|ENOSPC|EDQUOT)$/;
+const DATABASE_AWAY = /^(SQLITE_BUSY.*|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P0.|53300)$/;
+
+export const ignore = (): void => undefined;
+
+export const codeOf = (error: unknown): string => String((error as { code?: string })?.code ?? "");
+
+/** Node gives no message when every address of a host has failed. */
+export const causeOf = (error: unknown): string => messageOf(error) || codeOf(error);
+
+export function refuse(status: number, message: string): never {
+	throw new RefusedError(message, status);
+}
+
+export class TooManyTriesError extends RefusedError {
+	constructor(
+		message: string,
+		readonly waitSeconds: number,
+	) {
+		super(message, 429);
+	}
+}
+
+function describeIssues({ issues }: ZodError): string {
+	return issues
+		.slice(0, MAX_ISSUES_NAMED)
+		.map(({ path, message }) => truncate([path.join("."), message].filter(Boolean).join(": "), 300))
+		.join("; ");
+}
+
+/** What a caller is told of any failure. It shows no internals. */
+export function refusalOf(error: unknown): RefusedError {
+	if (error instanceof RefusedError) return error;
+	if (error instanceof ZodError) return new RefusedError(describeIssues(error), 400);
+	if (DISK_FULL.test(codeOf(error)))
+		return new RefusedError("The server's disk is full, so nothing was stored", 507);
+	if (DATABASE_AWAY.test(codeOf(error)))
+		return new RefusedError("The server can't reach its database. Try again soon.", 503);
+	return new RefusedError("The server has a fault, which is in its log", 500);
+}

@@ -1,0 +1,44 @@
+import type { HttpBindings } from "@hono/node-server";
+import type { Context } from "hono";
+import { bodyLimit } from "hono/body-limit";
+import type { ZodType } from "zod";
+import { messageOf } from "@/contract/wording";
+import { refuse } from "./errors";
+
+export type Env = { Bindings: HttpBindings };
+export type Call = Context<Env>;
+
+const SMALL_BODY_BYTES = 2 ** 16;
+
+/** For a host's name or address. */
+export function isLoopback(host: string): boolean {
+	return /^(localhost|(::ffff:)?127\.[\d.]+|::1|\[::1\])$/.test(host);
+}
+
+function formatSize(bytes: number): string {
+	return bytes < 2 ** 20 ? `${bytes / 2 ** 10} kB` : `${bytes / 2 ** 20} MB`;
+}
+
+export async function readBytes(call: Call, maxSize = SMALL_BODY_BYTES): Promise<Uint8Array> {
+	let bytes: ArrayBuffer | undefined;
+	await bodyLimit({ maxSize, onError: () => new Response() })(call, async () => {
+		bytes = await call.req.arrayBuffer();
+	}).catch(() => refuse(400, "The body did not arrive whole"));
+	return new Uint8Array(bytes ?? refuse(413, `The body is over ${formatSize(maxSize)}, the limit`));
+}
+
+/** It takes a byte order mark, and refuses what is not UTF-8 instead of guessing. */
+export function parseJson(bytes: Uint8Array): unknown {
+	return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
+}
+
+export async function readJson<T>(call: Call, schema: ZodType<T>, maxSize?: number): Promise<T> {
+	const bytes = await readBytes(call, maxSize);
+	let body: unknown;
+	try {
+		body = parseJson(bytes);
+	} catch (error) {
+		refuse(400, `The body should be JSON in UTF-8: ${messageOf(error)}`);
+	}
+	return schema.parse(body);
+}

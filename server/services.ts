@@ -1,0 +1,14 @@
+import type { CataloguePages } from "./catalogue/pages";
+import type { Database } from "./database/database";
+import type { Call } from "./http";
+import type { Log } from "./log";
+
+/** What routes are given. */
+export interface Services {
+	database: Database;
+	pages: CataloguePages;
+	log: Log;
+	onUpload(): void;
+	/** The caller's own, also behind a proxy. */
+	addressOf(call: Call): string;
+}

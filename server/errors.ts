@@ -5,7 +5,11 @@ import { messageOf, truncate } from "@/contract/wording";
 const MAX_ISSUES_NAMED = 5;
 /** SQLite's, PostgreSQL's and the system's. A quota or a cap on file size fails SQLite's write. */
 const DISK_FULL = /^(SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100|ENOSPC|EDQUOT)$/;
-const DATABASE_AWAY = /^(SQLITE_BUSY.*|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P0.|53300)$/;
+const NO_CONNECTION =
+	/^(SQLITE_BUSY.*|ECONN.*|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
+/** pg gives these no code. */
+const LOST_CONNECTION =
+	/^(Connection terminated|timeout exceeded|Client has encountered a connection)/;
 
 export const ignore = (): void => undefined;
 
@@ -34,13 +38,20 @@ function describeIssues({ issues }: ZodError): string {
 		.join("; ");
 }
 
+function isDatabaseAway(error: unknown): boolean {
+	const endedByPostgres = (error as { severity?: string })?.severity === "FATAL";
+	return (
+		endedByPostgres || NO_CONNECTION.test(codeOf(error)) || LOST_CONNECTION.test(messageOf(error))
+	);
+}
+
 /** What a caller is told of any failure. It shows no internals. */
 export function refusalOf(error: unknown): RefusedError {
 	if (error instanceof RefusedError) return error;
 	if (error instanceof ZodError) return new RefusedError(describeIssues(error), 400);
 	if (DISK_FULL.test(codeOf(error)))
 		return new RefusedError("The server's disk is full, so nothing was stored", 507);
-	if (DATABASE_AWAY.test(codeOf(error)))
+	if (isDatabaseAway(error))
 		return new RefusedError("The server can't reach its database. Try again soon.", 503);
 	return new RefusedError("The server has a fault, which is in its log", 500);
 }

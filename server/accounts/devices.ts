@@ -18,16 +18,21 @@ const PIN_COST = 6;
 
 export const pinSchema = z.string().trim().regex(PIN_PATTERN, "Expected 4 to 6 digits");
 
+/** A day alone holds to its end. */
+const licenceSchema = z
+	.union(
+		[z.iso.datetime({ offset: true }), z.iso.date()],
+		"Expected a day such as 2028-01-31, or a time such as 2028-01-31T18:00:00Z",
+	)
+	.transform((text) => (text.includes("T") ? text : `${text}T23:59:59Z`));
+
 export const deviceChangeSchema = z
 	.strictObject({
 		label: nameSchema,
 		pin: pinSchema,
 		captureTypeIds: z.array(z.enum(CAPTURE_TYPE_IDS)).nullable(),
 		login: z.strictObject({ email: emailSchema, password: passwordSchema }).nullable(),
-		licenceValidUntil: z.union(
-			[z.iso.datetime({ offset: true }), z.iso.date().transform((day) => `${day}T23:59:59Z`)],
-			"Expected a day such as 2028-01-31, or a time such as 2028-01-31T18:00:00Z",
-		),
+		licenceValidUntil: licenceSchema,
 	})
 	.partial();
 

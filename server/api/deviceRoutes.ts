@@ -52,7 +52,7 @@ export function deviceRoutes({ database }: Services): Hono<Env> {
 			await authorise(database, call, "manageCompany");
 			const qr = await issueQr(database, call.req.param());
 			if (!accepts(call, { header: "Accept", supports: [SVG], default: "" })) return call.json(qr);
-			return call.body(await barcodeSvg("qrcode", JSON.stringify(qr)), 200, {
+			return call.body(barcodeSvg("qrcode", JSON.stringify(qr)), 200, {
 				"Content-Type": SVG,
 			});
 		})

@@ -44,10 +44,11 @@ export async function sweepRevisions(
 		.where("companyId", "=", companyId)
 		.where(filter)
 		.limit(BATCH_ROWS);
-	const isInBatch = sql<SqlBool>`company_id = ${companyId} and seq in ${batch}`;
-	const query =
-		action === "delete"
-			? queries.deleteFrom("itemRevisions").where(isInBatch).compile()
-			: queries.updateTable("itemRevisions").set({ endsAt: null }).where(isInBatch).compile();
-	while ((await queries.executeQuery(query)).numAffectedRows) await letOthersRun();
+	for (let rows; (rows = await batch.execute()).length > 0; await letOthersRun()) {
+		// With a subquery here, PostgreSQL may join the batch to every row of a company that is new to it.
+		const isInBatch = sql<SqlBool>`company_id = ${companyId} and seq in (${sql.join(rows.map(({ seq }) => seq))})`;
+		await (action === "delete"
+			? queries.deleteFrom("itemRevisions").where(isInBatch).execute()
+			: queries.updateTable("itemRevisions").set({ endsAt: null }).where(isInBatch).execute());
+	}
 }

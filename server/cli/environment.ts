@@ -1,3 +1,4 @@
+import { unescape } from "node:querystring";
 import type { Bucket } from "@/server/files/bucket";
 
 const BUCKET_FORM = "https://KEY:SECRET@HOST/BUCKET[/PREFIX]?region=REGION";
@@ -14,7 +15,10 @@ export function readDatabaseUrl(): string | undefined {
 
 export function readBucket(): Bucket | undefined {
 	const text = process.env.S3_URL?.trim();
-	if (!text) return undefined;
+	return text ? parseBucket(text) : undefined;
+}
+
+export function parseBucket(text: string): Bucket {
 	const url = URL.canParse(text) ? new URL(text) : null;
 	const [bucket, ...folders] = url?.pathname.split("/").filter(Boolean) ?? [];
 	if (!url || !/^https?:$/.test(url.protocol) || !bucket || !url.username || !url.password) {
@@ -22,9 +26,9 @@ export function readBucket(): Bucket | undefined {
 	}
 	return {
 		endpoint: `${url.origin}/${bucket}`,
-		prefix: folders.map((folder) => `${decodeURIComponent(folder)}/`).join(""),
+		prefix: folders.map((folder) => `${unescape(folder)}/`).join(""),
 		region: url.searchParams.get("region") ?? "us-east-1",
-		accessKeyId: decodeURIComponent(url.username),
-		secretAccessKey: decodeURIComponent(url.password),
+		accessKeyId: unescape(url.username),
+		secretAccessKey: unescape(url.password),
 	};
 }

@@ -20,6 +20,7 @@ export function postgresEngine(url: string): Engine {
 		connectionString: url,
 		connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
 		keepAlive: true,
+		keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
 		types: numbers,
 	});
 	// A lost connection fails its query, and the pool opens another. Unheard, it would end the process.

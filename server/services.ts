@@ -1,3 +1,4 @@
+import type { Authorise } from "./api/authorise";
 import type { CataloguePages } from "./catalogue/pages";
 import type { Database } from "./database/database";
 import type { Call } from "./http";
@@ -6,6 +7,7 @@ import type { Log } from "./log";
 /** What routes are given. */
 export interface Services {
 	database: Database;
+	authorise: Authorise;
 	pages: CataloguePages;
 	log: Log;
 	onUpload(): void;

@@ -4,6 +4,7 @@ import type { AddressInfo } from "node:net";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Hono } from "hono";
+import { authoriser } from "./api/authorise";
 import { createApp, listenerOf } from "./app";
 import { CataloguePages } from "./catalogue/pages";
 import type { Database } from "./database/database";
@@ -103,6 +104,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 		const services: Services = {
 			database,
 			log,
+			authorise: authoriser(database),
 			pages: new CataloguePages(database, log),
 			onUpload: () => courier?.wake(),
 			addressOf: (call) => addressOf(call, isBehindProxy),

@@ -1,8 +1,11 @@
+import DataLoader from "dataloader";
 import { sql } from "kysely";
 import type { Queries } from "@/server/database/database";
 import type { Role } from "@/server/database/tables";
 import { refuse } from "@/server/errors";
 import { SECRET_PREFIXES, sha256 } from "./secrets";
+
+const MAX_TOKENS_PER_QUERY = 16;
 
 /** It has all that a poll or a catalogue page needs, so that either costs one query. */
 export interface DeviceCaller {
@@ -37,18 +40,24 @@ export const DEVICE_SETTINGS_VERSION =
 	sql<number>`case when devices.settings_version > companies.settings_version
 	then devices.settings_version else companies.settings_version end`.as("settingsVersion");
 
-async function findDevice(queries: Queries, hash: string): Promise<DeviceCaller | undefined> {
-	const found = await queries
+async function findDevices(
+	queries: Queries,
+	hashes: readonly string[],
+): Promise<(DeviceCaller | undefined)[]> {
+	const rows = await queries
 		.selectFrom("accessTokens")
 		.innerJoin("signIns", "signIns.refreshHash", "accessTokens.refreshHash")
 		.innerJoin("devices", "devices.id", "signIns.deviceId")
 		.innerJoin("companies", "companies.id", "devices.companyId")
-		.select(["deviceId", "companyId", "signIns.refreshHash", "downloadSince", "downloadAt"])
+		.select(["hash", "deviceId", "companyId", "signIns.refreshHash", "downloadSince", "downloadAt"])
 		.select(["catalogueVersion", DEVICE_SETTINGS_VERSION])
-		.where("hash", "=", hash)
+		.where("hash", "in", hashes)
 		.where("expiresAt", ">", Date.now())
-		.executeTakeFirst();
-	return found && { kind: "device", ...found };
+		.execute();
+	const found = new Map(
+		rows.map(({ hash, ...row }) => [hash, { kind: "device", ...row } as const]),
+	);
+	return hashes.map((hash) => found.get(hash));
 }
 
 async function findAdministrator(
@@ -78,15 +87,27 @@ async function findKey(queries: Queries, hash: string): Promise<KeyCaller | unde
 	return found && { kind: "apiKey", ...found };
 }
 
-const FINDERS = [
-	[SECRET_PREFIXES.access, findDevice],
-	[SECRET_PREFIXES.administrator, findAdministrator],
-	[SECRET_PREFIXES.apiKey, findKey],
-] as const;
-
-/** It asks the database every time, so that a revocation holds at once on every server. */
-export async function identify(queries: Queries, token: string): Promise<Caller> {
-	const find = FINDERS.find(([prefix]) => token.startsWith(prefix))?.[1];
-	const caller = await find?.(queries, sha256(token));
-	return caller ?? refuse(401, "The token is missing, has expired or was revoked");
+/**
+ * Every call is checked by a query that starts after it came, so a revocation holds at once on every
+ * server. The phones' calls that come together share that query.
+ */
+export function identifier(
+	queries: Queries,
+	waitForTurn: () => Promise<void>,
+): (token: string) => Promise<Caller> {
+	const devices = new DataLoader((hashes: readonly string[]) => findDevices(queries, hashes), {
+		cache: false,
+		maxBatchSize: MAX_TOKENS_PER_QUERY,
+		batchScheduleFn: (run) => void waitForTurn().then(run),
+	});
+	const finders: [prefix: string, (hash: string) => Promise<Caller | undefined>][] = [
+		[SECRET_PREFIXES.access, (hash) => devices.load(hash)],
+		[SECRET_PREFIXES.administrator, (hash) => findAdministrator(queries, hash)],
+		[SECRET_PREFIXES.apiKey, (hash) => findKey(queries, hash)],
+	];
+	return async (token) => {
+		const find = finders.find(([prefix]) => token.startsWith(prefix))?.[1];
+		const caller = await find?.(sha256(token));
+		return caller ?? refuse(401, "The token is missing, has expired or was revoked");
+	};
 }

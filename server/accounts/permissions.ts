@@ -4,6 +4,7 @@ import type { DeviceChange } from "./devices";
 
 /** Who is left once a permission has been checked. */
 export interface Permitted {
+	signedIn: Caller;
 	device: DeviceCaller;
 	administrator: AdministratorCaller;
 	reseller: AdministratorCaller;
@@ -26,6 +27,7 @@ function manages(caller: Caller, companyId: string): boolean {
 }
 
 const RULES: Record<Permission, [who: string, (caller: Caller, companyId: string) => boolean]> = {
+	signedIn: ["someone who is signed in", () => true],
 	device: ["a device", ({ kind }) => kind === "device"],
 	administrator: ["an administrator", ({ kind }) => kind === "administrator"],
 	reseller: ["the reseller", isReseller],

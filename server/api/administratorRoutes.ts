@@ -18,45 +18,44 @@ import {
 import { appInfoChangeSchema, changeAppInfo } from "@/server/accounts/settings";
 import { type Env, readJson } from "@/server/http";
 import type { Services } from "@/server/services";
-import { authorise } from "./authorise";
 
-export function administratorRoutes({ database, addressOf }: Services): Hono<Env> {
+export function administratorRoutes({ database, authorise, addressOf }: Services): Hono<Env> {
 	return new Hono<Env>()
 		.post("/admin/login", async (call) => {
 			const login = await readJson(call, loginSchema);
 			return call.json(await signInAdministrator(database, login, addressOf(call)));
 		})
 		.post("/admin/logout", async (call) => {
-			await signOutAdministrator(database, await authorise(database, call, "administrator"));
+			await signOutAdministrator(database, await authorise(call, "administrator"));
 			return call.body(null, 204);
 		})
 		.put("/admin/password", async (call) => {
-			const caller = await authorise(database, call, "administrator");
+			const caller = await authorise(call, "administrator");
 			const change = await readJson(call, passwordChangeSchema);
 			await changeOwnPassword(database, caller, change, addressOf(call));
 			return call.body(null, 204);
 		})
 		.get("/administrators", async (call) => {
-			await authorise(database, call, "reseller");
+			await authorise(call, "reseller");
 			return call.json(await listAdministrators(database));
 		})
 		.post("/administrators", async (call) => {
-			await authorise(database, call, "reseller");
+			await authorise(call, "reseller");
 			const administrator = await readJson(call, newAdministratorSchema);
 			return call.json(await createAdministrator(database, administrator), 201);
 		})
 		.patch("/administrators/:id", async (call) => {
-			await authorise(database, call, "reseller");
+			await authorise(call, "reseller");
 			const change = await readJson(call, administratorChangeSchema);
 			return call.json(await changeAdministrator(database, call.req.param("id"), change));
 		})
 		.delete("/administrators/:id", async (call) => {
-			await authorise(database, call, "reseller");
+			await authorise(call, "reseller");
 			await removeAdministrator(database, call.req.param("id"));
 			return call.body(null, 204);
 		})
 		.patch(PATHS.appInfo, async (call) => {
-			await authorise(database, call, "reseller");
+			await authorise(call, "reseller");
 			return call.json(await changeAppInfo(database, await readJson(call, appInfoChangeSchema)));
 		});
 }

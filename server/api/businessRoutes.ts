@@ -10,7 +10,6 @@ import { bytesOf, listFiles, markImported } from "@/server/files/received";
 import type { FileKey } from "@/server/files/uploads";
 import { type Call, type Env, readJson } from "@/server/http";
 import type { Services } from "@/server/services";
-import { authorise } from "./authorise";
 
 const listQuerySchema = z.strictObject({
 	state: z.enum(["new", "all"]).default("new"),
@@ -18,9 +17,9 @@ const listQuerySchema = z.strictObject({
 });
 
 /** For a company's business system. */
-export function businessRoutes({ database }: Services): Hono<Env> {
+export function businessRoutes({ database, authorise }: Services): Hono<Env> {
 	async function fileNamed(call: Call): Promise<FileKey> {
-		await authorise(database, call, "companyData");
+		await authorise(call, "companyData");
 		const { companyId, fileName } = call.req.param() as Record<string, string>;
 		return { companyId, name: fileNameSchema.parse(fileName) };
 	}
@@ -28,14 +27,14 @@ export function businessRoutes({ database }: Services): Hono<Env> {
 	return new Hono<Env>()
 		.basePath("/companies/:companyId")
 		.post("/catalogue", async (call) => {
-			await authorise(database, call, "companyData");
+			await authorise(call, "companyData");
 			const change = await readChange(
 				await readJson(call, catalogueChangeSchema, MAX_CHANGE_BYTES),
 			);
 			return call.json(await publishCatalogue(database, call.req.param("companyId"), change));
 		})
 		.get("/files", async (call) => {
-			await authorise(database, call, "companyData");
+			await authorise(call, "companyData");
 			const query = listQuerySchema.parse(call.req.query());
 			return call.json(await listFiles(database, call.req.param("companyId"), query));
 		})

@@ -10,39 +10,38 @@ import {
 } from "@/server/accounts/companies";
 import { type Env, readJson } from "@/server/http";
 import type { Services } from "@/server/services";
-import { authorise } from "./authorise";
 
-export function companyRoutes({ database }: Services): Hono<Env> {
+export function companyRoutes({ database, authorise }: Services): Hono<Env> {
 	return new Hono<Env>()
 		.basePath("/companies")
 		.get("/", async (call) => {
-			const caller = await authorise(database, call, "administrator");
+			const caller = await authorise(call, "administrator");
 			return call.json(await listCompanies(database, caller));
 		})
 		.post("/", async (call) => {
-			await authorise(database, call, "reseller");
+			await authorise(call, "reseller");
 			return call.json(await createCompany(database, await readJson(call, newCompanySchema)), 201);
 		})
 		.get("/:companyId", async (call) => {
-			await authorise(database, call, "manageCompany");
+			await authorise(call, "manageCompany");
 			return call.json(await getCompany(database, call.req.param("companyId")));
 		})
 		.patch("/:companyId", async (call) => {
-			await authorise(database, call, "manageCompany");
+			await authorise(call, "manageCompany");
 			const change = await readJson(call, companyChangeSchema);
 			return call.json(await changeCompany(database, call.req.param("companyId"), change));
 		})
 		.get("/:companyId/keys", async (call) => {
-			await authorise(database, call, "manageCompany");
+			await authorise(call, "manageCompany");
 			return call.json(await listKeys(database, call.req.param("companyId")));
 		})
 		.post("/:companyId/keys", async (call) => {
-			await authorise(database, call, "manageCompany");
+			await authorise(call, "manageCompany");
 			const key = await readJson(call, newKeySchema);
 			return call.json(await createKey(database, call.req.param("companyId"), key), 201);
 		})
 		.delete("/:companyId/keys/:keyId", async (call) => {
-			await authorise(database, call, "manageCompany");
+			await authorise(call, "manageCompany");
 			await revokeKey(database, call.req.param("companyId"), call.req.param("keyId"));
 			return call.body(null, 204);
 		});

@@ -21,14 +21,13 @@ import { permitDeviceChange } from "@/server/accounts/permissions";
 import { barcodeSvg } from "@/server/barcodes";
 import { type Call, type Env, readJson } from "@/server/http";
 import type { Services } from "@/server/services";
-import { authorise } from "./authorise";
 
 const SVG = "image/svg+xml";
 
 /** For managing devices. What a device itself calls is in phoneRoutes. */
-export function deviceRoutes({ database }: Services): Hono<Env> {
+export function deviceRoutes({ database, authorise }: Services): Hono<Env> {
 	async function readChange<T extends DeviceChange>(call: Call, schema: ZodType<T>): Promise<T> {
-		const caller = await authorise(database, call, "manageCompany");
+		const caller = await authorise(call, "manageCompany");
 		const change = await readJson(call, schema);
 		permitDeviceChange(caller, change);
 		return change;
@@ -37,7 +36,7 @@ export function deviceRoutes({ database }: Services): Hono<Env> {
 	return new Hono<Env>()
 		.basePath("/companies/:companyId")
 		.get("/devices", async (call) => {
-			await authorise(database, call, "manageCompany");
+			await authorise(call, "manageCompany");
 			return call.json(await listDevices(database, call.req.param("companyId")));
 		})
 		.post("/devices", async (call) => {
@@ -49,7 +48,7 @@ export function deviceRoutes({ database }: Services): Hono<Env> {
 			return call.json(await changeDevice(database, call.req.param(), change));
 		})
 		.post("/devices/:deviceId/qr", async (call) => {
-			await authorise(database, call, "manageCompany");
+			await authorise(call, "manageCompany");
 			const qr = await issueQr(database, call.req.param());
 			if (!accepts(call, { header: "Accept", supports: [SVG], default: "" })) return call.json(qr);
 			return call.body(barcodeSvg("qrcode", JSON.stringify(qr)), 200, {
@@ -57,20 +56,20 @@ export function deviceRoutes({ database }: Services): Hono<Env> {
 			});
 		})
 		.post("/devices/:deviceId/revoke", async (call) => {
-			await authorise(database, call, "manageCompany");
+			await authorise(call, "manageCompany");
 			return call.json(await revokeDevice(database, call.req.param()));
 		})
 		.post("/devices/:deviceId/move", async (call) => {
-			await authorise(database, call, "reseller");
+			await authorise(call, "reseller");
 			const move = await readJson(call, moveSchema);
 			return call.json(await moveDevice(database, call.req.param(), move));
 		})
 		.get("/former-devices", async (call) => {
-			await authorise(database, call, "manageCompany");
+			await authorise(call, "manageCompany");
 			return call.json(await listFormerDevices(database, call.req.param("companyId")));
 		})
 		.delete("/former-devices/:deviceId", async (call) => {
-			await authorise(database, call, "manageCompany");
+			await authorise(call, "manageCompany");
 			await endFormerDevice(database, call.req.param());
 			return call.body(null, 204);
 		});

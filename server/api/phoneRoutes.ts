@@ -19,7 +19,8 @@ import {
 import { type Call, type Env, readBytes, readJson } from "@/server/http";
 import { percentEncodedSchema, wholeNumberSchema } from "@/server/inputs";
 import type { Services } from "@/server/services";
-import { authorise, callerOf } from "./authorise";
+import { letOthersRun } from "@/server/turns";
+import { authoriser } from "./authorise";
 import { readUploadHeaders } from "./uploadHeaders";
 
 const querySchema = z.object({
@@ -44,9 +45,18 @@ function versionsAsked(call: Call, caller: DeviceCaller): z.infer<typeof querySc
 	return companyNamed(call, caller) === caller.companyId ? query : { since: 0, page: query.page };
 }
 
-export function phoneRoutes({ database, pages, onUpload, addressOf }: Services): Hono<Env> {
+export function phoneRoutes({
+	database,
+	authorise,
+	pages,
+	onUpload,
+	addressOf,
+}: Services): Hono<Env> {
+	// Downloads can keep the server fully busy, so they give way to polls and uploads.
+	const authoriseInTurn = authoriser(database, letOthersRun);
+
 	async function fileNamed(call: Call): Promise<FileKey & { deviceId: string }> {
-		const caller = await authorise(database, call, "device");
+		const caller = await authorise(call, "device");
 		const companyId = companyNamed(call, caller);
 		await checkMaySendTo(database, caller, companyId);
 		const name = fileNameSchema.parse(call.req.param("fileName"));
@@ -66,12 +76,12 @@ export function phoneRoutes({ database, pages, onUpload, addressOf }: Services):
 			return call.json(await renewAccess(database, refreshToken));
 		})
 		.get(PATHS.settings, async (call) => {
-			const caller = await authorise(database, call, "device");
+			const caller = await authorise(call, "device");
 			if (versionsAsked(call, caller).since === caller.settingsVersion) return call.body(null, 304);
 			return call.json(await settingsOf(database, caller.deviceId));
 		})
 		.get(PATHS.catalogue, async (call) => {
-			const caller = await authorise(database, call, "device");
+			const caller = await authoriseInTurn(call, "device");
 			const page = await pages.pageFor(caller, versionsAsked(call, caller));
 			const encoding = accepts(call, {
 				header: "Accept-Encoding",
@@ -96,7 +106,7 @@ export function phoneRoutes({ database, pages, onUpload, addressOf }: Services):
 			return call.json(await metaOf(database, file, file.deviceId));
 		})
 		.get(PATHS.appInfo, async (call) => {
-			await callerOf(database, call);
+			await authorise(call, "signedIn");
 			return call.json(await getAppInfo(database));
 		});
 }

@@ -3,8 +3,9 @@ import { gzip } from "node:zlib";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import type { DeviceCaller } from "@/server/accounts/callers";
-import { letOthersRun, type Queries } from "@/server/database/database";
+import type { Queries } from "@/server/database/database";
 import type { Log } from "@/server/log";
+import { letOthersRun } from "@/server/turns";
 import { type Download, pageCountOf, pageText, planDownload } from "./download";
 
 /** The pages of a million items take about 35 MB. */

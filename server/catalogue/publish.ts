@@ -1,8 +1,9 @@
 import { MAX_ITEMS } from "@/contract/limits";
 import { formatCount } from "@/contract/wording";
-import { type Database, letOthersRun, type Queries } from "@/server/database/database";
+import type { Database, Queries } from "@/server/database/database";
 import { withNewVersion } from "@/server/database/versions";
 import { refuse } from "@/server/errors";
+import { letOthersRun } from "@/server/turns";
 import { Draft, type ItemChange, type ItemFields } from "./draft";
 import { pruneHistory } from "./prune";
 import { BATCH_ROWS, inVersion, stepsOf } from "./revisions";

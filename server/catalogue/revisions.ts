@@ -1,6 +1,7 @@
 import { type Expression, type ExpressionBuilder, sql, type SqlBool } from "kysely";
-import { letOthersRun, type Queries } from "@/server/database/database";
+import type { Queries } from "@/server/database/database";
 import type { Tables } from "@/server/database/tables";
+import { letOthersRun } from "@/server/turns";
 import type { Version } from "./versions";
 
 /** Long work takes this many rows at a time, which holds SQLite's thread for a few milliseconds. */

@@ -1,4 +1,3 @@
-import { setImmediate } from "node:timers/promises";
 import { CamelCasePlugin, type Dialect, Kysely, type RawBuilder } from "kysely";
 import pLimit, { type Limit } from "p-limit";
 import type { Tables } from "./tables";
@@ -41,9 +40,4 @@ export class Database extends Kysely<Tables> {
 /** Runs `job` in a transaction, which may be one that is already open. */
 export function atomically<T>(queries: Queries, job: Job<T>): Promise<T> {
 	return queries.isTransaction ? job(queries) : queries.transaction().execute(job);
-}
-
-/** SQLite answers without leaving the thread, so long work calls this between its steps. */
-export function letOthersRun(): Promise<void> {
-	return setImmediate();
 }

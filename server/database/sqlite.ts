@@ -6,6 +6,7 @@ import { LRUCache } from "lru-cache";
 import type { Engine } from "./database";
 
 const BUSY_TIMEOUT_MS = 5000;
+const CACHE_KILOBYTES = 32_000;
 const MAX_STATEMENTS = 200;
 const MAX_IDLE_LOG_BYTES = 32 * 2 ** 20;
 
@@ -27,7 +28,7 @@ export function lockFolder(folder: string): () => void {
 function connect(file: string): SqliteDatabase {
 	const connection = new Sqlite(file);
 	connection.exec(
-		`pragma busy_timeout = ${BUSY_TIMEOUT_MS}; pragma foreign_keys = on;
+		`pragma busy_timeout = ${BUSY_TIMEOUT_MS}; pragma foreign_keys = on; pragma cache_size = -${CACHE_KILOBYTES};
 		pragma synchronous = full; pragma fullfsync = on; pragma journal_size_limit = ${MAX_IDLE_LOG_BYTES}`,
 	);
 	const statements = new LRUCache<string, SqliteStatement>({

@@ -10,7 +10,9 @@ export default defineConfig({
 	expect: { timeout: 20_000 },
 	reporter: "list",
 	projects: [
-		{ name: "app", testIgnore: "package.spec.ts" },
+		{ name: "app", testIgnore: ["package.spec.ts", "release.spec.ts"] },
+		// This builds the released app from git, and runs its own tests.
+		{ name: "release", testMatch: "release.spec.ts" },
 		// These install the committed package twice, which takes minutes and the npm registry.
 		{ name: "package", testMatch: "package.spec.ts" },
 	],

@@ -28,6 +28,9 @@ for (const [name, sourceIn] of Object.entries(SOURCES)) {
 		try {
 			fs.writeFileSync(path.join(folder, "package.json"), "{}");
 			npm(folder, "install", sourceIn(folder));
+			const installed = npm(folder, "ls", "--all", "--parseable").split("\n");
+			expect(installed.filter((each) => /node_modules.*(expo|react)/.test(each))).toEqual([]);
+			expect(installed.length).toBeLessThan(80);
 			server = await startDemo(JSON.stringify([wireItem(CODE)]), [
 				path.join(folder, "node_modules/.bin/store-inventory-scanning"),
 			]);

@@ -4,11 +4,13 @@ import { bodyLimit } from "hono/body-limit";
 import type { ZodType } from "zod";
 import { messageOf } from "@/contract/wording";
 import { refuse } from "./errors";
+import { releaseMemory } from "./memory";
 
 export type Env = { Bindings: HttpBindings };
 export type Call = Context<Env>;
 
 const SMALL_BODY_BYTES = 2 ** 16;
+const LARGE_BODY_BYTES = 2 ** 23;
 
 /** For a host's name or address. */
 export function isLoopback(host: string): boolean {
@@ -24,7 +26,9 @@ export async function readBytes(call: Call, maxSize = SMALL_BODY_BYTES): Promise
 	await bodyLimit({ maxSize, onError: () => new Response() })(call, async () => {
 		bytes = await call.req.arrayBuffer();
 	}).catch(() => refuse(400, "The body did not arrive whole"));
-	return new Uint8Array(bytes ?? refuse(413, `The body is over ${formatSize(maxSize)}, the limit`));
+	if (!bytes) refuse(413, `The body is over ${formatSize(maxSize)}, the limit`);
+	if (bytes.byteLength > LARGE_BODY_BYTES) call.env.outgoing.once("close", releaseMemory);
+	return new Uint8Array(bytes);
 }
 
 /** It takes a byte order mark, and refuses what is not UTF-8 instead of guessing. */

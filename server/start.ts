@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { createServer, type Server } from "node:http";
+import { createServer, type RequestListener, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
@@ -79,15 +79,11 @@ async function finishRequests(http: Server, deadline: Promise<unknown>): Promise
 	http.closeAllConnections();
 }
 
-const answerStarting: Parameters<typeof createServer>[1] = (_request, response) =>
-	response
-		.writeHead(503, { "Content-Type": "application/json", "Retry-After": "1" })
-		.end(JSON.stringify({ message: "The server is starting. Try again soon." }));
-
-/** The port is taken first, so that a start that fails on it has changed nothing. */
+/** The port is taken first, so that a start that fails on it has changed nothing. Early requests wait. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
 	const { log, webFolder, isBehindProxy } = options;
-	const http = (await listen(options)).on("request", answerStarting!);
+	const early: Parameters<RequestListener>[] = [];
+	const http = (await listen(options)).on("request", (...call) => early.push(call));
 	let opened: Awaited<ReturnType<typeof openForServing>> | undefined;
 	let courier: Courier | null = null;
 	async function stop(graceMs = STOP_GRACE_MS): Promise<void> {
@@ -110,7 +106,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 			addressOf: (call) => addressOf(call, isBehindProxy),
 		};
 		const app = createApp(services, { front, webFolder });
-		http.off("request", answerStarting!).on("request", listenerOf(app));
+		const answer = listenerOf(app);
+		http.removeAllListeners("request").on("request", answer);
+		for (const call of early.splice(0)) answer(...call);
 		return { port: (http.address() as AddressInfo).port, http, app, database, destination, stop };
 	} catch (error) {
 		await stop(0);

@@ -143,7 +143,9 @@ export async function createDevice(
 			.onConflict((conflict) => conflict.column("id").doNothing())
 			.returningAll()
 			.executeTakeFirst();
-		return deviceOf(row ?? refuse(409, `There is a device "${id}" already`));
+		return deviceOf(
+			row ?? refuse(409, `There is a device "${id}" already, in this company or another`),
+		);
 	});
 }
 

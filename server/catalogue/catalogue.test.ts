@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { sql } from "kysely";
 import { parsePage } from "@/core/catalogue/page";
 import { addDevice, download } from "@/testing/apiCaller";

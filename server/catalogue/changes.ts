@@ -16,7 +16,11 @@ export const MAX_CHANGE_BYTES = 64 * 2 ** 20;
 /** The items are left to the phone's own reader, so the server takes just what a phone can read. */
 export const catalogueChangeSchema = z.strictObject({
 	items: z.array(z.unknown()).default([]),
-	removed: z.array(z.unknown()).default([]),
+	// Business systems fill unused cells with blanks.
+	removed: z
+		.array(z.unknown())
+		.default([])
+		.transform((codes) => codes.filter((code) => code !== "" && code !== null)),
 });
 
 export type ItemReader = (item: unknown) => [code: string, item: ItemFields];

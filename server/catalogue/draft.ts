@@ -61,7 +61,8 @@ export class Draft {
 		}
 		if (revisions.length === 0) return;
 		await atomically(this.queries, async (queries) => {
-			await sql`update item_revisions set ends_at = ${this.base.lastSeq}
+			if (replaced.length > 0)
+				await sql`update item_revisions set ends_at = ${this.base.lastSeq}
 				where ${this.isLatestOf(replaced)}`.execute(queries);
 			await sql`insert into item_revisions (company_id, seq, code, item)
 				select ${this.base.companyId}, cast(value ->> 0 as bigint), value ->> 1, value ->> 2

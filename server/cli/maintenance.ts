@@ -2,7 +2,7 @@ import { resetPassword } from "@/server/accounts/administratorAccess";
 import { backUp } from "@/server/database/backup";
 import type { Database } from "@/server/database/database";
 import { openExisting, type Storage } from "@/server/database/open";
-import { type Options, pathAsTyped, readStorage } from "./options";
+import { LIVE_FOLDER, type Options, pathAsTyped, readStorage } from "./options";
 
 async function withDatabase<T>(
 	storage: Storage,
@@ -13,7 +13,7 @@ async function withDatabase<T>(
 }
 
 export async function backUpTo(options: Options, file: string): Promise<void> {
-	const storage = readStorage(options, "live");
+	const storage = readStorage(options, LIVE_FOLDER);
 	if (storage.databaseUrl)
 		throw new Error("DATABASE_URL is set, and this copies only SQLite's database. Use pg_dump.");
 	await withDatabase(storage, (database) => backUp(database, pathAsTyped(file)));
@@ -21,7 +21,7 @@ export async function backUpTo(options: Options, file: string): Promise<void> {
 }
 
 export async function resetPasswordOf(options: Options, email: string): Promise<void> {
-	const password = await withDatabase(readStorage(options, "live"), (database) =>
+	const password = await withDatabase(readStorage(options, LIVE_FOLDER), (database) =>
 		resetPassword(database, email),
 	);
 	console.log(`The new password is ${password}`);

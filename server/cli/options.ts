@@ -5,6 +5,7 @@ import { readDatabaseUrl } from "./environment";
 
 export const DEFAULT_PORT = 8080;
 export const LOOPBACK = "127.0.0.1";
+export const LIVE_FOLDER = "live";
 const IN_MEMORY = ":memory:";
 
 export type Options = Partial<Record<"port" | "host" | "url" | "data" | "catalogue", string>>;
@@ -24,7 +25,11 @@ export function readPort({ port }: Options): number {
 export function readStorage({ data }: Options, defaultName: string | null): Storage {
 	if (data?.trim() === "") throw new Error("--data should name a folder");
 	const named = data ?? process.env.DATA_DIR;
-	if (named === IN_MEMORY) return { folder: null };
+	if (named === IN_MEMORY) {
+		if (defaultName === LIVE_FOLDER && readDatabaseUrl())
+			throw new Error(`${IN_MEMORY} keeps nothing, but DATABASE_URL is set. Use only one of them.`);
+		return { folder: null };
+	}
 	const folder = named ? pathAsTyped(named) : defaultName && path.resolve("data", defaultName);
 	return { folder, databaseUrl: readDatabaseUrl() };
 }

@@ -9,6 +9,7 @@ import { SET_UP_PATH } from "@/server/office/setUpRoutes";
 import { type RunningServer, type ServerOptions, startServer } from "@/server/start";
 import { readBucket } from "./environment";
 import {
+	LIVE_FOLDER,
 	LOOPBACK,
 	type Options,
 	pathAsTyped,
@@ -74,7 +75,7 @@ export async function serveDemo(
 
 export async function serveLive(options: Options, webFolder: string): Promise<void> {
 	const { host = LOOPBACK } = options;
-	const [publicUrl, storage] = [readPublicUrl(options), readStorage(options, "live")];
+	const [publicUrl, storage] = [readPublicUrl(options), readStorage(options, LIVE_FOLDER)];
 	const server = await startUntilSignal({
 		...storage,
 		kind: "live",

@@ -2,6 +2,9 @@ import { CamelCasePlugin, type Dialect, Kysely, type RawBuilder } from "kysely";
 import pLimit, { type Limit } from "p-limit";
 import type { Tables } from "./tables";
 
+/** Each holds one of PostgreSQL's ten connections for long, and the phones need the others. */
+const EXCLUSIVE_JOBS_AT_ONCE = 4;
+
 /** The database, or a transaction in it. */
 export type Queries = Kysely<Tables>;
 
@@ -16,12 +19,14 @@ export interface Engine {
 	hasTable(name: string): RawBuilder<unknown>;
 	/** Keeps other servers from running a job with the same key. */
 	lockServers<T>(database: Queries, key: string, job: Job<T>): Promise<T>;
-	/** Gets the database once it is known to be ours. */
-	tune?(database: Queries): Promise<void>;
+	/** A server runs these, once the database is known to be its own. */
+	afterStart?: RawBuilder<unknown>;
+	beforeStop?: RawBuilder<unknown>;
 }
 
 export class Database extends Kysely<Tables> {
 	private readonly turns = new Map<string, Limit>();
+	private readonly fewAtOnce = pLimit(EXCLUSIVE_JOBS_AT_ONCE);
 
 	constructor(readonly engine: Engine) {
 		super({ dialect: engine.dialect, plugins: [new CamelCasePlugin()] });
@@ -33,7 +38,9 @@ export class Database extends Kysely<Tables> {
 	 */
 	exclusively<T>(key: string, job: Job<T>): Promise<T> {
 		if (!this.turns.has(key)) this.turns.set(key, pLimit(1));
-		return this.turns.get(key)!(() => this.engine.lockServers(this, key, job));
+		return this.turns.get(key)!(() =>
+			this.fewAtOnce(() => this.engine.lockServers(this, key, job)),
+		);
 	}
 }
 

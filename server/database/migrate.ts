@@ -46,5 +46,4 @@ export async function migrate(database: Database, kind: InstallationKind): Promi
 				await queries.updateTable("installation").set({ schemaVersion }).execute();
 		}),
 	);
-	await database.engine.tune?.(database);
 }

@@ -1,6 +1,7 @@
-import fs from "node:fs";
+import { existsSync } from "node:fs";
+import { makeFolder } from "@/server/disk";
 import { causeOf, ignore } from "@/server/errors";
-import { Database, type Engine } from "./database";
+import { Database } from "./database";
 import { migrate, readInstallation } from "./migrate";
 import { postgresEngine } from "./postgres";
 import { lockFolder, sqliteEngine, sqliteFile } from "./sqlite";
@@ -25,26 +26,27 @@ export function nameOfDatabase({ folder, databaseUrl }: Storage): string {
 	return `postgres://${host}${pathname}`;
 }
 
-function engineOf({ folder, databaseUrl }: Storage): Engine {
-	return databaseUrl ? postgresEngine(databaseUrl) : sqliteEngine(folder && sqliteFile(folder));
+/** One step of closing. They run in the opposite order to opening. */
+type Undo = () => unknown;
+
+function connect({ folder, databaseUrl }: Storage, undo: Undo[]): Database {
+	const database = new Database(
+		databaseUrl ? postgresEngine(databaseUrl) : sqliteEngine(folder && sqliteFile(folder)),
+	);
+	undo.push(() => database.destroy());
+	return database;
 }
 
-async function open(
+async function openOrExplain(
 	storage: Storage,
-	lock: () => (() => void) | void,
-	check: (database: Database) => Promise<void>,
+	open: (undo: Undo[]) => Promise<Database>,
 ): Promise<OpenDatabase> {
-	let unlock: ReturnType<typeof lock>;
-	let database: Database | undefined;
-	const close = async (): Promise<void> => {
-		await database?.destroy();
-		unlock?.();
-	};
+	const undo: Undo[] = [];
+	async function close(): Promise<void> {
+		for (const step of undo.splice(0).reverse()) await step();
+	}
 	try {
-		unlock = lock();
-		database = new Database(engineOf(storage));
-		await check(database);
-		return { database, close };
+		return { database: await open(undo), close };
 	} catch (error) {
 		await close().catch(ignore);
 		throw new Error(`The database ${nameOfDatabase(storage)} can't be used: ${causeOf(error)}`);
@@ -53,22 +55,27 @@ async function open(
 
 export function openForServing(storage: Storage, kind: InstallationKind): Promise<OpenDatabase> {
 	const { folder, databaseUrl } = storage;
-	const lock = (): (() => void) | void => {
-		if (!folder || databaseUrl) return;
-		fs.mkdirSync(folder, { recursive: true });
-		return lockFolder(folder);
-	};
-	return open(storage, lock, (database) => migrate(database, kind));
+	return openOrExplain(storage, async (undo) => {
+		if (folder && !databaseUrl) {
+			await makeFolder(folder);
+			undo.push(lockFolder(folder));
+		}
+		const database = connect(storage, undo);
+		await migrate(database, kind);
+		await database.engine.afterStart?.execute(database);
+		undo.push(() => database.engine.beforeStop?.execute(database));
+		return database;
+	});
 }
 
 /** For a command that works beside a running server. It creates and upgrades nothing. */
 export function openExisting(storage: Storage): Promise<OpenDatabase> {
 	const { folder, databaseUrl } = storage;
-	const checkFile = (): void => {
-		if (!databaseUrl && !(folder && fs.existsSync(sqliteFile(folder))))
+	return openOrExplain(storage, async (undo) => {
+		if (!databaseUrl && !(folder && existsSync(sqliteFile(folder))))
 			throw new Error("it is not there. Name the server's folder with --data DIR.");
-	};
-	return open(storage, checkFile, async (database) => {
+		const database = connect(storage, undo);
 		if (!(await readInstallation(database, database))) throw new Error("no server has used it.");
+		return database;
 	});
 }

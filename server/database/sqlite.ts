@@ -42,11 +42,7 @@ function connect(file: string): SqliteDatabase {
 		get inTransaction() {
 			return connection.inTransaction;
 		},
-		close() {
-			// libsql keeps the file open until its statements are collected, and so would leave the log.
-			connection.exec("pragma wal_checkpoint(truncate)");
-			connection.close();
-		},
+		close: () => void connection.close(),
 	};
 	return database;
 }
@@ -61,6 +57,8 @@ export function sqliteEngine(file: string | null): Engine {
 		jsonRows: (json) => sql`json_each(${json})`,
 		hasTable: (name) => sql`select 1 from sqlite_schema where name = ${name}`,
 		lockServers: (database, _key, job) => job(database),
-		tune: async (database) => void (await sql`pragma journal_mode = wal`.execute(database)),
+		afterStart: sql`pragma journal_mode = wal`,
+		// libsql keeps the file open until its statements are collected, and so would leave the log.
+		beforeStop: sql`pragma wal_checkpoint(truncate)`,
 	};
 }

@@ -18,9 +18,9 @@ const statusOf = async (request, options = { token }) => (await api.ask(request,
 test("a change of the catalogue is a delta, and its items pass unchecked", async () => {
 	const first = await download([api], token);
 	expect(first.items.length).toBeGreaterThan(200);
-	const items = [wireItem("new", { salePrice: "free" })];
+	const items = [wireItem("new", { salePrice: "free" }), wireItem(""), { description: "No code" }];
 	const { catalogueVersion } = await api.get("POST /control/catalogue", {
-		body: { items, removed: ["2012345"] },
+		body: { items, removed: ["2012345", ""] },
 	});
 	expect(await download([api], token, { since: first.version })).toMatchObject({
 		version: catalogueVersion,

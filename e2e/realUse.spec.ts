@@ -1,0 +1,142 @@
+import { execFileSync } from "node:child_process";
+import fs from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { expect, test } from "@playwright/test";
+import { apiAt, RESELLER } from "@/testing/apiCaller";
+import { wireItem } from "@/testing/catalogueServer";
+import { rowsOf } from "@/testing/demoServer";
+import { environment, spawnServer } from "@/testing/serverProcess";
+import { installCamera, showPicture } from "./support/camera";
+import { Operator } from "./support/operator";
+
+const CODE = "4006381333931";
+const SHOP = "/api/companies/corner-shop";
+const SCRIPT = path.resolve("dist/server.cjs");
+
+let folder, server;
+const serve = async (...options) =>
+	(server = await spawnServer(["serve", ...options], {
+		command: [process.execPath, SCRIPT],
+		cwd: folder,
+	}));
+
+test.beforeEach(async () => {
+	folder = fs.mkdtempSync(path.join(tmpdir(), "real-use-"));
+	await serve("--port", "0");
+});
+test.afterEach(async () => {
+	await server.stop("SIGKILL");
+	fs.rmSync(folder, { recursive: true });
+});
+
+const setUpLink = () => /http\S+set-up\S+/.exec(server.banner)[0];
+
+async function submitSetUp(page, { email, password }) {
+	await page.getByLabel("Email").fill(email);
+	await page.getByLabel("Password").fill(password);
+	await page.getByRole("button", { name: "Set up" }).click();
+}
+
+/** Runs the manual's own lines, with this server's address and account. It gives the API key. */
+function followManual(blocks, KEY = "") {
+	const [section] = /## The first company[^]*?\n## /.exec(
+		fs.readFileSync("docs/server.md", "utf8"),
+	);
+	const [, making, publishing, fetching] = [...section.matchAll(/```sh\n([^]*?)```/g)].map(
+		([, lines]) => lines,
+	);
+	const helpers = making.split("\n").filter((line) => /^\w+\(\)/.test(line));
+	const lines = blocks === "roll-out" ? [making, publishing] : [...helpers, "TOKEN=$KEY", fetching];
+	const env = environment({
+		URL: server.url,
+		EMAIL: RESELLER.email,
+		PASSWORD: RESELLER.password,
+		KEY,
+		no_proxy: "*",
+	});
+	const script = [...lines, 'printf "\\n%s" "$KEY"'].join("\n");
+	return execFileSync("bash", ["-eo", "pipefail", "-c", script], {
+		cwd: folder,
+		env,
+		encoding: "utf8",
+	})
+		.split("\n")
+		.at(-1);
+}
+
+test("the set-up form keeps what was typed, names its fault, and works once", async ({ page }) => {
+	await page.goto(`${server.url}/office`);
+	await expect(page.getByRole("heading")).toHaveText("Not set up yet");
+	await page.goto(setUpLink().slice(0, -1));
+	await expect(page.getByText("This link is wrong or has expired")).toBeVisible();
+	await page.goto(setUpLink());
+	await submitSetUp(page, { email: RESELLER.email, password: "x".repeat(201) });
+	await expect(page.getByLabel("Password")).toHaveAccessibleDescription(
+		"Expected at most 200 characters",
+	);
+	await expect(page.getByLabel("Email")).toHaveValue(RESELLER.email);
+	await submitSetUp(page, RESELLER);
+	await expect(page.getByRole("heading")).toHaveText("This server is set up");
+	await page.goto(setUpLink());
+	await expect(page.getByRole("heading")).toHaveText("This server is set up");
+	expect((await page.goto(`${server.url}/control`)).status()).toBe(404);
+});
+
+test("the manual leads from an empty folder to a delivered count, and a phone follows a restore", async ({
+	page,
+}) => {
+	await page.goto(setUpLink());
+	await submitSetUp(page, RESELLER);
+	await page.getByText("This server is set up").waitFor();
+	const key = followManual("roll-out");
+	await page.setContent(
+		`<div style="width: 340px">${fs.readFileSync(`${folder}/till-1.svg`, "utf8")}</div>`,
+	);
+	const qrCode = await page.locator("svg").screenshot();
+
+	await installCamera(page);
+	await page.goto(server.url);
+	const app = new Operator(page, server);
+	await showPicture(page, qrCode, 240);
+	await app.button("Scan device QR").click();
+	await app.sees("Corner Shop");
+	await app.open("inventory");
+	await app.scan(CODE, CODE);
+	await app.sees("Highlighter");
+	await app.send();
+	await app.tab("Export queue");
+	await app.sees("Delivered · 1 attempt");
+	followManual("fetching", key);
+	const count = fs.readFileSync(`${folder}/count.csv`, "utf8");
+	expect(rowsOf(count)).toMatchObject([{ code: CODE, qty: "2.000" }]);
+	const incoming = `${folder}/data/live/exports/corner-shop/incoming`;
+	await expect(() =>
+		expect(
+			fs.readdirSync(incoming).map((name) => fs.readFileSync(`${incoming}/${name}`, "utf8")),
+		).toEqual([count]),
+	).toPass();
+	const api = apiAt(server.url);
+	expect(await api.get(`GET ${SHOP}/files`, { token: key })).toEqual([]);
+
+	execFileSync(process.execPath, [SCRIPT, "backup", "restored/database.sqlite"], {
+		cwd: folder,
+		env: environment(),
+	});
+	await api.get(`POST ${SHOP}/catalogue`, { token: key, body: { items: [wireItem(CODE)] } });
+	await app.tab("Home");
+	await app.resume();
+	await expect(app.by("refresh-result")).toHaveText("1 changed");
+	await server.stop();
+	await serve("--port", new URL(server.url).port, "--data", "restored");
+	await app.resume();
+	await expect(app.by("refresh-result")).toHaveText("1 item downloaded");
+	await app.open("inventory");
+	await app.scan(CODE);
+	await app.sees("Highlighter");
+
+	const { accessToken: token } = await api.get("POST /api/admin/login", { body: RESELLER });
+	await api.get(`POST ${SHOP}/devices/till-1/revoke`, { token });
+	await app.resume();
+	await app.sees("The server asks you to sign in again");
+});

@@ -1,0 +1,16 @@
+import { setTimeout } from "node:timers/promises";
+import { setFlagsFromString } from "node:v8";
+import { runInNewContext } from "node:vm";
+
+/** By then the caller has let go of its garbage. */
+const DELAY_MS = 100;
+
+let collect: (() => void) | undefined;
+
+/** V8 collects only as it allocates, so a quiet server would keep a whole catalogue's garbage for hours. */
+export async function releaseMemory(): Promise<void> {
+	await setTimeout(DELAY_MS, null, { ref: false });
+	if (!collect) setFlagsFromString("--expose-gc");
+	collect ??= runInNewContext("gc") as () => void;
+	collect();
+}

@@ -5,7 +5,9 @@ import { addDevice, download } from "@/testing/apiCaller";
 import { wireItem } from "@/testing/catalogueServer";
 import { liveServer, onEachDatabase, skipTime } from "@/testing/liveServer";
 import * as downloads from "./download";
+import { Draft } from "./draft";
 import { publishCatalogue } from "./publish";
+import { latestVersion } from "./versions";
 
 const HOUR = 3600_000;
 const itemsOf = (count, fields = {}) =>
@@ -238,6 +240,27 @@ onEachDatabase((engine) => {
 		});
 		expect((await fetchAll()).items).toEqual([...itemsOf(2500), wireItem("new")]);
 		expect((await fetchAll({ since: catalogueVersion })).items).toEqual([wireItem("new")]);
+	});
+
+	test("what a killed publication left shows nowhere, and is not in the next", async () => {
+		const { catalogueVersion } = await publish(itemsOf(3));
+		const draft = new Draft(
+			live.database,
+			live.database.engine,
+			await latestVersion(live.database, shop.id),
+		);
+		await draft.add([
+			["C0", null],
+			["C1", wireItem("C1", { description: "Half" })],
+			["X", wireItem("X")],
+		]);
+		expect((await fetchAll()).items).toEqual(itemsOf(3));
+		await publish([wireItem("new")]);
+		expect((await fetchAll()).items).toEqual([...itemsOf(3), wireItem("new")]);
+		expect(await fetchAll({ since: catalogueVersion })).toMatchObject({
+			items: [wireItem("new")],
+			removed: [],
+		});
 	});
 
 	test("a catalogue can't grow past what a phone takes", async () => {

@@ -2,7 +2,7 @@ import { MAX_ITEMS } from "@/contract/limits";
 import { formatCount } from "@/contract/wording";
 import type { Database, Queries } from "@/server/database/database";
 import { withNewVersion } from "@/server/database/versions";
-import { refuse } from "@/server/errors";
+import { ignore, refuse } from "@/server/errors";
 import { letOthersRun } from "@/server/turns";
 import { Draft, type ItemChange, type ItemFields } from "./draft";
 import { pruneHistory } from "./prune";
@@ -45,6 +45,12 @@ async function* removalsOfOthers(
 	}
 }
 
+function checkSize({ itemCount }: Draft): void {
+	if (itemCount <= MAX_ITEMS) return;
+	const [count, limit] = [itemCount, MAX_ITEMS].map(formatCount);
+	refuse(413, `The catalogue would have ${count} items; the limit is ${limit}`);
+}
+
 function commit(database: Queries, companyId: string, draft: Draft): Promise<number> {
 	return withNewVersion(database, async (queries, version) => {
 		await queries
@@ -76,12 +82,15 @@ export function publishCatalogue(
 		const draft = new Draft(queries, database.engine, base);
 		await draft.clear();
 		await pruneHistory(queries, base);
-		if (mode === "replace")
-			for await (const batch of removalsOfOthers(queries, base, change)) await draft.add(batch);
-		for await (const batch of batchesOf(change)) await draft.add(batch);
-		if (draft.itemCount > MAX_ITEMS) {
-			const [count, limit] = [draft.itemCount, MAX_ITEMS].map(formatCount);
-			refuse(413, `The catalogue would have ${count} items; the limit is ${limit}`);
+		try {
+			if (mode === "replace")
+				for await (const batch of removalsOfOthers(queries, base, change)) await draft.add(batch);
+			for await (const batch of batchesOf(change)) await draft.add(batch);
+			checkSize(draft);
+		} catch (error) {
+			// Uploads may need the space. If this fails too, the next publication does it.
+			await draft.clear().catch(ignore);
+			throw error;
 		}
 		const isSame = draft.lastSeq === base.lastSeq;
 		const catalogueVersion = isSame ? base.version : await commit(queries, companyId, draft);

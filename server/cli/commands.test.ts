@@ -185,6 +185,15 @@ describe("the command line", () => {
 		expect(fs.statSync(inFolder(`data/demo-${port}/database.sqlite`)).mode & 0o777).toBe(0o600);
 	});
 
+	test("stopping npm stops its server", async () => {
+		const command = ["npm", "run", "-s", "--ignore-scripts", "serve", "--"];
+		const server = await spawnServer(["--port", "0", "--data", storage.folder], { command });
+		// This waits for all that share its output.
+		await server.stop();
+		await expect(apiAt(server.url).ask("GET /health")).rejects.toThrow("ECONNREFUSED");
+		expect(server.log()).toBe("");
+	});
+
 	test("a second server on one folder is refused, until the first is gone in any way", async () => {
 		const first = await start("serve --port 0");
 		expect(await failureOf("serve --port 0")).toMatch(/data.live.*another server is using it/);

@@ -17,22 +17,20 @@ import {
 	readPublicUrl,
 	readStorage,
 } from "./options";
+import { onStopRequest } from "./stopRequests";
 
 async function startUntilSignal(options: Omit<ServerOptions, "log">): Promise<RunningServer> {
 	const log = createLog();
 	const server = await startServer({ ...options, log });
-	let stopping: Promise<void> | undefined;
-	const stop = (): void => {
-		stopping ??= server.stop().then(
-			() => process.exit(0),
-			(error) => {
-				console.error(`The server did not stop cleanly: ${causeOf(error)}`);
-				process.exit(1);
-			},
-		);
-	};
-	// npm passes on a Ctrl+C that the terminal has sent already, so one press may come twice.
-	for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, stop);
+	onStopRequest(async () => {
+		try {
+			await server.stop();
+			process.exit(0);
+		} catch (error) {
+			console.error(`The server did not stop cleanly: ${causeOf(error)}`);
+			process.exit(1);
+		}
+	});
 	return server;
 }
 

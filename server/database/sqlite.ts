@@ -6,6 +6,8 @@ import { LRUCache } from "lru-cache";
 import type { Engine } from "./database";
 
 const BUSY_TIMEOUT_MS = 5000;
+/** In a restart, the last server may take a moment to go. */
+const RESTART_MS = 2000;
 const CACHE_KILOBYTES = 32_000;
 const MAX_STATEMENTS = 200;
 const MAX_IDLE_LOG_BYTES = 32 * 2 ** 20;
@@ -16,7 +18,7 @@ export const sqliteFile = (folder: string): string => path.join(folder, "databas
 export function lockFolder(folder: string): () => void {
 	const lock = new Sqlite(path.join(folder, "server.lock"));
 	try {
-		lock.exec("pragma journal_mode = off; begin exclusive");
+		lock.exec(`pragma busy_timeout = ${RESTART_MS}; pragma journal_mode = off; begin exclusive`);
 	} catch (error) {
 		lock.close();
 		if ((error as { code?: string }).code !== "SQLITE_BUSY") throw error;

@@ -3,40 +3,27 @@ import fs from "node:fs";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
-import {
-	addCompany,
-	addDevice,
-	apiAt,
-	checksumOf,
-	download,
-	setUpReseller,
-} from "@/testing/apiCaller";
+import { addCompany, addDevice, checksumOf, download, setUpReseller } from "@/testing/apiCaller";
 import { wireItem } from "@/testing/catalogueServer";
-import { createStorage, eventually, onEachDatabase } from "@/testing/liveServer";
+import { eventually, onEachDatabase } from "@/testing/liveServer";
 import { postgresUrl } from "@/testing/postgres";
 import { seededRandom } from "@/testing/products";
-import { environment, SERVER_COMMAND, spawnServer } from "@/testing/serverProcess";
+import { environment, SERVER_COMMAND } from "@/testing/serverProcess";
+import { serversOnStorage } from "@/testing/serversOnStorage";
 
 jest.setTimeout(180_000);
 
 const ITEMS = 3500;
 const KILLS = 12;
 
-let storage, servers;
+let storage;
 function useStorage(engine) {
-	beforeEach(async () => ([storage, servers] = [await createStorage(engine), []]));
-	afterEach(async () => {
-		await Promise.all(servers.map((server) => server.stop("SIGKILL")));
-		await storage.remove();
-	});
+	beforeEach(async () => (storage = await serversOnStorage(engine)));
+	afterEach(() => storage.remove());
 }
 
-async function start(folder = storage.folder) {
-	const env = { DATABASE_URL: storage.databaseUrl };
-	const server = await spawnServer(["serve", "--port", "0", "--data", folder], { env });
-	servers.push(server);
-	return { ...server, ...apiAt(server.url) };
-}
+const start = (folder = storage.folder) =>
+	storage.start(["serve", "--port", "0", "--data", folder]);
 
 const contentOf = (name) => `${name};é\r\n`.repeat(20_000);
 

@@ -13,32 +13,20 @@ import {
 	setUpReseller,
 } from "@/testing/apiCaller";
 import { wireItem } from "@/testing/catalogueServer";
-import { createStorage, eventually, onEachDatabase } from "@/testing/liveServer";
+import { eventually, onEachDatabase } from "@/testing/liveServer";
 import { postgresUrl, runSql } from "@/testing/postgres";
 import { environment, spawnServer } from "@/testing/serverProcess";
+import { ABSOLUTE_COMMAND, serversOnStorage } from "@/testing/serversOnStorage";
 
-const COMMAND = [process.execPath, path.resolve("dist/server.cjs")];
 const DEMO_LOGIN = { email: "demo@example.com", password: "demo" };
 
-let storage, servers;
+let storage;
 function useStorage(engine) {
-	beforeEach(async () => ([storage, servers] = [await createStorage(engine), []]));
-	afterEach(async () => {
-		await Promise.all(servers.map((server) => server.stop("SIGKILL")));
-		await storage.remove();
-	});
+	beforeEach(async () => (storage = await serversOnStorage(engine)));
+	afterEach(() => storage.remove());
 }
 
-async function start(line, env = {}) {
-	const options = {
-		command: COMMAND,
-		cwd: storage.folder,
-		env: { DATABASE_URL: storage.databaseUrl, ...env },
-	};
-	const server = await spawnServer(line.split(" "), options);
-	servers.push(server);
-	return { ...server, ...apiAt(server.url) };
-}
+const start = (line, env) => storage.start(line.split(" "), env);
 
 function run(line, env = {}) {
 	const options = {
@@ -47,8 +35,11 @@ function run(line, env = {}) {
 		timeout: 30_000,
 	};
 	return new Promise((resolve) =>
-		execFile(COMMAND[0], [COMMAND[1], ...line.split(" ")], options, (error, stdout, stderr) =>
-			resolve({ code: error?.code ?? 0, stdout, stderr }),
+		execFile(
+			ABSOLUTE_COMMAND[0],
+			[ABSOLUTE_COMMAND[1], ...line.split(" ")],
+			options,
+			(error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
 		),
 	);
 }

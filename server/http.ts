@@ -6,7 +6,7 @@ import { messageOf } from "@/contract/wording";
 import { refuse } from "./errors";
 import { releaseMemory } from "./memory";
 
-export type Env = { Bindings: HttpBindings };
+export type Env = { Bindings: HttpBindings; Variables: { checkAccess?(): Promise<unknown> } };
 export type Call = Context<Env>;
 
 const SMALL_BODY_BYTES = 2 ** 16;
@@ -28,6 +28,8 @@ export async function readBytes(call: Call, maxSize = SMALL_BODY_BYTES): Promise
 	}).catch(() => refuse(400, "The body did not arrive whole"));
 	if (!bytes) refuse(413, `The body is over ${formatSize(maxSize)}, the limit`);
 	if (bytes.byteLength > LARGE_BODY_BYTES) call.env.outgoing.once("close", releaseMemory);
+	// A body can take long, and its sender may have been revoked meanwhile.
+	await call.get("checkAccess")?.();
 	return new Uint8Array(bytes);
 }
 

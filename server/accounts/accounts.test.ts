@@ -1,6 +1,9 @@
+import { once } from "node:events";
+import { request } from "node:http";
 import { compareSync } from "bcryptjs";
 import { addDevice, RESELLER } from "@/testing/apiCaller";
-import { contentsOf, liveServer, onEachDatabase, skipTime } from "@/testing/liveServer";
+import { wireItem } from "@/testing/catalogueServer";
+import { contentsOf, eventually, liveServer, onEachDatabase, skipTime } from "@/testing/liveServer";
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
@@ -93,6 +96,19 @@ onEachDatabase((engine) => {
 		expect(await live.get(`GET ${shop.path}/devices`, { token })).toMatchObject([
 			{ revokedAt: null, email: null, hasQrCode: true },
 		]);
+	});
+
+	test("a request whose key is revoked while its body comes changes nothing", async () => {
+		const headers = { Authorization: `Bearer ${shop.key}` };
+		const slow = request(`${live.url}${shop.path}/catalogue`, { method: "POST", headers });
+		const arrived = once(live.http, "request");
+		slow.write('{"items": ');
+		const [incoming] = await arrived;
+		await eventually(() => expect(incoming.readableDidRead).toBe(true));
+		await live.get(`DELETE ${shop.path}/keys/${shop.keyId}`, { token });
+		const [answer] = await once(slow.end(`${JSON.stringify([wireItem("A")])}}`), "response");
+		expect(answer.resume().statusCode).toBe(401);
+		expect((await live.get("GET /api/catalogue", shop.device)).items).toEqual([]);
 	});
 
 	test("a moved device's phones follow it, and send to the old company until that ends it", async () => {

@@ -6,7 +6,7 @@ import type { Queries } from "@/server/database/database";
 import { refuse } from "@/server/errors";
 import type { Call } from "@/server/http";
 
-/** Every route that is not public starts with this, before it reads a body. */
+/** Every route that is not public starts with this, before it reads a body. Reading one checks again. */
 export type Authorise = <Wanted extends Permission>(
 	call: Call,
 	permission: Wanted,
@@ -20,7 +20,10 @@ export function authoriser(
 	return async (call, permission) => {
 		const [, token = ""] = /^Bearer +(\S+)$/i.exec(call.req.header("Authorization") ?? "") ?? [];
 		const companyId = call.req.param("companyId");
-		const caller = permit(await identify(token), permission, companyId);
+		const checkAccess = async (): Promise<Permitted[typeof permission]> =>
+			permit(await identify(token), permission, companyId);
+		call.set("checkAccess", checkAccess);
+		const caller = await checkAccess();
 		// PostgreSQL would fail on it.
 		if (call.req.path.includes("\0")) refuse(400, "The path has a NUL in it");
 		if (companyId !== undefined) await getCompany(queries, companyId);

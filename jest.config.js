@@ -22,6 +22,8 @@ const phone = (platform) => ({
 
 module.exports = {
 	testTimeout: 60_000,
+	// Many tests wait for a server, so two workers are quicker than one even on two cores.
+	maxWorkers: Math.max(2, require("node:os").availableParallelism() - 1),
 	globalTeardown: "<rootDir>/testing/saySkipped.js",
 	projects: [
 		{

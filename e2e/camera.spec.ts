@@ -134,6 +134,7 @@ test("a decoder that could not be fetched is named, and fetched again", async ({
 	await showBarcode(page, "ean13", PASTA);
 	await app.holdCamera(() => app.sees("its decoder could not be fetched"));
 	await page.unrouteAll();
+	await app.lookFirst();
 	await app.holdCamera(() => app.hasLines(1));
 });
 

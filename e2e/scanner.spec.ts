@@ -13,13 +13,17 @@ test("a burst in any field is a read and leaves the field as it was; a plain one
 		expiry: "31.3.29",
 		lot: "K1",
 	})) {
-		await app.scan(PASTA);
+		await app.scanWithoutPause([PASTA]);
 		await app.by(`field-${field}`).click();
 		await page.keyboard.type(text, { delay: 130 });
 	}
-	await app.scan(PENNE);
+	await app.scanWithoutPause([PENNE]);
 	await app.by("field-lot").click();
-	await app.scan("B-778", `01${OIL.padStart(14, "0")}`, `010${PENNE}10X\u001d17290131`);
+	await app.scanWithoutPause([
+		"B-778",
+		`01${OIL.padStart(14, "0")}`,
+		`010${PENNE}10X\u001d17290131`,
+	]);
 	expect(await app.sendRows("code", "qty", "note", "lot", "expiry")).toEqual([
 		[PASTA, "11.000", "wet", "", ""],
 		[PASTA, "1.000", "", "", "2029-03-31"],

@@ -5,6 +5,15 @@ function keyDown(key: string) {
 	if (key === "\n")
 		return { type: "keyDown" as const, key: "Enter", text: "\r", windowsVirtualKeyCode: 13 };
 	if (key === "\t") return { type: "rawKeyDown" as const, key: "Tab", windowsVirtualKeyCode: 9 };
+	// Ctrl+], since a browser types no control character.
+	if (key === "\u001d")
+		return {
+			type: "rawKeyDown" as const,
+			key: "]",
+			code: "BracketRight",
+			windowsVirtualKeyCode: 221,
+			modifiers: 2,
+		};
 	return { type: "keyDown" as const, key, text: key };
 }
 
@@ -81,14 +90,13 @@ export class Operator {
 		}
 	}
 
-	/** Sends the keys without waiting for the page to take each one, so that reads pile up. */
+	/** A scanner doesn't wait for the page to take each key, so reads pile up, and a busy host stretches no gap. */
 	async scanWithoutPause(codes: string[]) {
-		const devtools = await this.page.context().newCDPSession(this.page);
+		const devtools = (this.devtools ??= await this.page.context().newCDPSession(this.page));
 		const press = (key: string) => devtools.send("Input.dispatchKeyEvent", keyDown(key));
 		for (let at = 0; at < codes.length; at += 50) {
 			await Promise.all([...`${codes.slice(at, at + 50).join("\n")}\n`].map(press));
 		}
-		await devtools.detach();
 	}
 
 	/** Each key is sent at its time and carries it, so that a busy host can't stretch a gap. */

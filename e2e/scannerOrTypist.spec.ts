@@ -64,6 +64,21 @@ for (const [name, field, pieces, rows] of [
 	});
 }
 
+test("a busy page doesn't make a typist's keys look quicker", async ({ app, page }) => {
+	await app.start();
+	await page.evaluate(() =>
+		addEventListener(
+			"keydown",
+			({ key }) => {
+				for (const end = performance.now() + 50; key === "4" && performance.now() < end;);
+			},
+			true,
+		),
+	);
+	await play(app, "qty", [scan("24", 0, 70)]);
+	expect(await sent(app)).toEqual([`${A} 24.000`]);
+});
+
 test("a keypad's number shows as it is typed, and Backspace mends it", async ({ app, page }) => {
 	await app.start();
 	await play(app, null, [typed("13")]);

@@ -27,7 +27,7 @@ export class KeyRouter {
 	private readonly stream: KeyStream;
 	private listener: ScreenListener;
 	private hiddenInput: TextInput | null = null;
-	private isKeyDown = false;
+	private keyDownAt: number | null = null;
 	private focused: Focusable | null = null;
 	private isFocusRequested = false;
 	private tapUntil = 0;
@@ -88,7 +88,7 @@ export class KeyRouter {
 		if (input === "hidden" && this.isFocusRequested) this.possibleTab = null;
 		this.isFocusRequested = false;
 		this.tapUntil = 0;
-		this.isKeyDown = false;
+		this.keyDownAt = null;
 		this.reportTab();
 		if (fieldOf(input)) this.beforePress();
 		this.setFocused(input);
@@ -114,17 +114,18 @@ export class KeyRouter {
 		this.stream.erase(at);
 	}
 
-	/** In a browser, whether the last key that went down was a character's. */
-	keyDown(isCharacter: boolean): void {
-		this.isKeyDown = isCharacter;
+	/** In a browser, a field's change is stamped when the thread gets to it, and only its key has the true time. */
+	keyDown(isCharacter: boolean, at: number): void {
+		this.keyDownAt = isCharacter && reportsKeyPresses ? at : null;
 	}
 
 	/** A deletion is not a scanner's doing, and nor is text that came without a key, such as a paste. */
 	typeInField(inserted: string | null, at: number, edit: Edit): void {
-		const isKeyed = !reportsKeyPresses || this.isKeyDown || UNKEYED_CHARACTER.test(inserted ?? "");
-		if (inserted && isKeyed) this.type(edit.name, inserted, at, edit);
+		const isKeyed =
+			!reportsKeyPresses || this.keyDownAt !== null || UNKEYED_CHARACTER.test(inserted ?? "");
+		if (inserted && isKeyed) this.type(edit.name, inserted, this.keyDownAt ?? at, edit);
 		else this.stream.forgetTyping();
-		this.isKeyDown = false;
+		this.keyDownAt = null;
 	}
 
 	end(input: Focusable, at: number): void {

@@ -22,7 +22,7 @@ export function keyHandlers(input: Focusable): Omit<TextInputProps, "style"> {
 				keyRouter.end(input, event.timeStamp);
 			} else if (ctrlKey && key === "]")
 				keyRouter.type(input, GROUP_SEPARATOR, event.timeStamp, null);
-			keyRouter.keyDown((!ctrlKey || altKey) && key.length === 1);
+			keyRouter.keyDown((!ctrlKey || altKey) && key.length === 1, event.timeStamp);
 		},
 	};
 }

@@ -15,7 +15,12 @@ import {
 	exportMetaSchema,
 	SESSION_HEADERS,
 } from "@/contract/exports";
-import { COMPANY_HEADER, PATHS } from "@/contract/paths";
+import {
+	APP_VERSION_HEADER,
+	CATALOGUE_VERSION_HEADER,
+	COMPANY_HEADER,
+	PATHS,
+} from "@/contract/paths";
 import { refusalSchema, RefusedError } from "@/contract/refusal";
 import { type Settings, settingsSchema } from "@/contract/settings";
 import { UnreachableError } from "@/core/errors";
@@ -91,8 +96,16 @@ export class ApiClient {
 	}
 
 	/** Null when nothing is new. */
-	async settings(companyId: string, since: number): Promise<Settings | null> {
-		const answer = await this.call(companyId, { url: PATHS.settings, params: { since } });
+	async settings(
+		companyId: string,
+		since: number,
+		held?: { app: string; catalogue?: number },
+	): Promise<Settings | null> {
+		const headers = {
+			[APP_VERSION_HEADER]: held?.app,
+			[CATALOGUE_VERSION_HEADER]: held?.catalogue,
+		};
+		const answer = await this.call(companyId, { url: PATHS.settings, params: { since }, headers });
 		return answer.status === NOT_MODIFIED ? null : bodyOf(settingsSchema, answer);
 	}
 

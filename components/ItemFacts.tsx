@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatNumber, formatPrice, formatQuantity } from "@/contract/amounts";
+import type { Item } from "@/contract/item";
 import type { CaptureType } from "@/contract/settings";
-import { formatPrice } from "@/core/capture/fields/price";
-import { formatNumber, formatQuantity } from "@/core/capture/fields/quantity";
-import type { Item } from "@/core/catalogue/item";
 import { AppText } from "./AppText";
 import { NO_TAB_STOP } from "./tabStops";
 
@@ -15,12 +14,11 @@ interface ItemFactsProps {
 
 /** An item's codes, prices and stock. */
 export function ItemFacts({ item, isCompact, type }: ItemFactsProps): ReactElement {
-	const price = (cents: number | null): string => (cents === null ? "–" : formatPrice(cents));
 	const packs = item.packs.map(({ code, qty }) => `${code} (×${formatNumber(qty)})`);
 	const facts = {
-		[item.unit === "kg" ? "Sale per kg" : "Sale"]: price(item.salePrice),
-		...(type?.showCost !== false && { Cost: price(item.costPrice) }),
-		Promo: price(item.promoPrice),
+		[item.unit === "kg" ? "Sale per kg" : "Sale"]: formatPrice(item.salePrice),
+		...(type?.showCost !== false && { Cost: formatPrice(item.costPrice) }),
+		Promo: formatPrice(item.promoPrice),
 		...(type?.showStock !== false && { Stock: formatQuantity(item.stock, item.unit) }),
 	};
 	return (

@@ -6,11 +6,11 @@ export interface WireItem {
 	code: string;
 	altCodes?: string[];
 	description?: string;
-	salePrice: string | number;
+	salePrice?: string | number | null;
 	costPrice?: string | number | null;
 	promoPrice?: string | number | null;
-	stock: string | number;
-	unit: Unit;
+	stock?: string | number | null;
+	unit?: Unit;
 	updatedAt?: string;
 	packs?: { code: string; qty: string | number }[];
 }
@@ -36,10 +36,10 @@ export interface Pack {
 export type ItemRow = [
 	code: string,
 	description: string,
-	salePrice: Cents,
+	salePrice: Cents | null,
 	costPrice: Cents | null,
 	promoPrice: Cents | null,
-	stock: Thousandths,
+	stock: Thousandths | null,
 	unit: Unit,
 	altCodes?: string[],
 	packs?: Pack[],

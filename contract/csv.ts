@@ -13,14 +13,19 @@ export interface CsvLine {
 	source: string;
 }
 
-const HEADER = "seq;code;qty;note;lot;expiry;scannedAt;source";
+export const CSV_HEADER = "seq;code;qty;note;lot;expiry;scannedAt;source";
+const LIKE_A_FORMULA = /^[=+\-@\t\r]/;
 
 /** The leading quote keeps a spreadsheet from running the text as a formula. */
-function textCell(text: string | null): string {
+export function textCell(text: string | null): string {
 	if (text === null) return "";
-	const inert = /^[=+\-@\t\r]/.test(text) ? `'${text}` : text;
+	const inert = LIKE_A_FORMULA.test(text) ? `'${text}` : text;
 	return /[;"\r\n]/.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
 }
+
+/** Takes that quote off again. */
+export const textOfCell = (cell: string): string =>
+	cell.startsWith("'") && LIKE_A_FORMULA.test(cell.slice(1)) ? cell.slice(1) : cell;
 
 function rowOf({ seq, code, qty, note, lot, expiry, scannedAt, source }: CsvLine): string {
 	const time = new Date(scannedAt).toISOString();
@@ -37,5 +42,5 @@ function rowOf({ seq, code, qty, note, lot, expiry, scannedAt, source }: CsvLine
 }
 
 export function csvOf(lines: readonly CsvLine[]): Uint8Array {
-	return new TextEncoder().encode([HEADER, ...lines.map(rowOf), ""].join("\r\n"));
+	return new TextEncoder().encode([CSV_HEADER, ...lines.map(rowOf), ""].join("\r\n"));
 }

@@ -11,3 +11,6 @@ export const PATHS = {
 
 /** Percent-encoded. */
 export const COMPANY_HEADER = "X-Company-Id";
+/** What the app says of itself when it asks for settings. */
+export const APP_VERSION_HEADER = "X-App-Version";
+export const CATALOGUE_VERSION_HEADER = "X-Catalogue-Version";

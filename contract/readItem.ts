@@ -26,6 +26,10 @@ function readDecimal(field: string, value: unknown, places: 2 | 3): number {
 	return scaled;
 }
 
+function readOptional(field: string, value: unknown, places: 2 | 3): number | null {
+	return (value ?? "") === "" ? null : readDecimal(field, value, places);
+}
+
 export function readCode(field: string, value: unknown): string {
 	const code =
 		typeof value === "string" ? value.trim() : Number.isSafeInteger(value) ? String(value) : "";
@@ -76,15 +80,15 @@ export function readWireItem(value: unknown): ItemRow {
 	const row: ItemRow = [
 		readCode("code", code),
 		text.trim(),
-		knownCents.get(salePrice) ?? readDecimal("salePrice", salePrice, 2),
-		(costPrice ?? "") === ""
+		knownCents.get(salePrice) ?? readOptional("salePrice", salePrice, 2),
+		costPrice === null
 			? null
-			: (knownCents.get(costPrice) ?? readDecimal("costPrice", costPrice, 2)),
-		(promoPrice ?? "") === ""
+			: (knownCents.get(costPrice) ?? readOptional("costPrice", costPrice, 2)),
+		promoPrice === null
 			? null
-			: (knownCents.get(promoPrice) ?? readDecimal("promoPrice", promoPrice, 2)),
-		knownThousandths.get(stock) ?? readDecimal("stock", stock, 3),
-		unit === "pc" ? unit : readUnit(unit),
+			: (knownCents.get(promoPrice) ?? readOptional("promoPrice", promoPrice, 2)),
+		knownThousandths.get(stock) ?? readOptional("stock", stock, 3),
+		unit === "pc" ? unit : readUnit(unit ?? "pc"),
 	];
 	if (altCodes && (altCodes as unknown[]).length !== 0) row[7] = readAltCodes(altCodes);
 	if (packs && (packs as unknown[]).length !== 0) {

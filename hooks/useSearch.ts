@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
+import type { Item } from "@/contract/item";
 import { messageOf } from "@/contract/wording";
-import type { Item } from "@/core/catalogue/item";
 import { catalogue, useCatalogue } from "@/stores/catalogue";
 import { findItems } from "@/stores/reading";
 

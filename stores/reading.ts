@@ -1,6 +1,6 @@
+import type { Item } from "@/contract/item";
 import { namesCatalogueItem, type Resolution } from "@/core/capture/resolution";
 import { type ReadingRules, resolveRead } from "@/core/capture/resolve";
-import type { Item } from "@/core/catalogue/item";
 import type { SearchRequest } from "@/core/catalogue/search";
 import type { RawRead } from "@/core/codes/rawRead";
 import { clock } from "@/device/system";

@@ -2,6 +2,7 @@ import { create } from "zustand";
 import { messageOf } from "@/contract/wording";
 import { formatRefreshFailure } from "@/core/catalogue/report";
 import { ignore } from "@/core/errors";
+import { appVersion } from "@/device/system";
 import { api, updateAccount, useAccount } from "./account";
 import { catalogue, followSettings, refreshCatalogue } from "./catalogue";
 import { sessions } from "./sessions";
@@ -45,7 +46,10 @@ async function pull(): Promise<void> {
 	// Without an answer the last known versions hold.
 	pullAppInfo().catch(ignore);
 	try {
-		const latest = await api.settings(companyId, settings?.company.settingsVersion ?? 0);
+		const latest = await api.settings(companyId, settings?.company.settingsVersion ?? 0, {
+			app: appVersion,
+			catalogue: catalogue.info()?.version,
+		});
 		if (latest && isSameSignIn()) await updateAccount({ settings: latest });
 		useSync.setState({ failure: null });
 		obeySettings().catch(noteFailure);

@@ -4,10 +4,10 @@ import { ScannerSafeField } from "@/components/scanner/ScannerSafeField";
 import { Screen } from "@/components/Screen";
 import { ItemRow } from "@/components/search/ItemRow";
 import { SearchPanel } from "@/components/search/SearchPanel";
-import { formatNumber } from "@/core/capture/fields/quantity";
+import { formatNumber } from "@/contract/amounts";
+import type { Item } from "@/contract/item";
 import { packSearchedFor } from "@/core/capture/searchPick";
 import { formatHolding } from "@/core/capture/view/lineText";
-import type { Item } from "@/core/catalogue/item";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { type SessionScreen, useView } from "@/hooks/useSessionScreen";
 

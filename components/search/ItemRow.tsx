@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { ItemFacts } from "@/components/ItemFacts";
 import { PressTarget } from "@/components/PressTarget";
-import { formatPrice } from "@/core/capture/fields/price";
-import type { Item } from "@/core/catalogue/item";
+import { formatPrice } from "@/contract/amounts";
+import type { Item } from "@/contract/item";
 
 interface ItemRowProps {
 	item: Item;

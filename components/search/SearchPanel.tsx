@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { List } from "@/components/List";
 import { Notice } from "@/components/Notice";
 import type { UnderlinedInputProps } from "@/components/UnderlinedInput";
-import type { Item } from "@/core/catalogue/item";
+import type { Item } from "@/contract/item";
 import { useMargin } from "@/hooks/useMargin";
 import { SEARCH_LIMIT, useSearch } from "@/hooks/useSearch";
 

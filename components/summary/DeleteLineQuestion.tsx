@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Confirmation } from "@/components/Confirmation";
-import { formatQuantity } from "@/core/capture/fields/quantity";
+import { formatQuantity } from "@/contract/amounts";
 import { type Line, nameOf } from "@/core/sessions/line";
 import type { SessionScreen } from "@/hooks/useSessionScreen";
 

@@ -1,5 +1,5 @@
+import type { Item } from "@/contract/item";
 import { messageOf } from "@/contract/wording";
-import type { Item } from "@/core/catalogue/item";
 import { LAYOUT_NAMES } from "@/core/codes/keyboardLayouts";
 import type { RawRead } from "@/core/codes/rawRead";
 import { createSerial } from "@/core/serial";

@@ -1,4 +1,4 @@
-import type { Item } from "@/core/catalogue/item";
+import type { Item } from "@/contract/item";
 import type { RawRead } from "@/core/codes/rawRead";
 import { withPlainDigits } from "@/core/digits";
 import { exactMatches, type Match } from "./match";

@@ -1,6 +1,6 @@
 import type { Thousandths } from "@/contract/decimal";
-import { codeKey, plainSpelling } from "@/core/catalogue/codeKey";
-import type { Item } from "@/core/catalogue/item";
+import type { Item } from "@/contract/item";
+import { codeKey, plainSpelling } from "@/core/codes/codeKey";
 import type { Spellings } from "@/core/codes/forms";
 import { isbn10OfGtin } from "@/core/codes/isbn";
 import { upcEFormsOf } from "@/core/codes/upcE";

@@ -1,4 +1,4 @@
-import type { Item } from "@/core/catalogue/item";
+import type { Item } from "@/contract/item";
 import type { Match } from "./match";
 import { type ItemResolution, namesCatalogueItem, type Resolution } from "./resolution";
 

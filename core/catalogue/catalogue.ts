@@ -1,9 +1,9 @@
+import type { Item } from "@/contract/item";
 import { ignore } from "@/core/errors";
 import { createSerial } from "@/core/serial";
 import { loadStored, saveStored } from "@/core/stored";
 import { firstToMerge, mergeLayers } from "./compaction";
 import { CatalogueMovedError, downloadPages } from "./download";
-import type { Item } from "./item";
 import { type Layers, lookUp } from "./lookup";
 import { createPacer } from "./pacer";
 import { search, type SearchRequest } from "./search";

@@ -1,5 +1,5 @@
+import { codeHash } from "@/core/codes/codeKey";
 import type { Pause } from "@/core/ports";
-import { codeHash } from "./codeKey";
 import type { Layers } from "./lookup";
 import { isItemRow, type Row } from "./row";
 import type { Segment } from "./segmentFormat";

@@ -1,6 +1,6 @@
-import { codeHash, codeKey } from "./codeKey";
-import type { Item } from "./item";
-import { isItemRow, itemOf, otherCodesOf } from "./row";
+import { type Item, itemOf } from "@/contract/item";
+import { codeHash, codeKey } from "@/core/codes/codeKey";
+import { isItemRow, otherCodesOf } from "./row";
 import type { SegmentReader } from "./segmentReader";
 
 /** The segments of a catalogue, oldest first. */

@@ -58,6 +58,17 @@ test("reads items as business systems write them", async () => {
 	]);
 });
 
+test("an item without a price, stock or unit is kept, with none and not with zero", async () => {
+	const catalogue = await catalogueWith([
+		{ code: "A" },
+		wireItem("B", { salePrice: null, stock: "" }),
+	]);
+	for (const code of ["A", "B"])
+		expect(await catalogue.lookUp(code)).toMatchObject([
+			{ salePrice: null, stock: null, unit: "pc" },
+		]);
+});
+
 test("a server with only the basic fields is read up to its first empty page", async () => {
 	const catalogue = await Catalogue.open(cataloguePorts());
 	const result = await catalogue.refresh("acme", async (_since, page) =>

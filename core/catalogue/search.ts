@@ -1,8 +1,8 @@
+import { fold } from "@/contract/fold";
+import { type Item, itemOf } from "@/contract/item";
 import type { Pause } from "@/core/ports";
-import { fold } from "./fold";
-import type { Item } from "./item";
 import { isReplaced, type Layers, lookUp } from "./lookup";
-import { isItemRow, itemOf } from "./row";
+import { isItemRow } from "./row";
 import { textCount, ROWS_PER_TEXT } from "./segmentFormat";
 
 const MAX_TEXTS_AT_ONCE = 8;

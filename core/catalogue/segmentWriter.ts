@@ -1,6 +1,6 @@
+import { fold } from "@/contract/fold";
+import { codeHash, plainSpelling } from "@/core/codes/codeKey";
 import type { Pause } from "@/core/ports";
-import { codeHash, plainSpelling } from "./codeKey";
-import { fold } from "./fold";
 import { buildIndex, type Part } from "./indexWriter";
 import { otherCodesOf, type Row } from "./row";
 import {

@@ -1,4 +1,4 @@
-import { fold } from "@/core/catalogue/fold";
+import { fold } from "@/contract/fold";
 import type { Line } from "./line";
 
 /** Folding every line again for each key would make a long session's search lag. */

@@ -1,6 +1,6 @@
+import { formatNumber, formatQuantity } from "@/contract/amounts";
 import type { Thousandths } from "@/contract/decimal";
 import { pluralise } from "@/contract/wording";
-import { formatNumber, formatQuantity } from "@/core/capture/fields/quantity";
 import type { Line } from "./line";
 
 export interface Totals {

@@ -1,3 +1,4 @@
+import { formatNumber } from "@/contract/amounts";
 import { ONE } from "@/contract/decimal";
 import type { ItemResolution } from "@/core/capture/resolution";
 import {
@@ -12,7 +13,7 @@ import {
 	parseField,
 } from "./fields";
 import type { Parsed, Unparsed } from "./parsed";
-import { endsInTimes, formatNumber, hasTimes, withoutLastTimes } from "./quantity";
+import { endsInTimes, hasTimes, withoutLastTimes } from "./quantity";
 
 const LEAST_CODE_LIKE_QTY = 1000 * ONE;
 

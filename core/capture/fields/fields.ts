@@ -1,3 +1,4 @@
+import { formatNumber } from "@/contract/amounts";
 import type { Cents, Thousandths } from "@/contract/decimal";
 import type { CaptureTypeId } from "@/contract/settings";
 import { allowsZero, noteIsPrice } from "@/core/capture/captureTypes";
@@ -6,7 +7,7 @@ import { withPlainNumbers } from "@/core/digits";
 import { parseExpiry } from "./expiry";
 import type { Parsed } from "./parsed";
 import { parsePriceNote } from "./price";
-import { formatNumber, parseQuantity, type QuantityRules } from "./quantity";
+import { parseQuantity, type QuantityRules } from "./quantity";
 
 const MAX_LOT_LENGTH = 30;
 export const MAX_NOTE_LENGTH = 200;

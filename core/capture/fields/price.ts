@@ -1,4 +1,5 @@
-import { type Cents, formatDecimal, parseDecimal, withoutGrouping } from "@/contract/decimal";
+import { formatPrice } from "@/contract/amounts";
+import { type Cents, parseDecimal, withoutGrouping } from "@/contract/decimal";
 import type { Parsed } from "./parsed";
 
 /** A price further than this from the sale price is more often a slip than meant. */
@@ -11,8 +12,6 @@ export interface PricedNote {
 	price: Cents;
 	text: string;
 }
-
-export const formatPrice = (price: Cents): string => formatDecimal(price, 2);
 
 /** A price, which text may follow: `2.49 own brand`. */
 export function splitPrice(note: string | null): PricedNote | null {

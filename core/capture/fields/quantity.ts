@@ -1,7 +1,7 @@
+import { formatNumber } from "@/contract/amounts";
 import type { Unit } from "@/contract/catalogue";
 import {
 	divideRounded,
-	formatDecimal,
 	ONE,
 	parseDecimal,
 	type Thousandths,
@@ -32,15 +32,6 @@ export const withoutLastTimes = (text: string): string =>
 
 export function totalOf(qty: Thousandths | null, pack: Thousandths | null): Thousandths {
 	return pack === null ? (qty ?? ONE) : divideRounded((qty ?? ONE) * pack, ONE);
-}
-
-/** With no thousands separator, which would read as a decimal mark when typed back. */
-export function formatNumber(qty: Thousandths): string {
-	return qty % ONE === 0 ? String(qty / ONE) : formatDecimal(qty, 3).replace(/0+$/, "");
-}
-
-export function formatQuantity(qty: Thousandths, unit: Unit): string {
-	return unit === "kg" ? `${formatDecimal(qty, 3)} kg` : formatNumber(qty);
 }
 
 function productOf(factors: string[]): Thousandths | null {

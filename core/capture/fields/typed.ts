@@ -1,8 +1,9 @@
+import { formatNumber, formatQuantity } from "@/contract/amounts";
 import type { CaptureTypeId } from "@/contract/settings";
 import { truncate } from "@/contract/wording";
 import type { Gs1Label } from "@/core/codes/gs1/label";
 import { FIELD_NAMES, type FieldName, type FieldTexts, fieldWord } from "./fields";
-import { formatNumber, formatQuantity, withoutLastTimes } from "./quantity";
+import { withoutLastTimes } from "./quantity";
 
 export type LabelledAmount = Pick<Gs1Label, "count" | "weight">;
 

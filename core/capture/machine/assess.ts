@@ -58,7 +58,7 @@ function scaleQuantity(
 ): Labelled {
 	const amount = divideRounded(value * ONE, 10 ** decimals);
 	if (kind === "price") {
-		return item.salePrice === 0
+		return !item.salePrice
 			? { qty: null, fault: "The label gives a price, but the item has no sale price" }
 			: { qty: divideRounded(value * 100 * ONE, item.salePrice * 10 ** decimals), isWeight: true };
 	}

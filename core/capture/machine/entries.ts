@@ -1,8 +1,8 @@
+import type { Item } from "@/contract/item";
 import { formatCount } from "@/contract/wording";
 import { untouched } from "@/core/capture/fields/draft";
 import { NOTHING_TYPED, type Typed } from "@/core/capture/fields/typed";
 import type { Resolution } from "@/core/capture/resolution";
-import type { Item } from "@/core/catalogue/item";
 import type { UnappliedEdit, UncountedRead } from "@/core/sessions/listEntry";
 import { clearCard } from "./clearCard";
 import { identify } from "./identify";

@@ -1,9 +1,9 @@
+import type { Item } from "@/contract/item";
 import type { FieldName, FieldTexts, FieldValue } from "@/core/capture/fields/fields";
 import type { CardInput, Edit } from "@/core/capture/inputs";
 import type { Scan } from "@/core/capture/keys/judgeRun";
 import type { Cause, Key } from "@/core/capture/keys/key";
 import type { Resolution } from "@/core/capture/resolution";
-import type { Item } from "@/core/catalogue/item";
 import type { RawRead } from "@/core/codes/rawRead";
 import type { RecalledLine } from "./state";
 

@@ -1,6 +1,6 @@
+import type { Item } from "@/contract/item";
 import { NO_TEXTS, textsOf, untouched } from "@/core/capture/fields/draft";
 import type { FieldTexts } from "@/core/capture/fields/fields";
-import type { Item } from "@/core/catalogue/item";
 import { nameOf } from "@/core/sessions/line";
 import { clearCard } from "./clearCard";
 import { cancelEdit } from "./history";

@@ -1,3 +1,4 @@
+import type { Item } from "@/contract/item";
 import type { CaptureType } from "@/contract/settings";
 import type { Draft, Verdict } from "@/core/capture/fields/draft";
 import { retyped, type Typed } from "@/core/capture/fields/typed";
@@ -6,7 +7,6 @@ import type { Cause } from "@/core/capture/keys/key";
 import type { Match } from "@/core/capture/match";
 import type { ItemResolution } from "@/core/capture/resolution";
 import type { ReadingRules } from "@/core/capture/resolve";
-import type { Item } from "@/core/catalogue/item";
 import type { RawRead } from "@/core/codes/rawRead";
 import type { Change } from "@/core/sessions/change";
 import type { Line } from "@/core/sessions/line";

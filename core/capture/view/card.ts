@@ -1,14 +1,15 @@
+import { formatNumber, formatPrice, formatQuantity } from "@/contract/amounts";
 import type { Cents } from "@/contract/decimal";
+import type { Item } from "@/contract/item";
 import type { CaptureType } from "@/contract/settings";
 import { leadsWithPrice, takesPrice } from "@/core/capture/captureTypes";
 import { formatExpiry } from "@/core/capture/fields/expiry";
-import { formatPrice, formatPriceChange, splitPrice } from "@/core/capture/fields/price";
-import { formatNumber, formatQuantity, totalOf } from "@/core/capture/fields/quantity";
+import { formatPriceChange, splitPrice } from "@/core/capture/fields/price";
+import { totalOf } from "@/core/capture/fields/quantity";
 import type { StoredLines } from "@/core/capture/machine/pendingLines";
 import { contributedQty } from "@/core/capture/machine/placement";
 import type { Card, ReadCard, RecalledLine } from "@/core/capture/machine/state";
 import { lineCodeOf } from "@/core/capture/resolution";
-import type { Item } from "@/core/catalogue/item";
 import type { Line } from "@/core/sessions/line";
 import type { Choice } from "./question";
 

@@ -1,10 +1,10 @@
+import { formatQuantity } from "@/contract/amounts";
 import { ONE } from "@/contract/decimal";
 import type { CaptureType } from "@/contract/settings";
 import { pluralise } from "@/contract/wording";
 import { takesPrice } from "@/core/capture/captureTypes";
 import { formatExpiry } from "@/core/capture/fields/expiry";
 import { formatPriceChange, splitPrice } from "@/core/capture/fields/price";
-import { formatQuantity } from "@/core/capture/fields/quantity";
 import { type Line, nameOf } from "@/core/sessions/line";
 import type { Holding } from "@/core/sessions/lineIndex";
 

@@ -30,9 +30,9 @@ module.exports = {
 			...shared,
 			displayName: "node",
 			testEnvironment: "node",
-			// s3mini comes only as an ES module.
+			// Those four come only as ES modules.
 			transform: { "\\.m?[jt]sx?$": "babel-jest" },
-			transformIgnorePatterns: ["/node_modules/(?!s3mini/)"],
+			transformIgnorePatterns: ["/node_modules/(?!(s3mini|iconv-lite|saxen|entities)/)"],
 			testMatch: ["<rootDir>/{api,contract,core,device,plugins,server}/**/*.test.ts"],
 		},
 		phone("ios"),

@@ -77,7 +77,7 @@ test("the set-up form keeps what was typed, names its fault, and works once", as
 	);
 	await expect(page.getByLabel("Email")).toHaveValue(RESELLER.email);
 	await submitSetUp(page, RESELLER);
-	await expect(page.getByRole("heading")).toHaveText("This server is set up");
+	await expect(page.getByRole("heading")).toHaveText(["Companies", "Add a company"]);
 	await page.goto(setUpLink());
 	await expect(page.getByRole("heading")).toHaveText("This server is set up");
 	expect((await page.goto(`${server.url}/control`)).status()).toBe(404);
@@ -88,7 +88,7 @@ test("the manual leads from an empty folder to a delivered count, and a phone fo
 }) => {
 	await page.goto(setUpLink());
 	await submitSetUp(page, RESELLER);
-	await page.getByText("This server is set up").waitFor();
+	await page.getByText("Add a company").waitFor();
 	const key = followManual("roll-out");
 	await page.setContent(
 		`<div style="width: 340px">${fs.readFileSync(`${folder}/till-1.svg`, "utf8")}</div>`,

@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import fs from "node:fs";
 import { buildSync } from "esbuild";
-import { FONT_PATH } from "@/server/office/page";
+import { FONT_PATH } from "@/server/office/paths";
 import { runExpo } from "./expo";
 
 const STAMP = "dist/sources.sha256";

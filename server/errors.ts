@@ -22,6 +22,17 @@ export function refuse(status: number, message: string): never {
 	throw new RefusedError(message, status);
 }
 
+/** A form shows it beside that field. */
+export class FieldError extends RefusedError {
+	constructor(
+		readonly field: string,
+		message: string,
+		status = 400,
+	) {
+		super(message, status);
+	}
+}
+
 export class TooManyTriesError extends RefusedError {
 	constructor(
 		message: string,

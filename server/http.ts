@@ -33,6 +33,14 @@ export async function readBytes(call: Call, maxSize = SMALL_BODY_BYTES): Promise
 	return new Uint8Array(bytes);
 }
 
+/** A name that comes more than once gives a list. */
+export function queryOf(call: Call): Record<string, string | string[]> {
+	const entries = Object.entries(call.req.queries());
+	return Object.fromEntries(
+		entries.map(([name, values]) => [name, values.length > 1 ? values : values[0]]),
+	);
+}
+
 /** It takes a byte order mark, and refuses what is not UTF-8 instead of guessing. */
 export function parseJson(bytes: Uint8Array): unknown {
 	return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));

@@ -35,6 +35,12 @@ export const passwordSchema = z
 	.min(MIN_PASSWORD_LENGTH, `Expected at least ${MIN_PASSWORD_LENGTH} characters`)
 	.max(MAX_PASSWORD_LENGTH, `Expected at most ${MAX_PASSWORD_LENGTH} characters`);
 
+export const versionSchema = z
+	.string()
+	.trim()
+	.max(40)
+	.regex(/^\d+(\.\d+)*$/, "Expected a version such as 1.2.0");
+
 export const wholeNumberSchema = z
 	.string()
 	.regex(/^\d{1,15}$/, "Expected a whole number")

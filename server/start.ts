@@ -16,6 +16,7 @@ import { Courier } from "./files/courier";
 import type { Destination } from "./files/destination";
 import { folderDestination } from "./files/folder";
 import type { Call, Env } from "./http";
+import { AttendedImports } from "./import/attended";
 import type { Log } from "./log";
 import type { Services } from "./services";
 
@@ -31,7 +32,8 @@ export interface ServerOptions extends Storage {
 	port: number;
 	log: Log;
 	bucket?: Bucket;
-	isBehindProxy?: boolean;
+	/** The address of the proxy in front, if there is one. */
+	publicUrl?: string;
 	webFolder?: string;
 	/** Runs before the first request, and may give what stands in front of the routes. */
 	prepare?(database: Database): Promise<Hono<Env>>;
@@ -47,7 +49,7 @@ export interface RunningServer {
 	stop(graceMs?: number): Promise<void>;
 }
 
-function addressOf(call: Call, isBehindProxy = false): string {
+function addressOf(call: Call, isBehindProxy: boolean): string {
 	// Only the last entry is the proxy's own word. The caller can write the others.
 	const forwarded = isBehindProxy && call.req.header("X-Forwarded-For")?.split(",").at(-1)?.trim();
 	return forwarded || (call.env.incoming.socket.remoteAddress ?? "");
@@ -81,15 +83,16 @@ async function finishRequests(http: Server, deadline: Promise<unknown>): Promise
 
 /** The port is taken first, so that a start that fails on it has changed nothing. Early requests wait. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-	const { log, webFolder, isBehindProxy } = options;
+	const { log, webFolder, publicUrl } = options;
 	const early: Parameters<RequestListener>[] = [];
 	const http = (await listen(options)).on("request", (...call) => early.push(call));
 	let opened: Awaited<ReturnType<typeof openForServing>> | undefined;
 	let courier: Courier | null = null;
+	let imports: AttendedImports | undefined;
 	async function stop(graceMs = STOP_GRACE_MS): Promise<void> {
 		const deadline = sleep(graceMs, null, { ref: false });
 		await finishRequests(http, deadline);
-		await Promise.race([courier?.stop(), deadline]);
+		await Promise.race([Promise.all([courier?.stop(), imports?.stop()]), deadline]);
 		await opened?.close();
 	}
 	try {
@@ -97,13 +100,16 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 		const front = await options.prepare?.(database);
 		const destination = destinationOf(options);
 		courier = destination && new Courier(database, destination, log);
+		imports = new AttendedImports(database, log);
 		const services: Services = {
 			database,
 			log,
+			imports,
+			publicUrl,
 			authorise: authoriser(database),
 			pages: new CataloguePages(database, log),
 			onUpload: () => courier?.wake(),
-			addressOf: (call) => addressOf(call, isBehindProxy),
+			addressOf: (call) => addressOf(call, publicUrl !== undefined),
 		};
 		const app = createApp(services, { front, webFolder });
 		const answer = listenerOf(app);

@@ -11,7 +11,7 @@ const DAY = 24 * 60 * MINUTE;
 onEachDatabase((engine) => {
 	let live, shop, token, login;
 	beforeAll(async () => {
-		live = await liveServer(engine, { isBehindProxy: true });
+		live = await liveServer(engine, { publicUrl: "https://stock.example.com" });
 		token = live.reseller;
 	});
 	beforeEach(async () => {

@@ -6,6 +6,7 @@ import { refuse } from "@/server/errors";
 import { emailSchema, isoTime, passwordSchema } from "@/server/inputs";
 import { changeAdministrator, listAdministrators } from "./administrators";
 import type { AdministratorCaller } from "./callers";
+import { COMMAND_LINE } from "./history";
 import { checkPassword, refuseLogin } from "./passwordCheck";
 import { newSecret } from "./secrets";
 
@@ -48,7 +49,7 @@ export async function signInAdministrator(
 
 export async function signOutAdministrator(
 	queries: Queries,
-	{ tokenHash }: AdministratorCaller,
+	{ tokenHash }: Pick<AdministratorCaller, "tokenHash">,
 ): Promise<void> {
 	await queries.deleteFrom("administratorTokens").where("hash", "=", tokenHash).execute();
 }
@@ -60,7 +61,7 @@ export async function changeOwnPassword(
 	address: string,
 ): Promise<void> {
 	await checkPassword(database, "administrators", { email, password }, address);
-	await changeAdministrator(database, id, { password: newPassword });
+	await changeAdministrator(database, id, { password: newPassword }, email);
 }
 
 /** Gives the new password. It is for whoever has the server's own command line. */
@@ -77,6 +78,6 @@ export async function resetPassword(database: Queries, typedEmail: string): Prom
 		refuse(404, `There is no administrator ${typedEmail}. ${hint}`);
 	}
 	const password = randomBytes(10).toString("hex");
-	await changeAdministrator(database, found.id, { password });
+	await changeAdministrator(database, found.id, { password }, COMMAND_LINE);
 	return password;
 }

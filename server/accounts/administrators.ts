@@ -2,9 +2,10 @@ import { z } from "zod";
 import type { Queries } from "@/server/database/database";
 import type { Role } from "@/server/database/tables";
 import { withNewVersion } from "@/server/database/versions";
-import { refuse } from "@/server/errors";
+import { FieldError, refuse } from "@/server/errors";
 import { emailSchema, idSchema, passwordSchema } from "@/server/inputs";
 import { getCompany } from "./companies";
+import { listChanges, record } from "./history";
 import { hashPassword } from "./passwords";
 import { newId } from "./secrets";
 
@@ -45,7 +46,7 @@ export async function listAdministrators(queries: Queries): Promise<Administrato
 	return [...byId.values()];
 }
 
-async function getAdministrator(queries: Queries, id: string): Promise<Administrator> {
+export async function getAdministrator(queries: Queries, id: string): Promise<Administrator> {
 	const found = (await listAdministrators(queries)).find((each) => each.id === id);
 	return found ?? refuse(404, "There is no such administrator");
 }
@@ -75,10 +76,15 @@ async function setCompanies(queries: Queries, id: string, companyIds: string[]):
 	}
 }
 
+export function describeRights({ role, companyIds }: Administrator): string {
+	return role === "reseller" ? role : `administrator of ${companyIds.join(", ") || "no company"}`;
+}
+
 /** `first` runs at the start of the transaction, and may refuse. */
 export async function createAdministrator(
 	database: Queries,
 	{ email, password, role, companyIds }: z.infer<typeof newAdministratorSchema>,
+	by: string,
 	first?: (queries: Queries) => Promise<void>,
 ): Promise<Administrator> {
 	const passwordHash = await hashPassword(password);
@@ -90,9 +96,11 @@ export async function createAdministrator(
 			.onConflict((conflict) => conflict.column("email").doNothing())
 			.returning("id")
 			.executeTakeFirst();
-		if (!row) refuse(409, `There is an administrator ${email} already`);
+		if (!row) throw new FieldError("email", `There is an administrator ${email} already`, 409);
 		await setCompanies(queries, row.id, companyIds);
-		return getAdministrator(queries, row.id);
+		const created = await getAdministrator(queries, row.id);
+		await record(queries, by, null, `Added ${email} as ${describeRights(created)}`);
+		return created;
 	});
 }
 
@@ -101,6 +109,7 @@ export async function changeAdministrator(
 	database: Queries,
 	id: string,
 	{ password, role, companyIds }: z.infer<typeof administratorChangeSchema>,
+	by: string,
 ): Promise<Administrator> {
 	const passwordHash = password && (await hashPassword(password));
 	return withNewVersion(database, async (queries) => {
@@ -114,13 +123,21 @@ export async function changeAdministrator(
 		if (companyIds) await setCompanies(queries, id, companyIds);
 		if (password)
 			await queries.deleteFrom("administratorTokens").where("administratorId", "=", id).execute();
-		return getAdministrator(queries, id);
+		const after = await getAdministrator(queries, id);
+		const rights = describeRights(after);
+		const changes = listChanges(
+			password && "a new password",
+			rights !== describeRights(before) && `now ${rights}`,
+		);
+		if (changes) await record(queries, by, null, `Changed ${after.email}: ${changes}`);
+		return after;
 	});
 }
 
-export function removeAdministrator(database: Queries, id: string): Promise<void> {
+export function removeAdministrator(database: Queries, id: string, by: string): Promise<void> {
 	return withNewVersion(database, async (queries) => {
-		await getAdministrator(queries, id);
+		const { email } = await getAdministrator(queries, id);
+		await record(queries, by, null, `Removed the administrator ${email}`);
 		await queries.deleteFrom("administrators").where("id", "=", id).execute();
 		await checkResellerIsLeft(queries);
 	});

@@ -1,7 +1,8 @@
 import { z } from "zod";
-import type { Queries } from "@/server/database/database";
+import { atomically, type Queries } from "@/server/database/database";
 import { refuse } from "@/server/errors";
 import { isoTime, nameSchema } from "@/server/inputs";
+import { record } from "./history";
 import { newId, newSecret } from "./secrets";
 
 export const newKeySchema = z.strictObject({ label: nameSchema });
@@ -23,22 +24,34 @@ export async function listKeys(queries: Queries, companyId: string): Promise<Api
 }
 
 /** The key itself is given only here. */
-export async function createKey(
-	queries: Queries,
+export function createKey(
+	database: Queries,
 	companyId: string,
 	{ label }: z.infer<typeof newKeySchema>,
+	by: string,
 ): Promise<ApiKey & { key: string }> {
 	const { secret, hash } = newSecret("apiKey");
 	const [id, createdAt] = [newId(), Date.now()];
-	await queries.insertInto("apiKeys").values({ id, companyId, label, hash, createdAt }).execute();
-	return { id, label, createdAt: isoTime(createdAt), key: secret };
+	return atomically(database, async (queries) => {
+		await queries.insertInto("apiKeys").values({ id, companyId, label, hash, createdAt }).execute();
+		await record(queries, by, companyId, `Made the API key "${label}"`);
+		return { id, label, createdAt: isoTime(createdAt), key: secret };
+	});
 }
 
-export async function revokeKey(queries: Queries, companyId: string, id: string): Promise<void> {
-	const revoked = await queries
-		.deleteFrom("apiKeys")
-		.where((where) => where.and({ id, companyId }))
-		.returning("id")
-		.executeTakeFirst();
-	if (!revoked) refuse(404, "This company has no such key");
+export function revokeKey(
+	database: Queries,
+	companyId: string,
+	id: string,
+	by: string,
+): Promise<void> {
+	return atomically(database, async (queries) => {
+		const revoked = await queries
+			.deleteFrom("apiKeys")
+			.where((where) => where.and({ id, companyId }))
+			.returning("label")
+			.executeTakeFirst();
+		if (!revoked) refuse(404, "This company has no such key");
+		await record(queries, by, companyId, `Revoked the API key "${revoked.label}"`);
+	});
 }

@@ -17,6 +17,8 @@ export interface DeviceCaller {
 	catalogueVersion: number;
 	downloadSince: number | null;
 	downloadAt: number | null;
+	appVersion: string | null;
+	heldCatalogueVersion: number | null;
 }
 
 export interface AdministratorCaller {
@@ -30,10 +32,15 @@ export interface AdministratorCaller {
 
 export interface KeyCaller {
 	kind: "apiKey";
+	label: string;
 	companyId: string;
 }
 
 export type Caller = DeviceCaller | AdministratorCaller | KeyCaller;
+
+/** As the history names them. */
+export const nameOf = (caller: AdministratorCaller | KeyCaller): string =>
+	caller.kind === "apiKey" ? `the API key "${caller.label}"` : caller.email;
 
 /** For a query that joins devices and companies. Both take their versions from one counter. */
 export const DEVICE_SETTINGS_VERSION =
@@ -50,7 +57,7 @@ async function findDevices(
 		.innerJoin("devices", "devices.id", "signIns.deviceId")
 		.innerJoin("companies", "companies.id", "devices.companyId")
 		.select(["hash", "deviceId", "companyId", "signIns.refreshHash", "downloadSince", "downloadAt"])
-		.select(["catalogueVersion", DEVICE_SETTINGS_VERSION])
+		.select(["appVersion", "heldCatalogueVersion", "catalogueVersion", DEVICE_SETTINGS_VERSION])
 		.where("hash", "in", hashes)
 		.where("expiresAt", ">", Date.now())
 		.execute();
@@ -81,7 +88,7 @@ async function findAdministrator(
 async function findKey(queries: Queries, hash: string): Promise<KeyCaller | undefined> {
 	const found = await queries
 		.selectFrom("apiKeys")
-		.select("companyId")
+		.select(["companyId", "label"])
 		.where("hash", "=", hash)
 		.executeTakeFirst();
 	return found && { kind: "apiKey", ...found };

@@ -1,15 +1,22 @@
+import { isDeepStrictEqual } from "node:util";
 import { z } from "zod";
-import { type CaptureType, type WeightRule, weightRuleSchema } from "@/contract/settings";
+import {
+	CAPTURE_TYPE_NAMES,
+	type CaptureType,
+	type WeightRule,
+	weightRuleSchema,
+} from "@/contract/settings";
 import { truncate } from "@/contract/wording";
 import { scaleRuleFault } from "@/core/codes/scaleLabel";
 import type { Queries } from "@/server/database/database";
 import type { Tables } from "@/server/database/tables";
 import { withNewVersion } from "@/server/database/versions";
-import { refuse } from "@/server/errors";
+import { FieldError, refuse } from "@/server/errors";
 import { exportPathSchema } from "@/server/files/names";
 import { ID_PATTERN, idSchema, nameSchema } from "@/server/inputs";
 import type { AdministratorCaller } from "./callers";
 import { captureTypeChangesSchema, changeCaptureTypes } from "./captureTypes";
+import { listChanges, record } from "./history";
 import { isReseller } from "./permissions";
 
 const usableRuleSchema = weightRuleSchema.strict().superRefine((rule, context) => {
@@ -86,9 +93,11 @@ export async function listCompanies(
 export function createCompany(
 	database: Queries,
 	{ id, ...given }: z.infer<typeof newCompanySchema>,
+	by: string,
 ): Promise<Company> {
 	return withNewVersion(database, async (queries, version) => {
-		if (await findCompany(queries, id)) refuse(409, `There is a company "${id}" already`);
+		if (await findCompany(queries, id))
+			throw new FieldError("id", `There is a company "${id}" already`, 409);
 		const captureTypes = changeCaptureTypes([], given.captureTypes ?? []);
 		const settings = { exportPath: "incoming", weightRules: [], ...given, captureTypes };
 		await queries
@@ -99,14 +108,28 @@ export function createCompany(
 			.insertInto("catalogueVersions")
 			.values({ companyId: id, version, lastSeq: 0, itemCount: 0 })
 			.execute();
+		await record(queries, by, id, `Added the company "${given.name}"`);
 		return getCompany(queries, id);
 	});
+}
+
+function describeChange(before: Company, after: Company): string {
+	const types = after.captureTypes.filter(
+		(type) => !before.captureTypes.some((was) => isDeepStrictEqual(was, type)),
+	);
+	return listChanges(
+		after.name !== before.name && `the name to "${after.name}"`,
+		after.exportPath !== before.exportPath && `the export path to "${after.exportPath}"`,
+		...types.map(({ id }) => `the type ${CAPTURE_TYPE_NAMES[id]}`),
+		!isDeepStrictEqual(after.weightRules, before.weightRules) && "the scale rules",
+	);
 }
 
 export function updateCompany(
 	database: Queries,
 	id: string,
 	change: (before: Company) => Partial<CompanySettings>,
+	by: string,
 ): Promise<Company> {
 	return withNewVersion(database, async (queries, version) => {
 		const before = await getCompany(queries, id);
@@ -116,6 +139,8 @@ export function updateCompany(
 			.set(columnsOf(after, version))
 			.where("id", "=", id)
 			.execute();
+		const changes = describeChange(before, after);
+		if (changes) await record(queries, by, id, `Changed ${changes}`);
 		return after;
 	});
 }
@@ -124,9 +149,11 @@ export function changeCompany(
 	database: Queries,
 	id: string,
 	{ captureTypes, ...change }: z.infer<typeof companyChangeSchema>,
+	by: string,
 ): Promise<Company> {
-	return updateCompany(database, id, (before) => ({
+	const changed = (before: Company): Partial<CompanySettings> => ({
 		...change,
 		...(captureTypes && { captureTypes: changeCaptureTypes(before.captureTypes, captureTypes) }),
-	}));
+	});
+	return updateCompany(database, id, changed, by);
 }

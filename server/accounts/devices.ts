@@ -7,8 +7,9 @@ import { truncate } from "@/contract/wording";
 import type { Queries } from "@/server/database/database";
 import type { Tables } from "@/server/database/tables";
 import { withNewVersion } from "@/server/database/versions";
-import { refuse } from "@/server/errors";
+import { FieldError, refuse } from "@/server/errors";
 import { emailSchema, idSchema, isoTime, nameSchema, passwordSchema } from "@/server/inputs";
+import { listChanges, record } from "./history";
 import { hashPassword } from "./passwords";
 import { newId, newSecret } from "./secrets";
 
@@ -58,6 +59,8 @@ export interface Device {
 	licenceValidUntil: string | null;
 	hasQrCode: boolean;
 	lastSeenAt: string | null;
+	appVersion: string | null;
+	catalogueVersion: number | null;
 	revokedAt: string | null;
 }
 
@@ -65,7 +68,7 @@ export const NO_CREDENTIALS: Columns = { email: null, passwordHash: null, qrHash
 
 export const hashPin = (pin: string): Promise<string> => bcrypt(pin, PIN_COST);
 
-function deviceOf(row: Tables["devices"]): Device {
+export function deviceOf(row: Tables["devices"]): Device {
 	return {
 		id: row.id,
 		companyId: row.companyId,
@@ -75,6 +78,8 @@ function deviceOf(row: Tables["devices"]): Device {
 		licenceValidUntil: row.licenceValidUntil === NO_LICENCE ? null : row.licenceValidUntil,
 		hasQrCode: row.qrHash !== null,
 		lastSeenAt: isoTime(row.lastSeenAt),
+		appVersion: row.appVersion,
+		catalogueVersion: row.heldCatalogueVersion,
 		revokedAt: isoTime(row.revokedAt),
 	};
 }
@@ -98,7 +103,7 @@ async function checkEmailIsFree(queries: Queries, id: string, { email }: Columns
 		.where("email", "=", email)
 		.where("id", "!=", id)
 		.executeTakeFirst();
-	if (other) refuse(409, `Another device signs in as ${email}`);
+	if (other) throw new FieldError("login.email", `Another device signs in as ${email}`, 409);
 }
 
 export async function listDevices(queries: Queries, companyId: string): Promise<Device[]> {
@@ -111,6 +116,21 @@ export async function listDevices(queries: Queries, companyId: string): Promise<
 	return rows.map(deviceOf);
 }
 
+const refuseUnknown = (deviceId: string): never =>
+	refuse(404, `This company has no device "${truncate(deviceId, 50)}"`);
+
+export async function getDeviceRow(
+	queries: Queries,
+	{ companyId, deviceId }: DeviceKey,
+): Promise<Tables["devices"]> {
+	const row = await queries
+		.selectFrom("devices")
+		.selectAll()
+		.where((where) => where.and({ id: deviceId, companyId }))
+		.executeTakeFirst();
+	return row ?? refuseUnknown(deviceId);
+}
+
 export async function formerCompanyIdsOf(queries: Queries, deviceId: string): Promise<string[]> {
 	const rows = await queries
 		.selectFrom("formerCompanies")
@@ -121,10 +141,22 @@ export async function formerCompanyIdsOf(queries: Queries, deviceId: string): Pr
 	return rows.map(({ companyId }) => companyId);
 }
 
+function describeChange(change: DeviceChange): string {
+	const { label, pin, captureTypeIds, login, licenceValidUntil } = change;
+	return listChanges(
+		label && `the label "${label}"`,
+		pin && "a new PIN",
+		captureTypeIds !== undefined && "the types that it shows",
+		login !== undefined && (login ? `the sign-in ${login.email}` : "no email sign-in"),
+		licenceValidUntil && `a licence until ${licenceValidUntil.slice(0, 10)}`,
+	);
+}
+
 export async function createDevice(
 	database: Queries,
 	companyId: string,
 	{ id = newId(), ...given }: z.infer<typeof newDeviceSchema>,
+	by: string,
 ): Promise<Device> {
 	const columns = await columnsOf(given);
 	return withNewVersion(database, async (queries, settingsVersion) => {
@@ -143,6 +175,7 @@ export async function createDevice(
 			.onConflict((conflict) => conflict.column("id").doNothing())
 			.returningAll()
 			.executeTakeFirst();
+		await record(queries, by, companyId, `Added the device ${id}: ${describeChange(given)}`);
 		return deviceOf(
 			row ?? refuse(409, `There is a device "${id}" already, in this company or another`),
 		);
@@ -165,7 +198,7 @@ export function updateDevice(
 			.where("companyId", "=", companyId)
 			.returningAll()
 			.executeTakeFirst();
-		if (!row) refuse(404, `This company has no device "${truncate(deviceId, 50)}"`);
+		if (!row) return refuseUnknown(deviceId);
 		await alongside?.(queries);
 		return deviceOf(row);
 	});
@@ -176,8 +209,12 @@ export async function changeDevice(
 	database: Queries,
 	key: DeviceKey,
 	change: DeviceChange,
+	by: string,
 ): Promise<Device> {
 	return updateDevice(database, key, await columnsOf(change), async (queries) => {
+		const changes = describeChange(change);
+		if (changes)
+			await record(queries, by, key.companyId, `Changed the device ${key.deviceId}: ${changes}`);
 		if (change.login === undefined) return;
 		await queries
 			.deleteFrom("signIns")
@@ -188,15 +225,23 @@ export async function changeDevice(
 }
 
 /** It ends the old code, but not the phones that used it. */
-export async function issueQr(database: Queries, key: DeviceKey): Promise<DeviceQr> {
+export async function issueQr(database: Queries, key: DeviceKey, by: string): Promise<DeviceQr> {
 	const { secret, hash } = newSecret("qr");
-	await updateDevice(database, key, { qrHash: hash, revokedAt: null });
+	await updateDevice(database, key, { qrHash: hash, revokedAt: null }, (queries) =>
+		record(queries, by, key.companyId, `Made a QR code for the device ${key.deviceId}`),
+	);
 	return { v: 1, companyId: key.companyId, deviceId: key.deviceId, token: secret };
 }
 
 /** The device keeps its files and its licence, and a new QR code or login puts it to work again. */
-export function revokeDevice(database: Queries, key: DeviceKey): Promise<Device> {
-	return updateDevice(database, key, { ...NO_CREDENTIALS, revokedAt: Date.now() }, (queries) =>
-		queries.deleteFrom("signIns").where("deviceId", "=", key.deviceId).execute(),
+export function revokeDevice(database: Queries, key: DeviceKey, by: string): Promise<Device> {
+	return updateDevice(
+		database,
+		key,
+		{ ...NO_CREDENTIALS, revokedAt: Date.now() },
+		async (queries) => {
+			await queries.deleteFrom("signIns").where("deviceId", "=", key.deviceId).execute();
+			await record(queries, by, key.companyId, `Revoked the device ${key.deviceId}`);
+		},
 	);
 }

@@ -13,6 +13,7 @@ import {
 	pinSchema,
 	updateDevice,
 } from "./devices";
+import { record } from "./history";
 
 export const moveSchema = z.strictObject({ companyId: idSchema, pin: pinSchema });
 
@@ -34,6 +35,7 @@ export async function moveDevice(
 	database: Queries,
 	from: DeviceKey,
 	{ companyId, pin }: z.infer<typeof moveSchema>,
+	by: string,
 ): Promise<Device> {
 	if (companyId === from.companyId) refuse(400, "The device is in that company already");
 	await getCompany(database, companyId, 400);
@@ -46,11 +48,14 @@ export async function moveDevice(
 		companyId,
 		pinHash: await hashPin(pin),
 		captureTypeIds: null,
+		heldCatalogueVersion: null,
 	};
 	return updateDevice(database, from, columns, async (queries) => {
 		const formers = [...(await formerCompanyIdsOf(queries, from.deviceId)), from.companyId];
 		const others = formers.filter((id) => id !== companyId);
 		await setFormerCompanies(queries, from.deviceId, others);
+		await record(queries, by, from.companyId, `Moved the device ${from.deviceId} away`);
+		await record(queries, by, companyId, `Moved the device ${from.deviceId} here`);
 	});
 }
 
@@ -64,7 +69,7 @@ export function listFormerDevices(queries: Queries, companyId: string): Promise<
 		.execute();
 }
 
-export function endFormerDevice(database: Queries, key: DeviceKey): Promise<void> {
+export function endFormerDevice(database: Queries, key: DeviceKey, by: string): Promise<void> {
 	return withNewVersion(database, async (queries, settingsVersion) => {
 		const ended = await queries
 			.deleteFrom("formerCompanies")
@@ -72,6 +77,12 @@ export function endFormerDevice(database: Queries, key: DeviceKey): Promise<void
 			.returning("deviceId")
 			.executeTakeFirst();
 		if (!ended) refuse(404, "This company has no such former device");
+		await record(
+			queries,
+			by,
+			key.companyId,
+			`Ended the uploads of the former device ${key.deviceId}`,
+		);
 		await queries
 			.updateTable("devices")
 			.set({ settingsVersion })

@@ -32,7 +32,7 @@ export async function checkSetUpToken(queries: Queries, token: string): Promise<
 /** Makes the first reseller, and ends every link. */
 export async function setUp(database: Queries, token: string, login: Login): Promise<void> {
 	const reseller = { ...login, role: "reseller" as const, companyIds: [] };
-	await createAdministrator(database, reseller, async (queries) => {
+	await createAdministrator(database, reseller, login.email, async (queries) => {
 		await checkSetUpToken(queries, token);
 		await queries.deleteFrom("setUpLinks").execute();
 	});

@@ -1,17 +1,13 @@
 import { z } from "zod";
 import type { AppInfo } from "@/contract/accounts";
 import type { Settings } from "@/contract/settings";
-import type { Queries } from "@/server/database/database";
+import { atomically, type Queries } from "@/server/database/database";
 import { exportTargetOf } from "@/server/files/names";
+import { versionSchema } from "@/server/inputs";
 import { DEVICE_SETTINGS_VERSION } from "./callers";
 import { getCompany } from "./companies";
 import { formerCompanyIdsOf } from "./devices";
-
-const versionSchema = z
-	.string()
-	.trim()
-	.max(40)
-	.regex(/^\d+(\.\d+)*$/, "Expected a version such as 1.2.0");
+import { listChanges, record } from "./history";
 
 export const appInfoChangeSchema = z
 	.strictObject({ latestVersion: versionSchema, minVersion: versionSchema })
@@ -51,15 +47,23 @@ export function getAppInfo(queries: Queries): Promise<AppInfo> {
 		.executeTakeFirstOrThrow();
 }
 
-export async function changeAppInfo(
-	queries: Queries,
+export function changeAppInfo(
+	database: Queries,
 	{ latestVersion, minVersion }: z.infer<typeof appInfoChangeSchema>,
+	by: string,
 ): Promise<AppInfo> {
-	if (latestVersion ?? minVersion) {
-		await queries
-			.updateTable("installation")
-			.set({ latestAppVersion: latestVersion, minAppVersion: minVersion })
-			.execute();
-	}
-	return getAppInfo(queries);
+	const changes = listChanges(
+		latestVersion && `latest ${latestVersion}`,
+		minVersion && `minimum ${minVersion}`,
+	);
+	return atomically(database, async (queries) => {
+		if (changes) {
+			await queries
+				.updateTable("installation")
+				.set({ latestAppVersion: latestVersion, minAppVersion: minVersion })
+				.execute();
+			await record(queries, by, null, `Changed the app's versions: ${changes}`);
+		}
+		return getAppInfo(queries);
+	});
 }

@@ -40,22 +40,24 @@ export function administratorRoutes({ database, authorise, addressOf }: Services
 			return call.json(await listAdministrators(database));
 		})
 		.post("/administrators", async (call) => {
-			await authorise(call, "reseller");
+			const { email } = await authorise(call, "reseller");
 			const administrator = await readJson(call, newAdministratorSchema);
-			return call.json(await createAdministrator(database, administrator), 201);
+			return call.json(await createAdministrator(database, administrator, email), 201);
 		})
 		.patch("/administrators/:id", async (call) => {
-			await authorise(call, "reseller");
+			const { email } = await authorise(call, "reseller");
 			const change = await readJson(call, administratorChangeSchema);
-			return call.json(await changeAdministrator(database, call.req.param("id"), change));
+			return call.json(await changeAdministrator(database, call.req.param("id"), change, email));
 		})
 		.delete("/administrators/:id", async (call) => {
-			await authorise(call, "reseller");
-			await removeAdministrator(database, call.req.param("id"));
+			const { email } = await authorise(call, "reseller");
+			await removeAdministrator(database, call.req.param("id"), email);
 			return call.body(null, 204);
 		})
 		.patch(PATHS.appInfo, async (call) => {
-			await authorise(call, "reseller");
-			return call.json(await changeAppInfo(database, await readJson(call, appInfoChangeSchema)));
+			const { email } = await authorise(call, "reseller");
+			return call.json(
+				await changeAppInfo(database, await readJson(call, appInfoChangeSchema), email),
+			);
 		});
 }

@@ -12,13 +12,16 @@ export type Authorise = <Wanted extends Permission>(
 	permission: Wanted,
 ) => Promise<Permitted[Wanted]>;
 
+const bearerToken = (call: Call): string | undefined =>
+	/^Bearer +(\S+)$/i.exec(call.req.header("Authorization") ?? "")?.[1];
+
 export function authoriser(
 	queries: Queries,
-	waitForTurn: () => Promise<void> = setImmediate,
+	{ waitForTurn = setImmediate as () => Promise<void>, tokenOf = bearerToken } = {},
 ): Authorise {
 	const identify = identifier(queries, waitForTurn);
 	return async (call, permission) => {
-		const [, token = ""] = /^Bearer +(\S+)$/i.exec(call.req.header("Authorization") ?? "") ?? [];
+		const token = tokenOf(call) ?? "";
 		const companyId = call.req.param("companyId");
 		const checkAccess = async (): Promise<Permitted[typeof permission]> =>
 			permit(await identify(token), permission, companyId);

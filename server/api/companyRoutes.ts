@@ -19,30 +19,33 @@ export function companyRoutes({ database, authorise }: Services): Hono<Env> {
 			return call.json(await listCompanies(database, caller));
 		})
 		.post("/", async (call) => {
-			await authorise(call, "reseller");
-			return call.json(await createCompany(database, await readJson(call, newCompanySchema)), 201);
+			const { email } = await authorise(call, "reseller");
+			return call.json(
+				await createCompany(database, await readJson(call, newCompanySchema), email),
+				201,
+			);
 		})
 		.get("/:companyId", async (call) => {
 			await authorise(call, "manageCompany");
 			return call.json(await getCompany(database, call.req.param("companyId")));
 		})
 		.patch("/:companyId", async (call) => {
-			await authorise(call, "manageCompany");
+			const { email } = await authorise(call, "manageCompany");
 			const change = await readJson(call, companyChangeSchema);
-			return call.json(await changeCompany(database, call.req.param("companyId"), change));
+			return call.json(await changeCompany(database, call.req.param("companyId"), change, email));
 		})
 		.get("/:companyId/keys", async (call) => {
 			await authorise(call, "manageCompany");
 			return call.json(await listKeys(database, call.req.param("companyId")));
 		})
 		.post("/:companyId/keys", async (call) => {
-			await authorise(call, "manageCompany");
+			const { email } = await authorise(call, "manageCompany");
 			const key = await readJson(call, newKeySchema);
-			return call.json(await createKey(database, call.req.param("companyId"), key), 201);
+			return call.json(await createKey(database, call.req.param("companyId"), key, email), 201);
 		})
 		.delete("/:companyId/keys/:keyId", async (call) => {
-			await authorise(call, "manageCompany");
-			await revokeKey(database, call.req.param("companyId"), call.req.param("keyId"));
+			const { email } = await authorise(call, "manageCompany");
+			await revokeKey(database, call.req.param("companyId"), call.req.param("keyId"), email);
 			return call.body(null, 204);
 		});
 }

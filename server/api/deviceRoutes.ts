@@ -26,11 +26,14 @@ const SVG = "image/svg+xml";
 
 /** For managing devices. What a device itself calls is in phoneRoutes. */
 export function deviceRoutes({ database, authorise }: Services): Hono<Env> {
-	async function readChange<T extends DeviceChange>(call: Call, schema: ZodType<T>): Promise<T> {
+	async function readChange<T extends DeviceChange>(
+		call: Call,
+		schema: ZodType<T>,
+	): Promise<[T, by: string]> {
 		const caller = await authorise(call, "manageCompany");
 		const change = await readJson(call, schema);
 		permitDeviceChange(caller, change);
-		return change;
+		return [change, caller.email];
 	}
 
 	return new Hono<Env>()
@@ -40,37 +43,40 @@ export function deviceRoutes({ database, authorise }: Services): Hono<Env> {
 			return call.json(await listDevices(database, call.req.param("companyId")));
 		})
 		.post("/devices", async (call) => {
-			const device = await readChange(call, newDeviceSchema);
-			return call.json(await createDevice(database, call.req.param("companyId"), device), 201);
+			const [device, email] = await readChange(call, newDeviceSchema);
+			return call.json(
+				await createDevice(database, call.req.param("companyId"), device, email),
+				201,
+			);
 		})
 		.patch("/devices/:deviceId", async (call) => {
-			const change = await readChange(call, deviceChangeSchema);
-			return call.json(await changeDevice(database, call.req.param(), change));
+			const [change, email] = await readChange(call, deviceChangeSchema);
+			return call.json(await changeDevice(database, call.req.param(), change, email));
 		})
 		.post("/devices/:deviceId/qr", async (call) => {
-			await authorise(call, "manageCompany");
-			const qr = await issueQr(database, call.req.param());
+			const { email } = await authorise(call, "manageCompany");
+			const qr = await issueQr(database, call.req.param(), email);
 			if (!accepts(call, { header: "Accept", supports: [SVG], default: "" })) return call.json(qr);
 			return call.body(barcodeSvg("qrcode", JSON.stringify(qr)), 200, {
 				"Content-Type": SVG,
 			});
 		})
 		.post("/devices/:deviceId/revoke", async (call) => {
-			await authorise(call, "manageCompany");
-			return call.json(await revokeDevice(database, call.req.param()));
+			const { email } = await authorise(call, "manageCompany");
+			return call.json(await revokeDevice(database, call.req.param(), email));
 		})
 		.post("/devices/:deviceId/move", async (call) => {
-			await authorise(call, "reseller");
+			const { email } = await authorise(call, "reseller");
 			const move = await readJson(call, moveSchema);
-			return call.json(await moveDevice(database, call.req.param(), move));
+			return call.json(await moveDevice(database, call.req.param(), move, email));
 		})
 		.get("/former-devices", async (call) => {
 			await authorise(call, "manageCompany");
 			return call.json(await listFormerDevices(database, call.req.param("companyId")));
 		})
 		.delete("/former-devices/:deviceId", async (call) => {
-			await authorise(call, "manageCompany");
-			await endFormerDevice(database, call.req.param());
+			const { email } = await authorise(call, "manageCompany");
+			await endFormerDevice(database, call.req.param(), email);
 			return call.body(null, 204);
 		});
 }

@@ -33,9 +33,6 @@ const UPLOAD = { body: "sent", headers: { "X-Checksum": checksumOf("sent") } };
  */
 const ROUTES = {
 	"GET /health": [EVERYONE, 200],
-	"GET /office": [EVERYONE, 200],
-	"GET /office/set-up": [EVERYONE, 410],
-	"POST /office/set-up": [EVERYONE, 410],
 	"POST /api/auth/login": [EVERYONE, 400],
 	"POST /api/auth/device": [EVERYONE, 400],
 	"POST /api/auth/refresh": [EVERYONE, 400],
@@ -46,6 +43,9 @@ const ROUTES = {
 	"PUT /api/exports/:fileName{.+}": [[...OWN_DEVICES, "moved device"], 204, UPLOAD],
 	"GET /api/exports/:fileName/meta": [[...OWN_DEVICES, "moved device"], 200],
 	[`POST ${COMPANY}/catalogue`]: [DATA_USERS, 400],
+	[`POST ${COMPANY}/imports`]: [DATA_USERS, 400],
+	[`GET ${COMPANY}/imports`]: [DATA_USERS, 200],
+	[`GET ${COMPANY}/imports/:id/rejected`]: [DATA_USERS, 404],
 	[`GET ${COMPANY}/files`]: [DATA_USERS, 200],
 	[`GET ${COMPANY}/files/:fileName`]: [DATA_USERS, 200],
 	[`PUT ${COMPANY}/files/:fileName/imported`]: [DATA_USERS, 204],
@@ -139,8 +139,10 @@ onEachDatabase((engine) => {
 	});
 	afterAll(() => live.close());
 
-	test("the table has every route, and every caller", () => {
-		const routes = live.app.routes.map(({ method, path }) => `${method} ${path}`);
+	test("the table has every route but the back office's, and every caller", () => {
+		const routes = live.app.routes
+			.filter(({ path }) => !path.startsWith("/office"))
+			.map(({ method, path }) => `${method} ${path}`);
 		expect(routes.sort()).toEqual(Object.keys(ROUTES).sort());
 		expect(Object.keys(tokens).sort()).toEqual([...EVERYONE].sort());
 	});

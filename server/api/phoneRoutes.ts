@@ -4,8 +4,14 @@ import { Hono } from "hono";
 import { accepts } from "hono/accepts";
 import { z } from "zod";
 import { deviceQrSchema, loginSchema, refreshTokenSchema } from "@/contract/accounts";
-import { COMPANY_HEADER, PATHS } from "@/contract/paths";
+import {
+	APP_VERSION_HEADER,
+	CATALOGUE_VERSION_HEADER,
+	COMPANY_HEADER,
+	PATHS,
+} from "@/contract/paths";
 import type { DeviceCaller } from "@/server/accounts/callers";
+import { noteReport } from "@/server/accounts/phoneReports";
 import { getAppInfo, settingsOf } from "@/server/accounts/settings";
 import { renewAccess, signInByPassword, signInByQr } from "@/server/accounts/signIns";
 import { fileNameSchema } from "@/server/files/names";
@@ -49,11 +55,12 @@ export function phoneRoutes({
 	database,
 	authorise,
 	pages,
+	log,
 	onUpload,
 	addressOf,
 }: Services): Hono<Env> {
 	// Downloads can keep the server fully busy, so they give way to polls and uploads.
-	const authoriseInTurn = authoriser(database, letOthersRun);
+	const authoriseInTurn = authoriser(database, { waitForTurn: letOthersRun });
 
 	async function fileNamed(call: Call): Promise<FileKey & { deviceId: string }> {
 		const caller = await authorise(call, "device");
@@ -77,6 +84,10 @@ export function phoneRoutes({
 		})
 		.get(PATHS.settings, async (call) => {
 			const caller = await authorise(call, "device");
+			await noteReport(database, caller, {
+				appVersion: call.req.header(APP_VERSION_HEADER),
+				heldCatalogueVersion: call.req.header(CATALOGUE_VERSION_HEADER),
+			}).catch((err) => log.warn({ err }, "A device's versions could not be noted"));
 			if (versionsAsked(call, caller).since === caller.settingsVersion) return call.body(null, 304);
 			return call.json(await settingsOf(database, caller.deviceId));
 		})

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import { sql } from "kysely";
+import { itemOf } from "@/contract/item";
 import { parsePage } from "@/core/catalogue/page";
 import { addDevice, download } from "@/testing/apiCaller";
 import { wireItem } from "@/testing/catalogueServer";
@@ -7,12 +8,12 @@ import { liveServer, onEachDatabase, skipTime } from "@/testing/liveServer";
 import * as downloads from "./download";
 import { Draft } from "./draft";
 import { publishCatalogue } from "./publish";
-import { latestVersion } from "./versions";
+import { openCatalogue } from "./reading";
 
 const HOUR = 3600_000;
 const itemsOf = (count, fields = {}) =>
 	Array.from({ length: count }, (_, at) => wireItem(`C${at}`, fields));
-const changeOf = (items) => new Map(items.map((item) => [item.code, item]));
+const stored = (code, description) => itemOf([code, description, 100, null, null, 0, "pc"]);
 const byCode = (items) =>
 	Object.fromEntries(items.map(({ code, description }) => [code, description]));
 
@@ -29,6 +30,12 @@ onEachDatabase((engine) => {
 
 	const publish = (items, removed = []) =>
 		live.get(`POST ${shop.path}/catalogue`, { token: shop.key, body: { items, removed } });
+	const publishChange = (change) =>
+		publishCatalogue(
+			live.database,
+			{ companyId: shop.id, by: "a test", what: "Changed" },
+			() => change,
+		);
 	const fetchAll = (options) => download([live], shop.device.token, options);
 	const page = (query, headers) =>
 		live.ask(`GET /api/catalogue?${query}`, { token: shop.device.token, headers });
@@ -62,21 +69,11 @@ onEachDatabase((engine) => {
 					const touched = Object.keys({ ...before.items, ...after }).filter(
 						(each) => before.items[each] !== after[each],
 					);
-					const change = new Map([
-						...removed.map((each) => [each, null]),
-						...items.map(([each, description]) => [each, wireItem(each, { description })]),
-					]);
-					const {
-						catalogueVersion,
-						added,
-						changed,
-						removed: gone,
-					} = await publishCatalogue(
-						live.database,
-						shop.id,
-						change,
-						replace ? "replace" : "update",
-					);
+					const change = {
+						items: [...new Map(items)].map((each) => stored(...each)),
+						removed: [...new Set([...removed, ...touched])].filter((each) => !(each in after)),
+					};
+					const { catalogueVersion, added, changed, removed: gone } = await publishChange(change);
 					expect([added + changed + gone, catalogueVersion > before.version]).toEqual([
 						touched.length,
 						touched.length > 0,
@@ -228,11 +225,14 @@ onEachDatabase((engine) => {
 
 	test("a publication that fails part of the way shows nothing, and leaves nothing in the next", async () => {
 		const { catalogueVersion } = await publish(itemsOf(2500));
-		const broken = { code: "X", toJSON: () => JSON.parse("{") };
-		const change = changeOf([...itemsOf(3000, { description: "Half" }).slice(100), broken]);
-		await expect(publishCatalogue(live.database, shop.id, change, "replace")).rejects.toThrow(
-			"JSON",
-		);
+		const broken = stored("X", { toJSON: () => JSON.parse("{") });
+		const items = [
+			...itemsOf(5000)
+				.slice(100)
+				.map(({ code }) => stored(code, "Half")),
+			broken,
+		];
+		await expect(publishChange({ items, removed: ["C1"] })).rejects.toThrow("JSON");
 		expect(await fetchAll()).toMatchObject({ version: catalogueVersion, items: itemsOf(2500) });
 		expect(await publish([wireItem("C200"), wireItem("new")])).toMatchObject({
 			added: 1,
@@ -244,16 +244,8 @@ onEachDatabase((engine) => {
 
 	test("what a killed publication left shows nowhere, and is not in the next", async () => {
 		const { catalogueVersion } = await publish(itemsOf(3));
-		const draft = new Draft(
-			live.database,
-			live.database.engine,
-			await latestVersion(live.database, shop.id),
-		);
-		await draft.add([
-			["C0", null],
-			["C1", wireItem("C1", { description: "Half" })],
-			["X", wireItem("X")],
-		]);
+		const draft = new Draft(await openCatalogue(live.database, shop.id));
+		await draft.write({ items: [stored("C1", "Half"), stored("X", "Half")], removed: ["C0"] });
 		expect((await fetchAll()).items).toEqual(itemsOf(3));
 		await publish([wireItem("new")]);
 		expect((await fetchAll()).items).toEqual([...itemsOf(3), wireItem("new")]);

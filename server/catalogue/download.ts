@@ -2,11 +2,15 @@ import { sql } from "kysely";
 import type { CataloguePage } from "@/contract/catalogue";
 import { MAX_PAGE_CHARACTERS, MAX_PAGE_ITEMS } from "@/contract/limits";
 import type { Queries } from "@/server/database/database";
-import { inVersion, type SeqRange, stepsOf } from "./revisions";
+import { stepsOf } from "@/server/turns";
+import { inVersion, readRevisions, selectAsList, type SeqRange } from "./revisions";
+import { wireItemsOf } from "./storedItem";
 import { findVersion, latestVersion, type Version } from "./versions";
 
 const PLANNING_ROWS = 5000;
-/** The rest of a page is left for its removed codes. */
+/** A stored item lacks the names of its fields. */
+const SENT_BYTES = sql`(octet_length(content) + 200)`;
+/** The rest of a page is left for what that estimate misses. */
 const MAX_ITEM_BYTES_PER_PAGE = MAX_PAGE_CHARACTERS * 0.75;
 
 /** How the changes from one version to another are cut into pages. */
@@ -19,23 +23,6 @@ export interface Download {
 }
 
 export const pageCountOf = ({ bounds }: Download): number => bounds.length - 1;
-
-/** One text, since either driver takes far longer to hand over rows than the database to find them. */
-async function seqsAndSizes(
-	queries: Queries,
-	{ from, to }: Omit<Download, "bounds">,
-	range: SeqRange,
-): Promise<number[]> {
-	const list = sql<
-		string | null
-	>`string_agg(seq || ',' || coalesce(octet_length(item), 0), ',' order by seq)`;
-	const row = await queries
-		.selectFrom("itemRevisions")
-		.select(list.as("list"))
-		.where(inVersion(to, range, from !== undefined))
-		.executeTakeFirstOrThrow();
-	return JSON.parse(`[${row.list ?? ""}]`);
-}
 
 /** An `at` that is not kept gives the latest version, and such a `since` the whole of it. */
 export async function planDownload(
@@ -50,11 +37,10 @@ export async function planDownload(
 	const bounds = [from?.lastSeq ?? 0];
 	let [rows, bytes] = [0, 0];
 	for await (const range of stepsOf([bounds[0], to.lastSeq], PLANNING_ROWS)) {
-		const pairs = await seqsAndSizes(queries, { from, to }, range);
-		for (let index = 0; index < pairs.length; index += 2) {
-			const size = pairs[index + 1];
+		const isSent = inVersion(to, range, from !== undefined);
+		for (const [seq, size] of await selectAsList<number>(queries, SENT_BYTES, isSent)) {
 			if (rows === MAX_PAGE_ITEMS || (rows > 0 && bytes + size > MAX_ITEM_BYTES_PER_PAGE)) {
-				bounds.push(pairs[index] - 1);
+				bounds.push(seq - 1);
 				rows = bytes = 0;
 			}
 			rows++;
@@ -73,19 +59,16 @@ export async function pageText(
 	const { from, to, bounds } = download;
 	const pageCount = pageCountOf(download);
 	const range: SeqRange = page <= pageCount ? [bounds[page - 1], bounds[page]] : [0, 0];
-	const revisions = queries.selectFrom("itemRevisions").where(inVersion(to, range, true));
-	const { items } = await revisions
-		.select(sql<string | null>`string_agg(item, ',' order by seq)`.as("items"))
-		.executeTakeFirstOrThrow();
-	const removals = from ? await revisions.select("code").where("item", "is", null).execute() : [];
+	const revisions = await readRevisions(queries, inVersion(to, range, from !== undefined));
 	if (!(await findVersion(queries, to.companyId, (from ?? to).version))) return null;
-	const head: Required<Omit<CataloguePage, "items">> = {
+	const body: Required<CataloguePage> = {
 		companyId: to.companyId,
 		catalogueVersion: to.version,
 		page,
 		pageCount,
 		full: !from,
-		removed: removals.map(({ code }) => code),
+		removed: revisions.flatMap(({ code, item }) => (item ? [] : code)),
+		items: wireItemsOf(revisions.flatMap(({ item }) => item ?? [])),
 	};
-	return `${JSON.stringify(head).slice(0, -1)},"items":[${items ?? ""}]}`;
+	return JSON.stringify(body);
 }

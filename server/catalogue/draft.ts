@@ -1,34 +1,35 @@
 import { sql } from "kysely";
-import { atomically, type Engine, type Queries } from "@/server/database/database";
-import { sweepRevisions } from "./revisions";
-import type { Version } from "./versions";
+import { atomically, type Queries } from "@/server/database/database";
+import { forEachInTurns, stepsOf } from "@/server/turns";
+import { BLOCK_ROWS, blockStart, writeBlock } from "./blocks";
+import { revisionsLike } from "./reading";
+import {
+	BATCH_ROWS,
+	type Catalogue,
+	hasSeq,
+	inVersion,
+	readRevisions,
+	type Revision,
+	SCATTERED_ROWS,
+	sweepRevisions,
+} from "./revisions";
+import { contentOf, isSameItem, type StoredItem } from "./storedItem";
 
-export type ItemFields = { updatedAt?: unknown };
-/** Null removes the item. */
-export type ItemChange = [code: string, item: ItemFields | null];
-
-/** As the index `latest_revisions` has it. On two columns, PostgreSQL may scan a new company instead. */
-const CODE_KEY = sql`(company_id || ' ' || code)`;
-
-/** `updatedAt` comes last, so that all before it says whether the item has changed. */
-function serialise(
-	{ updatedAt, ...fields }: ItemFields,
-	now: string,
-): [start: string, all: string] {
-	const start = `${JSON.stringify(fields).slice(0, -1)},"updatedAt":`;
-	return [start, `${start}${JSON.stringify(updatedAt ?? now)}}`];
+/** No code comes twice in it. */
+export interface CatalogueChange {
+	items: StoredItem[];
+	removed: string[];
 }
 
 /** Revisions after the latest version's last, which no phone can see until a version names them. */
 export class Draft {
 	readonly counts = { added: 0, changed: 0, removed: 0 };
 	lastSeq: number;
-	private readonly now = new Date().toISOString();
+	private readonly now = Date.now();
 
 	constructor(
-		private readonly queries: Queries,
-		private readonly engine: Engine,
-		private readonly base: Version,
+		private readonly base: Catalogue,
+		private readonly onShare?: (share: number) => unknown,
 	) {
 		this.lastSeq = base.lastSeq;
 	}
@@ -39,48 +40,91 @@ export class Draft {
 
 	/** Takes back what a publication that failed, or was killed, has written. */
 	async clear(): Promise<void> {
-		const { companyId, lastSeq } = this.base;
-		await sweepRevisions(this.queries, companyId, "delete", (where) => where("seq", ">", lastSeq));
-		await sweepRevisions(this.queries, companyId, "reopen", (where) =>
-			where("endsAt", ">=", lastSeq),
-		);
+		const { queries, companyId, lastSeq } = this.base;
+		await sweepRevisions(this.base, "delete", (where) => where("seq", ">", lastSeq));
+		await sweepRevisions(this.base, "reopen", (where) => where("endsAt", ">=", lastSeq));
+		await queries
+			.deleteFrom("itemBlocks")
+			.where("companyId", "=", companyId)
+			.where("afterSeq", ">=", lastSeq)
+			.execute();
 	}
 
-	/** Writes those changes that change something. A code may come only once in a draft. */
-	async add(changes: ItemChange[]): Promise<void> {
-		const stored = await this.storedItems(changes.map(([code]) => code));
-		const revisions: [seq: number, code: string, item: string | null][] = [];
-		const replaced: string[] = [];
-		for (const [code, item] of changes) {
-			const before = stored.get(code);
-			const [start, json] = item ? serialise(item, this.now) : [null, null];
-			if (start === null ? !before : before?.startsWith(start)) continue;
-			this.counts[!item ? "removed" : before ? "changed" : "added"]++;
-			revisions.push([++this.lastSeq, code, json]);
-			if (stored.has(code)) replaced.push(code);
+	/** Writes what changes something. A draft takes one change. */
+	async write({ items, removed }: CatalogueChange): Promise<void> {
+		const stored = await this.compare(items, removed);
+		for await (const range of stepsOf([0, stored.ended.length], SCATTERED_ROWS)) {
+			await this.base.queries
+				.updateTable("itemRevisions")
+				.set({ endsAt: this.base.lastSeq })
+				.where(hasSeq(this.base, stored.ended.slice(...range)))
+				.execute();
 		}
-		if (revisions.length === 0) return;
-		await atomically(this.queries, async (queries) => {
-			if (replaced.length > 0)
-				await sql`update item_revisions set ends_at = ${this.base.lastSeq}
-				where ${this.isLatestOf(replaced)}`.execute(queries);
-			await sql`insert into item_revisions (company_id, seq, code, item)
-				select ${this.base.companyId}, cast(value ->> 0 as bigint), value ->> 1, value ->> 2
-				from ${this.engine.jsonRows(JSON.stringify(revisions))}`.execute(queries);
-		});
+		const fresh = stored.same.size > 0 ? items.filter((item) => !stored.same.has(item)) : items;
+		this.counts.added = fresh.length - this.counts.changed;
+		await this.append(stored.removed);
+		await this.append(fresh);
 	}
 
-	private isLatestOf(codes: string[]): ReturnType<typeof sql> {
-		const keys = codes.map((code) => [`${this.base.companyId} ${code}`]);
-		return sql`ends_at is null
-			and ${CODE_KEY} in (select value ->> 0 from ${this.engine.jsonRows(JSON.stringify(keys))})`;
+	private async compare(
+		items: StoredItem[],
+		removals: string[],
+	): Promise<{ ended: number[]; removed: string[]; same: Set<StoredItem> }> {
+		const [ended, removed, same] = [[] as number[], [] as string[], new Set<StoredItem>()];
+		if (this.base.lastSeq === 0) return { ended, removed, same };
+		const wanted = new Map<string, StoredItem | null>();
+		await forEachInTurns(items, (item) => wanted.set(item.code, item));
+		await forEachInTurns(removals, (code) => wanted.set(code, null));
+		for await (const revisions of revisionsLike(this.base, [...wanted.keys()])) {
+			for (const { seq, code, item: before } of revisions) {
+				const item = wanted.get(code);
+				if (item === undefined || (!item && !before)) continue;
+				if (item && before && isSameItem(item, before)) {
+					same.add(item);
+					continue;
+				}
+				ended.push(seq);
+				if (!item) this.counts.removed = removed.push(code);
+				else if (before) this.counts.changed++;
+			}
+		}
+		return { ended, removed, same };
 	}
 
-	/** Null for an item that was removed. */
-	private async storedItems(codes: string[]): Promise<Map<string, string | null>> {
-		if (this.base.lastSeq === 0) return new Map();
-		const { rows } = await sql<{ code: string; item: string | null }>`
-			select code, item from item_revisions where ${this.isLatestOf(codes)}`.execute(this.queries);
-		return new Map(rows.map(({ code, item }) => [code, item]));
+	/** Items, or the codes of removals. */
+	private async append(entries: StoredItem[] | string[]): Promise<void> {
+		if (entries.length === 0) return;
+		const { companyId } = this.base;
+		const [first, last] = [this.lastSeq, this.lastSeq + entries.length];
+		// Earlier versions need the block's ended revisions too.
+		const inOpenBlock = inVersion({ ...this.base, lastSeq: 0 }, [blockStart(first), first], true);
+		const earlier = await readRevisions(this.base.queries, inOpenBlock);
+		for await (const [after, upTo] of stepsOf([blockStart(first), last], BATCH_ROWS)) {
+			const start = Math.max(after, first);
+			const fresh = entries.slice(start - first, upTo - first).map((entry, at): Revision => {
+				const seq = start + at + 1;
+				return typeof entry === "string"
+					? { seq, code: entry, item: null }
+					: { seq, code: entry.code, item: entry };
+			});
+			this.onShare?.((start - first) / entries.length);
+			const all = [...earlier.splice(0), ...fresh];
+			await atomically(this.base.queries, async (queries) => {
+				await this.insert(queries, fresh);
+				for (let block = after; block < upTo; block += BLOCK_ROWS) {
+					const own = all.filter(({ seq }) => blockStart(seq - 1) === block);
+					await writeBlock(queries, companyId, block, own);
+				}
+			});
+		}
+		this.lastSeq = last;
+	}
+
+	private async insert(queries: Queries, revisions: Revision[]): Promise<void> {
+		const [{ seq, item }] = revisions;
+		const contents = JSON.stringify(revisions.map((revision) => contentOf(revision, this.now)));
+		await sql`insert into item_revisions (company_id, seq, is_removal, content)
+			select ${this.base.companyId}, key + ${seq}, ${sql.lit(item ? 0 : 1)}, value
+			from ${this.base.engine.jsonRows(contents)}`.execute(queries);
 	}
 }

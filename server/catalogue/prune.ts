@@ -1,42 +1,71 @@
-import type { Queries } from "@/server/database/database";
-import { sweepRevisions } from "./revisions";
-import type { Version } from "./versions";
+import { stepsOf } from "@/server/turns";
+import { BLOCK_ROWS, writeBlock } from "./blocks";
+import { type Catalogue, inVersion, readRevisions, sweepRevisions } from "./revisions";
+import { type Version, versionBefore } from "./versions";
 
 /** How long a download may go on after a newer version has come. */
 export const DOWNLOAD_MS = 3600_000;
 export const CHANGES_ALWAYS_KEPT = 10_000;
+/** Blocks are written again once they name this many revisions for each that is still read. */
+const MAX_BLOCK_GROWTH = 1.25;
 
-async function oldestToKeep(queries: Queries, latest: Version): Promise<Version | undefined> {
-	const versions = queries
-		.selectFrom("catalogueVersions")
-		.selectAll()
-		.where("companyId", "=", latest.companyId)
-		.limit(1);
-	const maybeInUse = await versions
-		.where("version", "<=", Date.now() - DOWNLOAD_MS)
-		.orderBy("version", "desc")
-		.executeTakeFirst();
-	// After more changes than there are items, a delta saves nothing.
-	const worthADelta = await versions
-		.where("lastSeq", ">=", latest.lastSeq - Math.max(latest.itemCount, CHANGES_ALWAYS_KEPT))
-		.orderBy("version")
+/** Leaves in the blocks only what `oldest` and the versions after it have. */
+async function thinBlocks(latest: Catalogue, oldest: Version): Promise<void> {
+	const { queries, companyId } = latest;
+	const blocks = await queries
+		.selectFrom("itemBlocks")
+		.select(["afterSeq", "revisionCount"])
+		.where("companyId", "=", companyId)
+		.execute();
+	const { removals } = await queries
+		.selectFrom("itemRevisions")
+		.select((select) => select.fn.countAll<number>().as("removals"))
+		.where("companyId", "=", companyId)
+		.where((where) => where("isRemoval", "=", where.lit(1)))
 		.executeTakeFirstOrThrow();
-	return maybeInUse && (maybeInUse.version < worthADelta.version ? maybeInUse : worthADelta);
+	const named = blocks.reduce((sum, { revisionCount }) => sum + revisionCount, 0);
+	const needed = oldest.itemCount + removals + latest.lastSeq - oldest.lastSeq;
+	if (named <= needed * MAX_BLOCK_GROWTH + BLOCK_ROWS) return;
+	for await (const [index] of stepsOf([0, blocks.length], 1)) {
+		const { afterSeq } = blocks[index];
+		const isKept = inVersion(oldest, [afterSeq, afterSeq + BLOCK_ROWS], true);
+		const kept = await readRevisions(queries, isKept);
+		if (kept.length > 0) await writeBlock(queries, companyId, afterSeq, kept);
+		else
+			await queries
+				.deleteFrom("itemBlocks")
+				.where((where) => where.and({ companyId, afterSeq }))
+				.execute();
+	}
 }
 
 /** Keeps the history in proportion to the catalogue. */
-export async function pruneHistory(queries: Queries, latest: Version): Promise<void> {
-	const oldest = await oldestToKeep(queries, latest);
-	if (!oldest) return;
-	const { companyId, version, lastSeq } = oldest;
+export async function pruneHistory(latest: Catalogue): Promise<void> {
+	const { queries, companyId } = latest;
+	const maybeInUse = await versionBefore(queries, { companyId, version: Date.now() - DOWNLOAD_MS });
+	const toGoBackTo = await versionBefore(queries, latest);
+	if (!maybeInUse || !toGoBackTo) return;
+	// After more changes than there are items, a delta saves nothing.
+	const worthADelta = await queries
+		.selectFrom("catalogueVersions")
+		.selectAll()
+		.where("companyId", "=", companyId)
+		.where("lastSeq", ">=", latest.lastSeq - Math.max(latest.itemCount, CHANGES_ALWAYS_KEPT))
+		.orderBy("version")
+		.limit(1)
+		.executeTakeFirstOrThrow();
+	const [{ version, lastSeq }] = [maybeInUse, toGoBackTo, worthADelta].sort(
+		(a, b) => a.version - b.version,
+	);
 	// The versions go first: whoever still finds one after reading its rows has read them all.
 	await queries
 		.deleteFrom("catalogueVersions")
 		.where("companyId", "=", companyId)
 		.where("version", "<", version)
 		.execute();
-	await sweepRevisions(queries, companyId, "delete", (where) => where("endsAt", "<", lastSeq));
-	await sweepRevisions(queries, companyId, "delete", (where) =>
-		where("item", "is", null).and("seq", "<=", lastSeq),
+	await sweepRevisions(latest, "delete", (where) => where("endsAt", "<", lastSeq));
+	await sweepRevisions(latest, "delete", (where) =>
+		where("isRemoval", "=", where.lit(1)).and("seq", "<=", lastSeq),
 	);
+	await thinBlocks(latest, maybeInUse);
 }

@@ -1,16 +1,13 @@
 import { MAX_ITEMS } from "@/contract/limits";
 import { formatCount } from "@/contract/wording";
+import { record } from "@/server/accounts/history";
 import type { Database, Queries } from "@/server/database/database";
 import { withNewVersion } from "@/server/database/versions";
 import { ignore, refuse } from "@/server/errors";
-import { letOthersRun } from "@/server/turns";
-import { Draft, type ItemChange, type ItemFields } from "./draft";
+import { type CatalogueChange, Draft } from "./draft";
 import { pruneHistory } from "./prune";
-import { BATCH_ROWS, inVersion, stepsOf } from "./revisions";
-import { latestVersion, type Version } from "./versions";
-
-/** Each code's item, or null to remove it. */
-export type CatalogueChange = Map<string, ItemFields | null>;
+import { openCatalogue } from "./reading";
+import type { Catalogue } from "./revisions";
 
 export interface Publication {
 	catalogueVersion: number;
@@ -19,43 +16,35 @@ export interface Publication {
 	removed: number;
 }
 
-async function* batchesOf(change: CatalogueChange): AsyncGenerator<ItemChange[]> {
-	let batch: ItemChange[] = [];
-	for (const entry of change) {
-		if (batch.push(entry) < BATCH_ROWS) continue;
-		yield batch;
-		batch = [];
-		await letOthersRun();
-	}
-	yield batch;
+export interface Publisher {
+	companyId: string;
+	by: string;
+	/** What the change is, such as `Imported prices.csv`. */
+	what: string;
+	/** Gets how much of the change is written, from 0 to 1. */
+	onShare?(share: number): unknown;
+	/** It runs in the transaction that shows the change. */
+	alongside?(queries: Queries, catalogueVersion: number): Promise<unknown>;
 }
 
-async function* removalsOfOthers(
-	queries: Queries,
-	base: Version,
-	kept: CatalogueChange,
-): AsyncGenerator<ItemChange[]> {
-	for await (const range of stepsOf([0, base.lastSeq], BATCH_ROWS)) {
-		const rows = await queries
-			.selectFrom("itemRevisions")
-			.select("code")
-			.where(inVersion(base, range, false))
-			.execute();
-		yield rows.filter(({ code }) => !kept.has(code)).map(({ code }) => [code, null]);
-	}
+export function formatCounts(counts: Record<string, number>): string {
+	const named = Object.entries(counts).filter(([, count]) => count > 0);
+	return named.map(([name, count]) => `${formatCount(count)} ${name}`).join(", ") || "no change";
 }
 
-function checkSize({ itemCount }: Draft): void {
+export function checkItemCount(itemCount: number): void {
 	if (itemCount <= MAX_ITEMS) return;
 	const [count, limit] = [itemCount, MAX_ITEMS].map(formatCount);
 	refuse(413, `The catalogue would have ${count} items; the limit is ${limit}`);
 }
 
-function commit(database: Queries, companyId: string, draft: Draft): Promise<number> {
+function commit(database: Queries, publisher: Publisher, draft: Draft): Promise<number> {
+	const { companyId, by, what, alongside } = publisher;
+	const summary = `${what}: ${formatCounts(draft.counts)}`;
 	return withNewVersion(database, async (queries, version) => {
 		await queries
 			.insertInto("catalogueVersions")
-			.values({ companyId, version, lastSeq: draft.lastSeq, itemCount: draft.itemCount })
+			.values({ companyId, version, lastSeq: draft.lastSeq, itemCount: draft.itemCount, summary })
 			.execute();
 		// Devices learn of a new catalogue through their settings.
 		await queries
@@ -63,37 +52,37 @@ function commit(database: Queries, companyId: string, draft: Draft): Promise<num
 			.set({ catalogueVersion: version, settingsVersion: version })
 			.where("id", "=", companyId)
 			.execute();
+		await record(queries, by, companyId, summary);
+		await alongside?.(queries, version);
 		return version;
 	});
 }
 
 /**
  * Writes the change in small steps, between which phones are served, and then shows all of it at
- * once. One that changes nothing makes no version. To "replace" removes the items that it lacks.
+ * once. One that changes nothing makes no version. No other publication comes between `plan` and it.
  */
 export function publishCatalogue(
 	database: Database,
-	companyId: string,
-	change: CatalogueChange,
-	mode: "update" | "replace" = "update",
+	publisher: Publisher,
+	plan: (base: Catalogue) => CatalogueChange | Promise<CatalogueChange>,
 ): Promise<Publication> {
-	return database.exclusively(`catalogue ${companyId}`, async (queries) => {
-		const base = await latestVersion(queries, companyId);
-		const draft = new Draft(queries, database.engine, base);
+	return database.exclusively(`catalogue ${publisher.companyId}`, async (queries) => {
+		const base = await openCatalogue(database, publisher.companyId, queries);
+		const draft = new Draft(base, publisher.onShare);
 		await draft.clear();
-		await pruneHistory(queries, base);
+		await pruneHistory(base);
 		try {
-			if (mode === "replace")
-				for await (const batch of removalsOfOthers(queries, base, change)) await draft.add(batch);
-			for await (const batch of batchesOf(change)) await draft.add(batch);
-			checkSize(draft);
+			await draft.write(await plan(base));
+			checkItemCount(draft.itemCount);
 		} catch (error) {
 			// Uploads may need the space. If this fails too, the next publication does it.
 			await draft.clear().catch(ignore);
 			throw error;
 		}
-		const isSame = draft.lastSeq === base.lastSeq;
-		const catalogueVersion = isSame ? base.version : await commit(queries, companyId, draft);
-		return { catalogueVersion, ...draft.counts };
+		if (draft.lastSeq > base.lastSeq)
+			return { catalogueVersion: await commit(queries, publisher, draft), ...draft.counts };
+		await publisher.alongside?.(queries, base.version);
+		return { catalogueVersion: base.version, ...draft.counts };
 	});
 }

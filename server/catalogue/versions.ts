@@ -25,3 +25,17 @@ export function latestVersion(queries: Queries, companyId: string): Promise<Vers
 		.limit(1)
 		.executeTakeFirstOrThrow();
 }
+
+export function versionBefore(
+	queries: Queries,
+	{ companyId, version }: Pick<Version, "companyId" | "version">,
+): Promise<Version | undefined> {
+	return queries
+		.selectFrom("catalogueVersions")
+		.selectAll()
+		.where("companyId", "=", companyId)
+		.where("version", "<", version)
+		.orderBy("version", "desc")
+		.limit(1)
+		.executeTakeFirst();
+}

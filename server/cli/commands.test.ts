@@ -257,8 +257,10 @@ describe("the command line", () => {
 
 	test.each([
 		[null, "no such file"],
-		["code;description", "not valid JSON"],
-		['{"items": []}', "it should hold a JSON array of items"],
+		["code;description", "has no rows"],
+		["Name;Price\nTea;2", "has no code column"],
+		["SKU;Price\nA;1.234", "What is 1.234.*import it in the back office"],
+		['{"items": []}', "should hold a JSON array of items"],
 		[Buffer.from('["cr\xe8me"]', "latin1"), "not valid for encoding utf-8"],
 	])("a catalogue file that holds %j is refused with the cause", async (content, cause) => {
 		if (content !== null) fs.writeFileSync(inFolder("items.json"), content);

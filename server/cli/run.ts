@@ -13,7 +13,7 @@ const USAGE = `Commands:
 Options:
   --port N          the port to listen on (default ${DEFAULT_PORT}; 0 takes a free one)
   --data DIR        the data folder (default ./data/demo or ./data/live); :memory: keeps nothing
-  --catalogue FILE  a JSON array of items, in place of the demo grocer's
+  --catalogue FILE  an item list as CSV, XLSX or JSON, in place of the demo grocer's
   --url URL         the address of the HTTPS proxy in front of the server
   --host ADDRESS    where to listen, if that proxy is on another machine (default ${LOOPBACK})
 

@@ -1,11 +1,10 @@
 import { newSetUpToken } from "@/server/accounts/setUp";
 import { nameOfDatabase, type Storage } from "@/server/database/open";
-import { readCatalogueFile } from "@/server/demo/catalogueFile";
 import { prepareDemo } from "@/server/demo/prepare";
-import { DEMO_ACCOUNT } from "@/server/demo/seed";
+import { DEMO_ACCOUNT, DEMO_RESELLER } from "@/server/demo/seed";
 import { causeOf } from "@/server/errors";
 import { createLog } from "@/server/log";
-import { SET_UP_PATH } from "@/server/office/setUpRoutes";
+import { OFFICE, SET_UP_PATH } from "@/server/office/paths";
 import { type RunningServer, type ServerOptions, startServer } from "@/server/start";
 import { readBucket } from "./environment";
 import {
@@ -56,9 +55,7 @@ export async function serveDemo(
 		...storage,
 		kind: "demo",
 		port,
-		prepare: prepareDemo(
-			file === undefined ? undefined : await readCatalogueFile(pathAsTyped(file)),
-		),
+		prepare: prepareDemo(file === undefined ? undefined : pathAsTyped(file)),
 	});
 	const { email, password, pin } = DEMO_ACCOUNT;
 	const url = `http://${LOOPBACK}:${server.port}`;
@@ -66,6 +63,7 @@ export async function serveDemo(
 		App: where.webFolder && url,
 		Control: `${url}/control`,
 		"Sign in": `${email}, password ${password}, PIN ${pin}`,
+		Office: `${url}${OFFICE} as ${DEMO_RESELLER}, password ${password}`,
 		...storageLines(storage, server),
 	});
 	return server.port;
@@ -80,7 +78,7 @@ export async function serveLive(options: Options, webFolder: string): Promise<vo
 		host,
 		port: readPort(options),
 		bucket: readBucket(),
-		isBehindProxy: publicUrl !== undefined,
+		publicUrl,
 		webFolder,
 	});
 	const ownUrl = `http://${host.includes(":") ? `[${host}]` : host}:${server.port}`;
@@ -89,6 +87,7 @@ export async function serveLive(options: Options, webFolder: string): Promise<vo
 	announce({
 		Listens: publicUrl && ownUrl,
 		App: url,
+		Office: url + OFFICE,
 		...storageLines(storage, server),
 		"Set up": token && `${url}${SET_UP_PATH}?token=${token}`,
 	});

@@ -13,9 +13,19 @@ export type Job<T> = (queries: Queries) => Promise<T>;
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
 	dialect: Dialect;
-	ddl: { bytes: string; generatedId: string; clustered: string };
-	/** A table with a row for each element of a JSON array, in the column `value`. */
+	ddl: {
+		bytes: string;
+		generatedId: string;
+		clustered: string;
+		/** Statements that keep a large column from being compressed, which costs more than reading it. */
+		uncompressed(table: string, column: string): string[];
+	};
+	/** A table with a row for each element of a JSON array: its index in `key`, and its JSON in `value`. */
 	jsonRows(json: string): RawBuilder<unknown>;
+	/** It follows a column's name. */
+	isAmong(numbers: number[]): RawBuilder<unknown>;
+	/** The function that gives a text's place in another, from 1. */
+	findText: string;
 	hasTable(name: string): RawBuilder<unknown>;
 	/** Keeps other servers from running a job with the same key. */
 	lockServers<T>(database: Queries, key: string, job: Job<T>): Promise<T>;

@@ -14,7 +14,7 @@ onEachDatabase((engine) => {
 		}
 		try {
 			const before = await contentsAfter((database) =>
-				createCompany(database, { id: "shop", name: "Shop" }),
+				createCompany(database, { id: "shop", name: "Shop" }, "a test"),
 			);
 			const statements = ["create table later (id integer)", "insert into later values (7)"];
 			MIGRATIONS.push(() => [...statements, "drop table nothing_here"]);

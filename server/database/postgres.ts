@@ -35,8 +35,15 @@ export function postgresEngine(url: string): Engine {
 			bytes: "bytea",
 			generatedId: "bigint generated always as identity primary key",
 			clustered: "",
+			uncompressed: (table, column) => [
+				`alter table ${table} alter ${column} set storage external`,
+			],
 		},
-		jsonRows: (json) => sql`jsonb_array_elements(${json}::jsonb)`,
+		jsonRows: (json) => sql`(select ordinality - 1 as key, value::text
+			from json_array_elements(${json}::json) with ordinality) as elements`,
+		// With a subquery, the planner may join the numbers to every row of a company that is new to it.
+		isAmong: (numbers) => sql`= any(${`{${numbers}}`}::bigint[])`,
+		findText: "strpos",
 		hasTable: (name) => sql`select 1 where to_regclass(${name}) is not null`,
 		lockServers: (database, key, job) =>
 			database.transaction().execute(async (transaction) => {

@@ -55,8 +55,15 @@ export function sqliteEngine(file: string | null): Engine {
 	if (file) fs.closeSync(fs.openSync(file, "a", 0o600));
 	return {
 		dialect: new SqliteDialect({ database: connect(file ?? ":memory:") }),
-		ddl: { bytes: "blob", generatedId: "integer primary key", clustered: "without rowid" },
+		ddl: {
+			bytes: "blob",
+			generatedId: "integer primary key",
+			clustered: "without rowid",
+			uncompressed: () => [],
+		},
 		jsonRows: (json) => sql`json_each(${json})`,
+		isAmong: (numbers) => sql`in (select value from json_each(${JSON.stringify(numbers)}))`,
+		findText: "instr",
 		hasTable: (name) => sql`select 1 from sqlite_schema where name = ${name}`,
 		lockServers: (database, _key, job) => job(database),
 		afterStart: sql`pragma journal_mode = wal`,

@@ -1,6 +1,7 @@
 import type { Generated } from "kysely";
 
 export type InstallationKind = "demo" | "live";
+export type ImportState = "working" | "waiting" | "published" | "refused" | "discarded";
 export type Role = "reseller" | "company";
 
 /** Times are milliseconds since 1970. A hash is of a secret that is stored nowhere. */
@@ -38,6 +39,9 @@ export interface Tables {
 		qrHash: string | null;
 		revokedAt: number | null;
 		lastSeenAt: number | null;
+		/** These two are what one of its phones last reported. */
+		appVersion: string | null;
+		heldCatalogueVersion: number | null;
 		settingsVersion: number;
 	};
 	formerCompanies: { deviceId: string; companyId: string };
@@ -58,15 +62,57 @@ export interface Tables {
 	apiKeys: { id: string; companyId: string; label: string; hash: string; createdAt: number };
 	passwordTries: { key: string; tries: number; expiresAt: number };
 	/** A version is the revisions up to `lastSeq` that had not ended before it. */
-	catalogueVersions: { companyId: string; version: number; lastSeq: number; itemCount: number };
+	catalogueVersions: {
+		companyId: string;
+		version: number;
+		lastSeq: number;
+		itemCount: number;
+		summary: string | null;
+	};
 	itemRevisions: {
 		companyId: string;
 		seq: number;
-		code: string;
-		/** JSON as the phones get it, or null for a removal. */
-		item: string | null;
+		isRemoval: 0 | 1;
+		/** JSON; see `catalogue/storedItem.ts`. */
+		content: string;
 		/** The `lastSeq` of the last version that has this revision; null while none has replaced it. */
 		endsAt: number | null;
+	};
+	/** See `catalogue/blocks.ts`. */
+	itemBlocks: {
+		companyId: string;
+		afterSeq: number;
+		revisionCount: number;
+		codeHashes: Uint8Array;
+		searchText: string;
+	};
+	imports: {
+		id: Generated<number>;
+		companyId: string;
+		fileName: string;
+		fileSize: number;
+		author: string;
+		createdAt: number;
+		state: ImportState;
+		/** Counts the readings of its file, so that a page or a server that is behind changes nothing. */
+		run: number;
+		/** The server that works on it keeps raising this. */
+		beatAt: number;
+		/** These three are JSON. */
+		progress: string;
+		choices: string;
+		outcome: string;
+	};
+	/** The uploaded file while it waits, and the rejected rows as JSON. */
+	importParts: { importId: number; kind: "file" | "rejected"; part: number; bytes: Uint8Array };
+	/** JSON: the columns of the files that the company has imported, the latest first. */
+	importLayouts: { companyId: string; layouts: string };
+	history: {
+		id: Generated<number>;
+		madeAt: number;
+		author: string;
+		companyId: string | null;
+		what: string;
 	};
 	files: {
 		id: Generated<number>;

@@ -1,4 +1,7 @@
 import { sql } from "kysely";
+import { CSV_CONTENT_TYPE } from "@/contract/csv";
+import { CHECKSUM_HEADER } from "@/contract/exports";
+import { sha256 } from "@/server/accounts/secrets";
 import type { Queries } from "@/server/database/database";
 import { refuse } from "@/server/errors";
 import { isoTime } from "@/server/inputs";
@@ -22,6 +25,10 @@ export interface ReceivedFile {
 	handedOver: boolean;
 }
 
+export const FIRST_OF_SESSION = sql<string | null>`(select earlier.name from files as earlier
+	where earlier.session_id = files.session_id and earlier.company_id = files.company_id and earlier.id < files.id
+	order by earlier.id limit 1)`.as("repeats");
+
 const refuseUnknown = ({ name }: FileKey): never => refuse(404, `This company has no file ${name}`);
 
 async function idOf(queries: Queries, key: FileKey): Promise<number> {
@@ -40,17 +47,7 @@ export async function listFiles(
 		.leftJoin("handOvers", "fileId", "id")
 		.select(["name as fileName", "deviceId", "size", "checksum", "receivedAt", "importedAt"])
 		.select(["sessionId", "captureType", "reference", "notCounted", "dueAt"])
-		.select((select) =>
-			select
-				.selectFrom("files as first")
-				.select("first.name")
-				.whereRef("first.sessionId", "=", "files.sessionId")
-				.whereRef("first.companyId", "=", "files.companyId")
-				.whereRef("first.id", "<", "files.id")
-				.orderBy("first.id")
-				.limit(1)
-				.as("repeats"),
-		)
+		.select(FIRST_OF_SESSION)
 		.where("companyId", "=", companyId)
 		.where("id", ">", after === undefined ? 0 : await idOf(queries, { companyId, name: after }))
 		.$if(state === "new", (files) => files.where("importedAt", "is", null))
@@ -74,6 +71,17 @@ export async function bytesOf(queries: Queries, key: FileKey): Promise<Uint8Arra
 		.executeTakeFirst();
 	// libsql gives an ArrayBuffer, and pg a Buffer.
 	return new Uint8Array(file?.bytes ?? refuseUnknown(key));
+}
+
+export async function fileResponse(queries: Queries, key: FileKey): Promise<Response> {
+	const bytes = await bytesOf(queries, key);
+	return new Response(bytes, {
+		headers: {
+			"Content-Type": CSV_CONTENT_TYPE,
+			"Content-Disposition": `attachment; filename="${key.name}"`,
+			[CHECKSUM_HEADER]: sha256(bytes),
+		},
+	});
 }
 
 /** Marking it twice keeps the first time. */

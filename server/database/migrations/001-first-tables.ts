@@ -1,6 +1,11 @@
 import type { Engine } from "@/server/database/database";
 
-export function firstTables({ bytes, generatedId, clustered }: Engine["ddl"]): string[] {
+export function firstTables({
+	bytes,
+	generatedId,
+	clustered,
+	uncompressed,
+}: Engine["ddl"]): string[] {
 	return [
 		`create table installation (
 			kind text not null,
@@ -30,6 +35,8 @@ export function firstTables({ bytes, generatedId, clustered }: Engine["ddl"]): s
 			qr_hash text,
 			revoked_at bigint,
 			last_seen_at bigint,
+			app_version text,
+			held_catalogue_version bigint,
 			settings_version bigint not null
 		)`,
 		`create index devices_by_company on devices (company_id)`,
@@ -87,19 +94,60 @@ export function firstTables({ bytes, generatedId, clustered }: Engine["ddl"]): s
 			version bigint not null,
 			last_seq bigint not null,
 			item_count integer not null,
+			summary text,
 			primary key (company_id, version)
 		)`,
 		`create table item_revisions (
 			company_id text not null,
 			seq bigint not null,
-			code text not null,
 			ends_at bigint,
-			item text,
+			is_removal smallint not null,
+			content text not null,
 			primary key (company_id, seq)
 		) ${clustered}`,
-		`create unique index latest_revisions on item_revisions ((company_id || ' ' || code)) where ends_at is null`,
 		`create index ended_revisions on item_revisions (company_id, ends_at) where ends_at is not null`,
-		`create index removals on item_revisions (company_id, seq) where item is null`,
+		`create index removals on item_revisions (company_id, seq) where is_removal = 1`,
+		`create table item_blocks (
+			company_id text not null,
+			after_seq bigint not null,
+			revision_count integer not null,
+			code_hashes ${bytes} not null,
+			search_text text not null,
+			primary key (company_id, after_seq)
+		)`,
+		...uncompressed("item_blocks", "search_text"),
+		`create table imports (
+			id ${generatedId},
+			company_id text not null references companies,
+			file_name text not null,
+			file_size bigint not null,
+			author text not null,
+			created_at bigint not null,
+			state text not null,
+			run integer not null,
+			beat_at bigint not null,
+			progress text not null,
+			choices text not null,
+			outcome text not null
+		)`,
+		`create index imports_by_company on imports (company_id, id)`,
+		`create table import_parts (
+			import_id bigint not null references imports on delete cascade,
+			kind text not null,
+			part integer not null,
+			bytes ${bytes} not null,
+			primary key (import_id, kind, part)
+		)`,
+		...uncompressed("import_parts", "bytes"),
+		`create table import_layouts (company_id text primary key references companies, layouts text not null)`,
+		`create table history (
+			id ${generatedId},
+			made_at bigint not null,
+			author text not null,
+			company_id text,
+			what text not null
+		)`,
+		`create index history_by_company on history (company_id, id)`,
 		`create table files (
 			id ${generatedId},
 			company_id text not null references companies,

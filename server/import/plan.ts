@@ -1,0 +1,208 @@
+import { MAX_OTHER_CODES } from "@/contract/limits";
+import { pluralise, truncate } from "@/contract/wording";
+import { codeKey } from "@/core/codes/codeKey";
+import type { CatalogueChange } from "@/server/catalogue/draft";
+import { checkItemCount } from "@/server/catalogue/publish";
+import { allItems, hasItem, revisionsLike } from "@/server/catalogue/reading";
+import type { Catalogue } from "@/server/catalogue/revisions";
+import { isSameItem, type StoredItem } from "@/server/catalogue/storedItem";
+import { forEachInTurns } from "@/server/turns";
+import type { ListedItem, Listing, Rejection } from "./rows/listing";
+import { sparedBy } from "./spared";
+
+export const EXAMPLES = 5;
+/** A replace that removes more needs a second yes. */
+const MANY_REMOVED = 1 / 5;
+// prettier-ignore
+const BLANK: StoredItem = { code: "", altCodes: [], description: "", salePrice: null, costPrice: null, promoPrice: null, stock: null, unit: "pc", packs: [] };
+
+type Effect = "added" | "changed" | "renamed" | "removed";
+
+export interface Preview {
+	counts: Record<Effect | "unchanged" | "rejected", number>;
+	itemsBefore: number;
+	removesMany: boolean;
+	examples: { effect: Effect; before?: StoredItem; after?: StoredItem }[];
+	rejections: Rejection[];
+}
+
+const codesOf = ({ code, altCodes = [] }: Pick<ListedItem, "code" | "altCodes">): string[] => [
+	code,
+	...altCodes,
+];
+
+/** Fills in what the file lacks. The row itself becomes the item, since a copy of each would double the memory. */
+function complete(listed: ListedItem, before: StoredItem): StoredItem {
+	if (!listed.hasOwnCode && before.altCodes.length > 0)
+		listed.altCodes = joinedCodes(before, listed);
+	listed.altCodes ??= before.altCodes;
+	listed.description ??= before.description;
+	listed.unit ??= before.unit;
+	listed.packs ??= before.packs;
+	if (listed.salePrice === undefined) listed.salePrice = before.salePrice;
+	if (listed.costPrice === undefined) listed.costPrice = before.costPrice;
+	if (listed.promoPrice === undefined) listed.promoPrice = before.promoPrice;
+	if (listed.stock === undefined) listed.stock = before.stock;
+	return listed as StoredItem;
+}
+
+function joinedCodes(item: StoredItem, listed: ListedItem): string[] {
+	const has = new Set(codesOf(item).map(codeKey));
+	return [...item.altCodes, ...codesOf(listed).filter((code) => !has.has(codeKey(code)))].slice(
+		-MAX_OTHER_CODES,
+	);
+}
+
+/** Not for a row that names its item by a barcode, or by a code from which a spreadsheet has taken the zeros. */
+function renames(listed: ListedItem, item: StoredItem): boolean {
+	if (!listed.hasOwnCode) return false;
+	const [key, itemKey] = [codeKey(listed.code), codeKey(item.code)];
+	if (key === itemKey) return listed.code.length >= item.code.length;
+	return (
+		!item.altCodes.map(codeKey).includes(key) || codesOf(listed).map(codeKey).includes(itemKey)
+	);
+}
+
+/** Works out what a file changes in a catalogue. It uses the listing up. */
+class Planner {
+	readonly change: CatalogueChange = { items: [], removed: [] };
+	readonly counts = { added: 0, changed: 0, renamed: 0, removed: 0, unchanged: 0 };
+	readonly examples: Preview["examples"] = [];
+	/** The rows that have found an item by another code than its own, under that item's. */
+	private readonly claims = new Map<string, ListedItem>();
+
+	constructor(
+		private readonly catalogue: Catalogue,
+		private readonly listing: Listing,
+	) {}
+
+	async plan(isReplace: boolean): Promise<void> {
+		const { catalogue, listing } = this;
+		const unlisted: StoredItem[] = [];
+		// Reading on is quicker than looking up, unless the file is much the smaller.
+		const readsAll = isReplace || listing.items.size > catalogue.itemCount / 2;
+		for await (const revisions of readsAll
+			? allItems(catalogue)
+			: revisionsLike(catalogue, [...listing.items.keys()])) {
+			for (const { code, item } of revisions) {
+				const listed = item && listing.items.get(code);
+				if (listed) this.match(listed, item);
+				else if (isReplace) unlisted.push(item!);
+			}
+		}
+		const unmatched: ListedItem[] = [];
+		await forEachInTurns(
+			listing.items.values(),
+			(listed) => listed.isMatched || unmatched.push(listed),
+		);
+		const [owners, twins] = [
+			await this.ownersOfCodes(unmatched),
+			await this.rowsWithBarcodes(unmatched),
+		];
+		await forEachInTurns(unmatched, (listed) => this.place(listed, owners, twins));
+		if (unlisted.length === 0) return;
+		const isSpared = await sparedBy(listing.rejections);
+		await forEachInTurns(unlisted, (item) => {
+			if (!this.claims.has(item.code) && !isSpared(item)) this.note("removed", item);
+		});
+	}
+
+	private note(effect: Effect, before?: StoredItem, after?: StoredItem): void {
+		if (++this.counts[effect] <= EXAMPLES) this.examples.push({ effect, before, after });
+		if (after) this.change.items.push(after);
+		if (before && before.code !== after?.code) this.change.removed.push(before.code);
+	}
+
+	private match(listed: ListedItem, before: StoredItem): void {
+		listed.isMatched = true;
+		const after = complete(listed, before);
+		if (isSameItem(before, after)) this.counts.unchanged++;
+		else this.note(before.code === after.code ? "changed" : "renamed", before, after);
+	}
+
+	/** The catalogue's items that share a code or barcode with these rows, under each of their codes' keys. */
+	private async ownersOfCodes(rows: ListedItem[]): Promise<Map<string, StoredItem[]>> {
+		const [owners, codes] = [new Map<string, StoredItem[]>(), [] as string[]];
+		if (this.catalogue.itemCount === 0) return owners;
+		await forEachInTurns(rows, (listed) => codes.push(...codesOf(listed)));
+		for await (const revisions of revisionsLike(this.catalogue, codes)) {
+			for (const { item } of revisions.filter(hasItem))
+				for (const key of new Set(codesOf(item).map(codeKey)))
+					if (!owners.get(key)?.push(item)) owners.set(key, [item]);
+		}
+		return owners;
+	}
+
+	/** For each of these rows that has only a barcode, a row that has that barcode beside a code of its own. */
+	private async rowsWithBarcodes(rows: ListedItem[]): Promise<Map<string, ListedItem>> {
+		const [wanted, found] = [new Set<string>(), new Map<string, ListedItem>()];
+		await forEachInTurns(rows, ({ code, hasOwnCode }) => hasOwnCode || wanted.add(codeKey(code)));
+		if (wanted.size === 0) return found;
+		await forEachInTurns(this.listing.items.values(), (listed) => {
+			if (!listed.hasOwnCode) return;
+			for (const key of codesOf(listed).map(codeKey)) if (wanted.has(key)) found.set(key, listed);
+		});
+		return found;
+	}
+
+	private place(
+		listed: ListedItem,
+		owners: Map<string, StoredItem[]>,
+		twins: Map<string, ListedItem>,
+	): void {
+		const add = (): void => this.note("added", undefined, complete(listed, BLANK));
+		if (owners.size + twins.size === 0) return add();
+		const reject = (cause: string): void => this.listing.rejectItem(listed, cause);
+		const rowOf = ({ code }: StoredItem): ListedItem | undefined =>
+			this.listing.items.get(code) ?? this.claims.get(code);
+		const sharers = codesOf(listed).map((code) => owners.get(codeKey(code)) ?? []);
+		const sole = [...new Set(sharers.flatMap((items) => (items.length === 1 ? items : [])))];
+		const free = sole.filter((item) => !rowOf(item));
+		const twin = listed.hasOwnCode
+			? undefined
+			: (twins.get(codeKey(listed.code)) ?? sole.map(rowOf).find(Boolean));
+		if (twin) return reject(`Row ${twin.row} is of the same item`);
+		if (free.length > 1)
+			return reject(
+				`Its barcodes belong to different items: ${truncate(free.map(({ code }) => code).join(", "), 100)}`,
+			);
+		if (free.length === 1) return this.claim(listed, free[0]);
+		const shared = listed.hasOwnCode ? undefined : sharers.find(({ length }) => length > 1);
+		if (shared)
+			reject(
+				`${pluralise(shared.length, "item")} have its barcode, and it has no code to tell which`,
+			);
+		else add();
+	}
+
+	private claim(listed: ListedItem, item: StoredItem): void {
+		this.claims.set(item.code, listed);
+		if (!renames(listed, item)) {
+			const isByOwnCode = listed.hasOwnCode && codeKey(listed.code) === codeKey(item.code);
+			if (!isByOwnCode) listed.altCodes = joinedCodes(item, listed);
+			listed.code = item.code;
+		}
+		this.match(listed, item);
+	}
+}
+
+export async function planImport(
+	catalogue: Catalogue,
+	listing: Listing,
+	mode: "update" | "replace" = "update",
+): Promise<{ change: CatalogueChange; preview: Preview }> {
+	const planner = new Planner(catalogue, listing);
+	await planner.plan(mode === "replace");
+	const { change, counts, examples } = planner;
+	const { itemCount } = catalogue;
+	checkItemCount(itemCount + counts.added - counts.removed);
+	const rejections = listing.rejections.sort((a, b) => a.row - b.row);
+	const preview = {
+		counts: { ...counts, rejected: rejections.length },
+		itemsBefore: itemCount,
+		removesMany: counts.removed > itemCount * MANY_REMOVED,
+		examples,
+		rejections: rejections.slice(0, EXAMPLES),
+	};
+	return { change, preview };
+}

@@ -1,0 +1,54 @@
+import { truncate } from "@/contract/wording";
+import type { StoredItem } from "@/server/catalogue/storedItem";
+import { checkRowCount } from "@/server/import/limits";
+
+/** What a file says of one item. A field that is undefined stays as it is. */
+export interface ListedItem extends Partial<StoredItem> {
+	row: number;
+	code: string;
+	/** False where a barcode stands in for the system's own code. */
+	hasOwnCode: boolean;
+	/** Set once its item is found in the catalogue. */
+	isMatched?: boolean;
+}
+
+export interface Rejection {
+	row: number;
+	cause: string;
+	description: string;
+	/** All that may name its item, the likeliest first. */
+	codes: string[];
+}
+
+/** It is thrown to reject a row. An Error's stack would cost more than reading the row. */
+export class RowFault {
+	constructor(readonly cause: string) {}
+}
+
+export function rejectCell(column: string, text: string, fault: string): never {
+	throw new RowFault(`${column} "${truncate(text, 40)}" ${fault}`);
+}
+
+/** A whole file, once it is read. */
+export class Listing {
+	readonly items = new Map<string, ListedItem>();
+	readonly rejections: Rejection[] = [];
+
+	/** Of two rows with one code, a table means the first, as with prices by quantity, and JSON the later. */
+	constructor(private readonly keeps: "first" | "last") {}
+
+	add(item: ListedItem): void {
+		const earlier = this.items.get(item.code);
+		const [kept, other] = earlier && this.keeps === "first" ? [earlier, item] : [item, earlier];
+		if (other) this.rejectItem(other, `Row ${kept.row} has the same code`);
+		this.items.set(item.code, kept);
+	}
+
+	rejectItem({ row, code, altCodes = [], description = "" }: ListedItem, cause: string): void {
+		this.rejections.push({ row, cause, description, codes: [code, ...altCodes] });
+	}
+
+	checkLength(): void {
+		checkRowCount(this.items.size + this.rejections.length);
+	}
+}

@@ -33,6 +33,18 @@ async function notePrepared(): Promise<void> {
 	}
 }
 
+const heldVersions = (): { app: string; catalogue?: number } => ({
+	app: appVersion,
+	catalogue: catalogue.info()?.version,
+});
+
+/** The phone may be put away before its next pull, and the back office would go on calling its catalogue old. */
+function reportCatalogue(reported: number | undefined): void {
+	const [company, held] = [useAccount.getState().settings?.company, heldVersions()];
+	if (company && held.catalogue !== reported)
+		api.settings(company.id, company.settingsVersion, held).catch(ignore);
+}
+
 async function pull(): Promise<void> {
 	const { grant, settings } = useAccount.getState();
 	if (!grant) return;
@@ -46,13 +58,11 @@ async function pull(): Promise<void> {
 	// Without an answer the last known versions hold.
 	pullAppInfo().catch(ignore);
 	try {
-		const latest = await api.settings(companyId, settings?.company.settingsVersion ?? 0, {
-			app: appVersion,
-			catalogue: catalogue.info()?.version,
-		});
+		const held = heldVersions();
+		const latest = await api.settings(companyId, settings?.company.settingsVersion ?? 0, held);
 		if (latest && isSameSignIn()) await updateAccount({ settings: latest });
 		useSync.setState({ failure: null });
-		obeySettings().catch(noteFailure);
+		obeySettings().then(() => reportCatalogue(held.catalogue), noteFailure);
 	} catch (error) {
 		noteFailure(error);
 		throw error;

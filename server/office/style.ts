@@ -8,19 +8,23 @@ html { font: 16px/1.5 "Public Sans", system-ui, sans-serif; font-variant-numeric
 body { max-width: 76rem; margin: 0 auto; padding: .5rem clamp(24px, 6vw, 37px) 3rem; overflow-wrap: anywhere }
 h1 { font-size: 30px; line-height: 1.2; margin: 1.5rem 0 1rem }
 h2 { font-size: 24px; line-height: 1.2; margin: 3rem 0 .75rem }
-li { min-height: 48px; align-content: center }
+li { padding: 12px 0 }
 p, ol { margin: .75rem 0; max-width: 44rem }
 a { text-underline-offset: .2em; text-decoration-thickness: 1px }
 a:active, button:active, summary:active, form[aria-busy] button { opacity: .5 }
 :focus-visible { outline: 2px solid var(--ink); outline-offset: 3px }
+[role=status]:focus-visible { outline: none }
+.field > :focus-visible { outline-color: transparent; box-shadow: 0 3px var(--ink) }
+.field > div { margin-top: .25rem }
 small { display: block; font-size: 13px; color: var(--muted) }
 code { font-family: ui-monospace, monospace; user-select: all }
 .muted { color: var(--muted) } .saved { color: var(--saved) } .problem { color: var(--problem) }
 .unseen { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%) }
 
 .words { display: flex; flex-wrap: wrap; align-items: center; column-gap: clamp(1.25rem, 4vw, 2rem); max-width: none }
-.words > a, .words > span, li > a { display: inline-flex; align-items: center; min-height: 48px }
+.words > a, .words > span { display: inline-flex; align-items: center; min-height: 48px }
 header > .words:first-child { justify-content: space-between; flex-wrap: nowrap }
+header { margin-bottom: .5rem; border-bottom: 1px solid var(--rule) }
 header nav { font-size: 20px }
 header button { white-space: nowrap }
 footer { margin-top: 4rem }
@@ -67,16 +71,16 @@ table { width: 100%; margin: .5rem 0; border-collapse: collapse }
 th { font-size: 13px; color: var(--muted); text-align: left; white-space: nowrap }
 th, td { padding: .5rem 1.5rem .5rem 0 } th:last-child, td:last-child { padding-right: 0 }
 tr { border-bottom: 1px solid var(--rule) }
-td > a { display: inline-block; min-width: 48px; padding: 12px 0; margin: -12px 0; position: relative }
+td > a, li > a { display: inline-block; min-width: 48px; padding: 12px 0; margin: -12px 0; position: relative }
 td .choice, td button { margin: -.5rem 0 }
 .tick { width: 48px; padding-right: 0 }
 .qr svg { display: block; width: min(100%, 20rem); margin: 1rem 0 }
-@media (min-width: 52rem) {
+@media (min-width: 56rem) {
 	.number { text-align: right }
 	.number, .brief { white-space: nowrap }
-	td { min-width: 7rem } .tick, .number { min-width: 0 } .lead { min-width: 12rem }
+	td { min-width: 7rem } .tick, .number { min-width: 0 } .lead, .code { min-width: 10rem } .email { min-width: 15rem }
 }
-@media screen and (max-width: 51.99rem) {
+@media screen and (max-width: 55.99rem) {
 	header nav { font-size: 16px }
 	thead { display: none }
 	tr { position: relative; display: flex; flex-wrap: wrap; gap: .25rem 1.25rem; padding: .75rem 0 }

@@ -25,12 +25,15 @@ export async function wordsNotInUtf8(file: ImportFile): Promise<Buffer | null> {
 
 /** The bytes fit many encodings, and only a reader can tell which gives the right letters. */
 export function encodingQuestion(words: Buffer): Question {
+	const all = Object.entries(ENCODINGS).map(([value, name]) => ({
+		value,
+		label: `${decode(words, value as Encoding)} (${name})`,
+	}));
+	// A sample may be cut within a character, so no encoding is ruled out.
+	const flaws = ({ label }: { label: string }): number => Number(label.includes("\ufffd"));
 	return {
 		choice: "encoding",
 		text: "The file is not in UTF-8. In which encoding are its words right?",
-		options: Object.entries(ENCODINGS).map(([value, name]) => ({
-			value,
-			label: `${decode(words, value as Encoding)} (${name})`,
-		})),
+		options: all.sort((a, b) => flaws(a) - flaws(b)),
 	};
 }

@@ -15,7 +15,7 @@ export const historyPage: Page = {
 			[
 				["What", ({ what }) => what, "lead"],
 				["Company", ({ companyId }) => companyId],
-				["Who", ({ author }) => author],
+				["Who", ({ author }) => author, "email"],
 				["When", ({ madeAt }) => visit.time.format(madeAt), "brief"],
 			],
 			"Nothing has been changed yet.",

@@ -64,7 +64,6 @@ function columnTables(form: Form, { columns }: Reading, hasPreview: boolean): Co
 			[
 				"Read as",
 				({ name, at }) => form.select(`column.${at}`, `Column ${name}`, MEANINGS, { isBare: true }),
-				"control",
 			],
 		]);
 	const [used, unused] = [all.filter(({ field }) => field), all.filter(({ field }) => !field)];

@@ -59,7 +59,7 @@ export const importsPage: Page = {
 			table(records, [
 				["File", ({ id, fileName }) => link(fileName, visit.path("imports", id)), "lead"],
 				["Result", resultOf],
-				["Who", ({ author }) => author],
+				["Who", ({ author }) => author, "email"],
 				["When", ({ createdAt }) => visit.time.format(createdAt), "brief"],
 			]),
 		];

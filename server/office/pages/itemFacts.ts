@@ -2,17 +2,18 @@ import { formatNumber, formatPrice, formatQuantity } from "@/contract/amounts";
 import type { Item } from "@/contract/item";
 import { type Content, problem, small } from "@/server/office/parts";
 
-type ItemFact = [name: string, (item: Item) => string, kind?: "lead" | "number"];
+type ItemFact = [name: string, (item: Item) => string, kind?: "lead" | "code" | "number"];
 
 export const ITEM_FACTS: ItemFact[] = [
 	["Name", ({ description }) => description || "–", "lead"],
-	["Code", ({ code }) => code],
+	["Code", ({ code }) => code, "code"],
 	[
 		"Barcodes",
 		({ altCodes, packs }) =>
 			[...altCodes, ...packs.map(({ code, qty }) => `${code} (pack of ${formatNumber(qty)})`)].join(
 				", ",
 			) || "–",
+"code",
 	],
 	["Price", ({ salePrice }) => formatPrice(salePrice), "number"],
 	["Promo", ({ promoPrice }) => formatPrice(promoPrice), "number"],

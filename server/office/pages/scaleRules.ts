@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { html } from "hono/html";
 import type { WeightRule } from "@/contract/settings";
 import { companyChangeSchema, updateCompany } from "@/server/accounts/companies";
+import { FieldError } from "@/server/errors";
 import { ClashError } from "@/server/office/edits";
 import {
 	actionButton,
@@ -65,6 +66,9 @@ function typedRule(values: Values, path: string): object {
 function typedRules(values: Values): WeightRule[] {
 	const paths = rulePaths(values);
 	const isUsed = (path: string): boolean => values[`${path}valueKind`] !== "";
+	const spare = paths.at(-1);
+	if (spare && !isUsed(spare) && Object.keys(typedRule(values, spare)).length > 1)
+		throw new FieldError(`${spare}valueKind`, "Choose what it holds, or empty the rule's other fields");
 	// A row that is not used is checked as the plainest rule, so that a fault is named in its own row.
 	const weightRules = paths.map((path) =>
 		isUsed(path) ? typedRule(values, path) : { valueKind: "weight" },

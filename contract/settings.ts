@@ -43,12 +43,15 @@ export const captureTypeSchema = z.object({
 	showCost: z.boolean().optional(),
 });
 
+const wholeNumber = (least: number, most: number): z.ZodInt =>
+	z.int(`Expected a whole number from ${least} to ${most}`).min(least).max(most);
+
 export const weightRuleSchema = z.object({
 	prefixes: z.array(z.string().regex(/^\d{2,3}$/, "Expected a prefix of 2 or 3 digits")).optional(),
-	itemDigits: z.int().min(1).max(9).optional(),
+	itemDigits: wholeNumber(1, 9).optional(),
 	valueKind: z.enum(["weight", "price", "count"]),
-	decimals: z.int().min(0).max(5).optional(),
-	valueDigits: z.int().min(1).max(7).optional(),
+	decimals: wholeNumber(0, 5).optional(),
+	valueDigits: wholeNumber(1, 7).optional(),
 });
 
 export const settingsSchema = z.object({

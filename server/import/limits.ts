@@ -6,6 +6,7 @@ export const MAX_FILE_MEGABYTES = 500;
 export const MAX_SHEET_MEGABYTES = 1000;
 /** A workbook's table of texts has to be held in memory. */
 export const MAX_PART_MEGABYTES = 200;
+export const MAX_TEXTS = 5_000_000;
 export const MAX_ROWS = MAX_ITEMS;
 export const MAX_COLUMNS = 2000;
 export const MAX_ROW_CHARACTERS = 1_000_000;

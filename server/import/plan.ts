@@ -31,6 +31,8 @@ const codesOf = ({ code, altCodes = [] }: Pick<ListedItem, "code" | "altCodes">)
 	...altCodes,
 ];
 
+const keysOf = (item: Parameters<typeof codesOf>[0]): string[] => codesOf(item).map(codeKey);
+
 /** Fills in what the file lacks. The row itself becomes the item, since a copy of each would double the memory. */
 function complete(listed: ListedItem, before: StoredItem): StoredItem {
 	if (!listed.hasOwnCode && before.altCodes.length > 0)
@@ -47,7 +49,7 @@ function complete(listed: ListedItem, before: StoredItem): StoredItem {
 }
 
 function joinedCodes(item: StoredItem, listed: ListedItem): string[] {
-	const has = new Set(codesOf(item).map(codeKey));
+	const has = new Set(keysOf(item));
 	return [...item.altCodes, ...codesOf(listed).filter((code) => !has.has(codeKey(code)))].slice(
 		-MAX_OTHER_CODES,
 	);
@@ -58,9 +60,7 @@ function renames(listed: ListedItem, item: StoredItem): boolean {
 	if (!listed.hasOwnCode) return false;
 	const [key, itemKey] = [codeKey(listed.code), codeKey(item.code)];
 	if (key === itemKey) return listed.code.length >= item.code.length;
-	return (
-		!item.altCodes.map(codeKey).includes(key) || codesOf(listed).map(codeKey).includes(itemKey)
-	);
+	return !item.altCodes.map(codeKey).includes(key) || keysOf(listed).includes(itemKey);
 }
 
 /** Works out what a file changes in a catalogue. It uses the listing up. */
@@ -127,7 +127,7 @@ class Planner {
 		await forEachInTurns(rows, (listed) => codes.push(...codesOf(listed)));
 		for await (const revisions of revisionsLike(this.catalogue, codes)) {
 			for (const { item } of revisions.filter(hasItem))
-				for (const key of new Set(codesOf(item).map(codeKey)))
+				for (const key of new Set(keysOf(item)))
 					if (!owners.get(key)?.push(item)) owners.set(key, [item]);
 		}
 		return owners;
@@ -140,7 +140,7 @@ class Planner {
 		if (wanted.size === 0) return found;
 		await forEachInTurns(this.listing.items.values(), (listed) => {
 			if (!listed.hasOwnCode) return;
-			for (const key of codesOf(listed).map(codeKey)) if (wanted.has(key)) found.set(key, listed);
+			for (const key of keysOf(listed)) if (wanted.has(key)) found.set(key, listed);
 		});
 		return found;
 	}
@@ -158,9 +158,12 @@ class Planner {
 		const sharers = codesOf(listed).map((code) => owners.get(codeKey(code)) ?? []);
 		const sole = [...new Set(sharers.flatMap((items) => (items.length === 1 ? items : [])))];
 		const free = sole.filter((item) => !rowOf(item));
+		// An item's own row may have taken the barcode from it.
+		const stillShares = (row?: ListedItem): boolean =>
+			row !== undefined && keysOf(row).some((key) => keysOf(listed).includes(key));
 		const twin = listed.hasOwnCode
 			? undefined
-			: (twins.get(codeKey(listed.code)) ?? sole.map(rowOf).find(Boolean));
+			: (twins.get(codeKey(listed.code)) ?? sole.map(rowOf).find(stillShares));
 		if (twin) return reject(`Row ${twin.row} is of the same item`);
 		if (free.length > 1)
 			return reject(

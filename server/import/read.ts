@@ -9,7 +9,7 @@ import type { ImportFile } from "./file";
 import { csvTables } from "./formats/csv";
 import { encodingQuestion, wordsNotInUtf8 } from "./formats/encoding";
 import { jsonElements } from "./formats/json";
-import { kindOf } from "./formats/kind";
+import { kindOf, type TextKind } from "./formats/kind";
 import { type OnShare, type Table, textOf } from "./formats/table";
 import { xlsxTables } from "./formats/xlsx";
 import { listJsonItems } from "./rows/jsonItems";
@@ -101,9 +101,9 @@ export class FileReader {
 		return answer;
 	}
 
-	private async textTables(kind: "utf-16" | "text"): Promise<Table[]> {
+	private async textTables(kind: TextKind): Promise<Table[]> {
 		const { file, choices, layouts } = this;
-		if (kind === "utf-16") return csvTables(file, kind);
+		if (kind !== "text") return csvTables(file, kind);
 		const words = await wordsNotInUtf8(file);
 		if (!words) return csvTables(file, "utf-8");
 		let { encoding } = choices;

@@ -4,14 +4,14 @@ import { formatCount } from "@/contract/wording";
 import type { Encoding } from "@/server/import/choices";
 import { chunksOf, type ImportFile } from "@/server/import/file";
 import { checkRowCount, MAX_ROW_CHARACTERS, MAX_ROWS } from "@/server/import/limits";
-import { countIn, type Table, type TableRow } from "./table";
+import type { Table, TableRow } from "./table";
 
 /** Where nothing else decides, the earlier wins, since commas also stand in numbers. */
 const SEPARATORS = ["\t", ";", "|", ","];
 const [LF, CR] = [10, 13];
 const OPEN_QUOTE = 'has a cell that starts with a quote mark (") but does not end with one';
 
-type TextEncoding = Encoding | "utf-8" | "utf-16";
+type TextEncoding = Encoding | "utf-8" | "utf-16le" | "utf-16be";
 
 export async function* csvRows(
 	chunks: AsyncIterable<Uint8Array>,
@@ -41,6 +41,12 @@ export async function* csvRows(
 	// DOS ends a file with Ctrl+Z.
 	rest = rest.replace(/\x1a$/, "");
 	yield parse(decoder.end() ?? "", true);
+}
+
+function countIn(bytes: Buffer, byte: number): number {
+	let count = 0;
+	for (let at = bytes.indexOf(byte); at >= 0; at = bytes.indexOf(byte, at + 1)) count++;
+	return count;
 }
 
 export function csvTables(file: ImportFile, encoding: TextEncoding): Table[] {

@@ -24,9 +24,3 @@ export const textOf = (cell: Cell): string =>
 	typeof cell === "string" ? cell.trim() : cell === undefined ? "" : String(cell);
 
 export const isBlank = (cell: Cell): boolean => textOf(cell) === "";
-
-export function countIn(bytes: Buffer, wanted: string | number): number {
-	let count = 0;
-	for (let at = bytes.indexOf(wanted); at >= 0; at = bytes.indexOf(wanted, at + 1)) count++;
-	return count;
-}

@@ -1,14 +1,16 @@
 import { posix } from "node:path";
 import { decodeXML } from "entities/decode";
+import { formatCount } from "@/contract/wording";
 import { refuse } from "@/server/errors";
 import type { ImportFile } from "@/server/import/file";
-import { checkRowCount, MAX_SHEET_MEGABYTES } from "@/server/import/limits";
+import { checkRowCount, MAX_SHEET_MEGABYTES, MAX_TEXTS } from "@/server/import/limits";
 import { SAVE_AGAIN } from "./kind";
 import { type NumberStyle, SheetReader, TextReader } from "./sheetReader";
-import { countIn, type Table } from "./table";
+import type { Table } from "./table";
 import { ZippedXml } from "./zippedXml";
 
 const WORKBOOK = "xl/workbook.xml";
+const ROW_END = /[/]row>|[/]\w{1,9}:row>/g;
 const MAX_SHEETS = 100;
 /** Excel itself has 65,490 styles at most. */
 const MAX_ELEMENTS = 100_000;
@@ -46,7 +48,14 @@ async function readStrings(zip: ZippedXml, part: string | undefined): Promise<st
 	await zip.read(part, {
 		open: (name) => content.open(name),
 		text: (text) => content.text(text),
-		close: (name) => (name === "si" ? strings.push(content.take()) : content.close(name)),
+		close: (name) => {
+			if (name !== "si") content.close(name);
+			else if (strings.push(content.take()) > MAX_TEXTS)
+				refuse(
+					413,
+					`The workbook has over ${formatCount(MAX_TEXTS)} texts, the limit. Save it as CSV.`,
+				);
+		},
 	});
 	return strings;
 }
@@ -100,9 +109,12 @@ export async function xlsxTables(file: ImportFile): Promise<Table[]> {
 				}
 			},
 			async checkLength(leadingRows) {
-				let rows = 0;
-				for await (const [chunk] of zip.bytesOf(part, MAX_SHEET_MEGABYTES))
-					checkRowCount((rows += countIn(chunk, "row>")) - leadingRows);
+				let [rows, openTag] = [0, ""];
+				for await (const [chunk] of zip.bytesOf(part, MAX_SHEET_MEGABYTES)) {
+					const xml = openTag + chunk.toString("latin1");
+					checkRowCount((rows += xml.match(ROW_END)?.length ?? 0) - leadingRows);
+					openTag = xml.slice(-20).replace(/^.*>/s, "");
+				}
 			},
 		};
 		return [table];

@@ -23,7 +23,9 @@ async function itemList(visit: Visit): Promise<Content> {
 	const [revisions, more] = visit.paged(found, ({ seq }) => seq);
 	const items = revisions.flatMap(({ item }) => (item.code === exact?.code ? [] : item));
 	return [
-		paragraph(`${pluralise(catalogue.itemCount, "item")}, in the version of ${visit.time.format(catalogue.version)}.`),
+		paragraph(
+			`${pluralise(catalogue.itemCount, "item")}, in the version of ${visit.time.format(catalogue.version)}.`,
+		),
 		searchForm("Name, code or barcode", wanted),
 		table(exact && !visit.position ? [exact, ...items] : items, ITEM_FACTS, "No item matches."),
 		more,

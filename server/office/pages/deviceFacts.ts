@@ -17,7 +17,10 @@ export function deviceFacts({
 }: Visit): [name: string, (device: Device) => Content][] {
 	const catalogue = ({ catalogueVersion: version }: Device): Content =>
 		version
-			? [version === company.catalogueVersion ? "Latest" : problem("Older"), small(time.format(version))]
+			? [
+					version === company.catalogueVersion ? "Latest" : problem("Older"),
+					small(time.format(version)),
+				]
 			: "–";
 	return [
 		["Licence", licence],

@@ -13,7 +13,7 @@ export const ITEM_FACTS: ItemFact[] = [
 			[...altCodes, ...packs.map(({ code, qty }) => `${code} (pack of ${formatNumber(qty)})`)].join(
 				", ",
 			) || "–",
-"code",
+		"code",
 	],
 	["Price", ({ salePrice }) => formatPrice(salePrice), "number"],
 	["Promo", ({ promoPrice }) => formatPrice(promoPrice), "number"],

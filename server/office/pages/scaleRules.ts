@@ -68,7 +68,10 @@ function typedRules(values: Values): WeightRule[] {
 	const isUsed = (path: string): boolean => values[`${path}valueKind`] !== "";
 	const spare = paths.at(-1);
 	if (spare && !isUsed(spare) && Object.keys(typedRule(values, spare)).length > 1)
-		throw new FieldError(`${spare}valueKind`, "Choose what it holds, or empty the rule's other fields");
+		throw new FieldError(
+			`${spare}valueKind`,
+			"Choose what it holds, or empty the rule's other fields",
+		);
 	// A row that is not used is checked as the plainest rule, so that a fault is named in its own row.
 	const weightRules = paths.map((path) =>
 		isUsed(path) ? typedRule(values, path) : { valueKind: "weight" },

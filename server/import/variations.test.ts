@@ -84,7 +84,9 @@ test("a CSV gives the same items however it was saved, or a question", async () 
 			const text =
 				(namesSeparator ? `sep=${options.delimiter}${options.newline}` : "") +
 				csvText(rowsIn(layout), options);
-			const file = encode(text.replaceAll("\u202f", "\u00a0"), encoding, { addBOM: addBOM || encoding.startsWith("utf-16") });
+			const file = encode(text.replaceAll("\u202f", "\u00a0"), encoding, {
+				addBOM: addBOM || encoding.startsWith("utf-16"),
+			});
 			expect(await readAnswering(file, { encoding, decimalMark: markOf(layout) })).toEqual({
 				items: ITEMS,
 				rejected: [],

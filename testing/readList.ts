@@ -8,7 +8,7 @@ export async function readList(content, choices = {}) {
 	const reader = new FileReader(file, choices);
 	const listing = await reader.read().finally(() => file.handle.close());
 	return {
-		items: Array.from(listing.items.values(), ({ row, hasOwnCode, isMatched, ...item }) =>
+		items: Array.from(listing.items.values(), ({ row, hasOwnCode, replaces, ...item }) =>
 			JSON.parse(JSON.stringify(item)),
 		),
 		rejected: listing.rejections.map(({ row, cause }) => `${row}: ${cause}`),

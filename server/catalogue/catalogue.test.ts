@@ -8,7 +8,8 @@ import { liveServer, onEachDatabase, skipTime } from "@/testing/liveServer";
 import * as downloads from "./download";
 import { Draft } from "./draft";
 import { publishCatalogue } from "./publish";
-import { openCatalogue } from "./reading";
+import { openCatalogue, searchItems, takeItems } from "./reading";
+import { undoVersion } from "./undo";
 
 const HOUR = 3600_000;
 const itemsOf = (count, fields = {}) =>
@@ -221,6 +222,20 @@ onEachDatabase((engine) => {
 			catalogueVersion: versions[7],
 			full: true,
 		});
+	});
+
+	test("days after every item has changed, the way back still has them all", async () => {
+		let last;
+		for (const description of ["First", "Second", "Third", "Wrong"]) {
+			last = await publish(itemsOf(4000, { description }));
+			await passHours(24);
+		}
+		await undoVersion(live.database, shop.id, last.catalogueVersion, "a test");
+		expect((await fetchAll()).items).toEqual(itemsOf(4000, { description: "Third" }));
+		const catalogue = await openCatalogue(live.database, shop.id);
+		const countOf = async (words) =>
+			(await takeItems(searchItems(catalogue, words, 0), Infinity)).length;
+		expect(await Promise.all(["", "third", "wrong"].map(countOf))).toEqual([4000, 4000, 0]);
 	});
 
 	test("a publication that fails part of the way shows nothing, and leaves nothing in the next", async () => {

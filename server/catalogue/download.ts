@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import type { CataloguePage } from "@/contract/catalogue";
 import { MAX_PAGE_CHARACTERS, MAX_PAGE_ITEMS } from "@/contract/limits";
 import type { Queries } from "@/server/database/database";
-import { stepsOf } from "@/server/turns";
+import { letOthersRun } from "@/server/turns";
 import { inVersion, readRevisions, selectAsList, type SeqRange } from "./revisions";
 import { wireItemsOf } from "./storedItem";
 import { findVersion, latestVersion, type Version } from "./versions";
@@ -24,6 +24,25 @@ export interface Download {
 
 export const pageCountOf = ({ bounds }: Download): number => bounds.length - 1;
 
+/** They leap over what has been pruned, which in time is most of the log. */
+async function* keptRanges(
+	queries: Queries,
+	{ companyId, lastSeq }: Version,
+	after: number,
+): AsyncGenerator<SeqRange> {
+	const seqs = queries
+		.selectFrom("itemRevisions")
+		.select("seq")
+		.where("companyId", "=", companyId)
+		.orderBy("seq")
+		.limit(1);
+	for (let upTo = after; upTo < lastSeq; await letOthersRun()) {
+		const next = await seqs.where("seq", ">", upTo).executeTakeFirst();
+		if (!next) return;
+		yield [next.seq - 1, (upTo = Math.min(next.seq + PLANNING_ROWS, lastSeq))];
+	}
+}
+
 /** An `at` that is not kept gives the latest version, and such a `since` the whole of it. */
 export async function planDownload(
 	queries: Queries,
@@ -36,7 +55,7 @@ export async function planDownload(
 	const from = since <= to.version ? await findVersion(queries, companyId, since) : undefined;
 	const bounds = [from?.lastSeq ?? 0];
 	let [rows, bytes] = [0, 0];
-	for await (const range of stepsOf([bounds[0], to.lastSeq], PLANNING_ROWS)) {
+	for await (const range of keptRanges(queries, to, bounds[0])) {
 		const isSent = inVersion(to, range, from !== undefined);
 		for (const [seq, size] of await selectAsList<number>(queries, SENT_BYTES, isSent)) {
 			if (rows === MAX_PAGE_ITEMS || (rows > 0 && bytes + size > MAX_ITEM_BYTES_PER_PAGE)) {

@@ -17,15 +17,17 @@ import { contentOf, isSameItem, type StoredItem } from "./storedItem";
 
 /** No code comes twice in it. */
 export interface CatalogueChange {
-	items: StoredItem[];
+	/** One that names the revision that it `replaces` is known to differ from that. */
+	items: (StoredItem & { replaces?: number })[];
 	removed: string[];
 }
 
 /** Revisions after the latest version's last, which no phone can see until a version names them. */
 export class Draft {
 	readonly counts = { added: 0, changed: 0, removed: 0 };
+	readonly ended: number[] = [];
 	lastSeq: number;
-	private readonly now = Date.now();
+	private readonly now = Math.floor(Date.now() / 1000);
 
 	constructor(
 		private readonly base: Catalogue,
@@ -53,11 +55,11 @@ export class Draft {
 	/** Writes what changes something. A draft takes one change. */
 	async write({ items, removed }: CatalogueChange): Promise<void> {
 		const stored = await this.compare(items, removed);
-		for await (const range of stepsOf([0, stored.ended.length], SCATTERED_ROWS)) {
+		for await (const range of stepsOf([0, this.ended.length], SCATTERED_ROWS)) {
 			await this.base.queries
 				.updateTable("itemRevisions")
 				.set({ endsAt: this.base.lastSeq })
-				.where(hasSeq(this.base, stored.ended.slice(...range)))
+				.where(hasSeq(this.base, this.ended.slice(...range)))
 				.execute();
 		}
 		const fresh = stored.same.size > 0 ? items.filter((item) => !stored.same.has(item)) : items;
@@ -67,13 +69,16 @@ export class Draft {
 	}
 
 	private async compare(
-		items: StoredItem[],
+		items: CatalogueChange["items"],
 		removals: string[],
-	): Promise<{ ended: number[]; removed: string[]; same: Set<StoredItem> }> {
-		const [ended, removed, same] = [[] as number[], [] as string[], new Set<StoredItem>()];
-		if (this.base.lastSeq === 0) return { ended, removed, same };
+	): Promise<{ removed: string[]; same: Set<StoredItem> }> {
+		const [ended, removed, same] = [this.ended, [] as string[], new Set<StoredItem>()];
+		if (this.base.lastSeq === 0) return { removed, same };
 		const wanted = new Map<string, StoredItem | null>();
-		await forEachInTurns(items, (item) => wanted.set(item.code, item));
+		await forEachInTurns(items, (item) =>
+			item.replaces ? ended.push(item.replaces) : wanted.set(item.code, item),
+		);
+		this.counts.changed = ended.length;
 		await forEachInTurns(removals, (code) => wanted.set(code, null));
 		for await (const revisions of revisionsLike(this.base, [...wanted.keys()])) {
 			for (const { seq, code, item: before } of revisions) {
@@ -88,7 +93,7 @@ export class Draft {
 				else if (before) this.counts.changed++;
 			}
 		}
-		return { ended, removed, same };
+		return { removed, same };
 	}
 
 	/** Items, or the codes of removals. */
@@ -124,7 +129,7 @@ export class Draft {
 		const [{ seq, item }] = revisions;
 		const contents = JSON.stringify(revisions.map((revision) => contentOf(revision, this.now)));
 		await sql`insert into item_revisions (company_id, seq, is_removal, content)
-			select ${this.base.companyId}, key + ${seq}, ${sql.lit(item ? 0 : 1)}, value
+			select ${this.base.companyId}, key + cast(${seq} as bigint), ${sql.lit(item ? 0 : 1)}, value
 			from ${this.base.engine.jsonRows(contents)}`.execute(queries);
 	}
 }

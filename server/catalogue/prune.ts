@@ -1,5 +1,5 @@
-import { stepsOf } from "@/server/turns";
-import { BLOCK_ROWS, writeBlock } from "./blocks";
+import { letOthersRun, stepsOf } from "@/server/turns";
+import { BLOCK_ROWS, blockStart, searchTextOf, writeBlock } from "./blocks";
 import { type Catalogue, inVersion, readRevisions, sweepRevisions } from "./revisions";
 import { type Version, versionBefore } from "./versions";
 
@@ -39,6 +39,30 @@ async function thinBlocks(latest: Catalogue, oldest: Version): Promise<void> {
 	}
 }
 
+/** After a publication that has ended much of a block, lists and searches needn't wade through that. */
+export async function retireBlocks(latest: Catalogue, endedSeqs: number[]): Promise<void> {
+	const { queries, companyId } = latest;
+	const counts = new Map<number, number>();
+	for (const seq of endedSeqs)
+		counts.set(blockStart(seq - 1), (counts.get(blockStart(seq - 1)) ?? 0) + 1);
+	for (const [afterSeq, ended] of counts) {
+		if (ended < BLOCK_ROWS / 4) continue;
+		await letOthersRun();
+		const left = await readRevisions(
+			queries,
+			inVersion(latest, [afterSeq, afterSeq + BLOCK_ROWS], true),
+		);
+		await queries
+			.updateTable("itemBlocks")
+			.set({
+				searchText: searchTextOf(afterSeq, left),
+				endsAt: left.length > 0 ? null : latest.lastSeq - 1,
+			})
+			.where((where) => where.and({ companyId, afterSeq }))
+			.execute();
+	}
+}
+
 /** Keeps the history in proportion to the catalogue. */
 export async function pruneHistory(latest: Catalogue): Promise<void> {
 	const { queries, companyId } = latest;
@@ -67,5 +91,5 @@ export async function pruneHistory(latest: Catalogue): Promise<void> {
 	await sweepRevisions(latest, "delete", (where) =>
 		where("isRemoval", "=", where.lit(1)).and("seq", "<=", lastSeq),
 	);
-	await thinBlocks(latest, maybeInUse);
+	await thinBlocks(latest, maybeInUse.version < toGoBackTo.version ? maybeInUse : toGoBackTo);
 }

@@ -5,7 +5,7 @@ import type { Database, Queries } from "@/server/database/database";
 import { withNewVersion } from "@/server/database/versions";
 import { ignore, refuse } from "@/server/errors";
 import { type CatalogueChange, Draft } from "./draft";
-import { pruneHistory } from "./prune";
+import { pruneHistory, retireBlocks } from "./prune";
 import { openCatalogue } from "./reading";
 import type { Catalogue } from "./revisions";
 
@@ -80,9 +80,14 @@ export function publishCatalogue(
 			await draft.clear().catch(ignore);
 			throw error;
 		}
-		if (draft.lastSeq > base.lastSeq)
-			return { catalogueVersion: await commit(queries, publisher, draft), ...draft.counts };
-		await publisher.alongside?.(queries, base.version);
-		return { catalogueVersion: base.version, ...draft.counts };
+		const { lastSeq, counts, ended } = draft;
+		if (lastSeq === base.lastSeq) {
+			await publisher.alongside?.(queries, base.version);
+			return { catalogueVersion: base.version, ...counts };
+		}
+		const catalogueVersion = await commit(queries, publisher, draft);
+		// It is published, and without this step only slower to search.
+		await retireBlocks({ ...base, lastSeq }, ended).catch(ignore);
+		return { catalogueVersion, ...counts };
 	});
 }

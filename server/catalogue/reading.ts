@@ -1,8 +1,9 @@
 import { fold } from "@/contract/fold";
 import { codeKey } from "@/core/codes/codeKey";
 import type { Database, Queries } from "@/server/database/database";
-import { stepsOf } from "@/server/turns";
-import { seqsWithCodes, seqsWithWords } from "./blocks";
+import { forEachInTurns, stepsOf } from "@/server/turns";
+import { blockSteps, seqsWithCodes, seqsWithWords } from "./blocks";
+import { CodeIndex } from "./codeIndex";
 import {
 	BATCH_ROWS,
 	type Catalogue,
@@ -29,13 +30,13 @@ export async function openCatalogue(
 }
 
 export async function* allItems(catalogue: Catalogue, after = 0): AsyncGenerator<ItemRevision[]> {
-	for await (const range of stepsOf([after, catalogue.lastSeq], BATCH_ROWS))
-		yield (await readRevisions(catalogue.queries, inVersion(catalogue, range, false))).filter(
-			hasItem,
-		);
+	for await (const [start, end] of blockSteps(catalogue, after, BATCH_ROWS)) {
+		const isListed = inVersion(catalogue, [Math.max(start, after), end], false);
+		yield (await readRevisions(catalogue.queries, isListed)).filter(hasItem);
+	}
 }
 
-async function revisionsAt(catalogue: Catalogue, seqs: number[]): Promise<Revision[]> {
+export async function revisionsAt(catalogue: Catalogue, seqs: number[]): Promise<Revision[]> {
 	const published = seqs.filter((seq) => seq <= catalogue.lastSeq);
 	if (published.length === 0) return [];
 	return readRevisions(catalogue.queries, (where) =>
@@ -57,24 +58,42 @@ export async function* revisionsLike(
 }
 
 /** For each code, the item that has just that code, or else the only one with its like as a code or barcode. */
+export async function findEach(
+	catalogue: Catalogue,
+	index: CodeIndex,
+	take: (number: number, revision: ItemRevision) => unknown,
+): Promise<void> {
+	const isFound = new Uint8Array(index.codes.length);
+	let hasLikes = false;
+	for await (const revisions of revisionsLike(catalogue, index.codes)) {
+		hasLikes = true;
+		for (const revision of revisions.filter(hasItem)) {
+			const number = index.numberOf(revision.code);
+			if (number < 0) continue;
+			isFound[number] = 1;
+			take(number, revision);
+		}
+	}
+	const others = index.codes.filter((_code, number) => hasLikes && !isFound[number]);
+	const byKey = new Map(others.map((code) => [codeKey(code), new Set<ItemRevision>()]));
+	for await (const revisions of revisionsLike(catalogue, others))
+		for (const revision of revisions.filter(hasItem))
+			for (const code of [revision.code, ...revision.item.altCodes])
+				byKey.get(codeKey(code))?.add(revision);
+	await forEachInTurns(others, (code) => {
+		const [first, second] = byKey.get(codeKey(code))!;
+		if (first && !second) take(index.numberOf(code), first);
+	});
+}
+
 export async function findItems(
 	catalogue: Catalogue,
 	codes: string[],
 ): Promise<(StoredItem | undefined)[]> {
-	const byCode = new Map<string, StoredItem>();
-	for await (const revisions of revisionsLike(catalogue, codes))
-		for (const { code, item } of revisions) if (item) byCode.set(code, item);
-	const found = codes.map((code) => byCode.get(code));
-	const others = codes.filter((_code, at) => !found[at]);
-	const byKey = new Map(others.map((code) => [codeKey(code), new Set<StoredItem>()]));
-	for await (const revisions of revisionsLike(catalogue, others))
-		for (const { item } of revisions.filter(hasItem))
-			for (const code of [item.code, ...item.altCodes])
-				byKey.get(codeKey(code))?.add(byCode.get(item.code)!);
-	return found.map((item, at) => {
-		const alike = item ? null : byKey.get(codeKey(codes[at]));
-		return alike?.size === 1 ? [...alike][0] : item;
-	});
+	const [index, items] = [new CodeIndex(), [] as StoredItem[]];
+	const numbers = codes.map((code) => index.add(code));
+	await findEach(catalogue, index, (number, { item }) => (items[number] = item));
+	return numbers.map((number) => items[number]);
 }
 
 /** Items whose name and codes hold every word, in stored order. */

@@ -1,35 +1,48 @@
-import type { ItemRow, WireItem } from "@/contract/catalogue";
+import type { WireItem } from "@/contract/catalogue";
 import { formatDecimal } from "@/contract/decimal";
-import { type Item, itemOf } from "@/contract/item";
+import type { Item } from "@/contract/item";
 
 export interface StoredItem extends Item {
-	/** As its sender gave it, or else its publication's time in milliseconds. */
+	/** As its sender gave it, or else its publication's time in seconds. */
 	updatedAt?: string | number;
 	/** What the phones get in its place. The demo passes items on unchecked. */
 	asGiven?: object;
 }
 
-/** A revision's JSON: the phone's row and what follows it here, or for a removal the code alone. */
+/** A revision's JSON: an item's fields, without the empty ones at its end, or for a removal the code alone. */
 export type Content = [code: string, ...fields: unknown[]];
+
+const NONE: never[] = [];
 
 export function contentOf(
 	{ code, item }: { code: string; item: StoredItem | null },
 	now: number,
 ): Content {
 	if (!item) return [code];
-	const { description, salePrice, costPrice, promoPrice, stock, unit, altCodes, packs } = item;
-	const updatedAt = item.updatedAt ?? now;
-	// prettier-ignore
-	const content: Content = [code, description, salePrice, costPrice, promoPrice, stock, unit, altCodes, packs, updatedAt];
-	return item.asGiven ? [...content, item.asGiven] : content;
+	const { description, salePrice, costPrice, promoPrice, stock, unit, altCodes, packs, asGiven } =
+		item;
+	const time = item.updatedAt ?? now;
+	const content: Content = [code, description, salePrice, costPrice, promoPrice, stock, unit, time];
+	if (asGiven || packs.length > 0) content.push(altCodes, packs, asGiven);
+	else if (altCodes.length > 0) content.push(altCodes);
+	return content;
 }
 
 export function storedItemOf(content: Content): StoredItem | null {
 	if (content.length === 1) return null;
-	const item: StoredItem = itemOf(content as ItemRow);
-	item.updatedAt = content[9] as StoredItem["updatedAt"];
-	item.asGiven = content[10] as StoredItem["asGiven"];
-	return item;
+	return {
+		code: content[0],
+		description: content[1],
+		salePrice: content[2],
+		costPrice: content[3],
+		promoPrice: content[4],
+		stock: content[5],
+		unit: content[6],
+		updatedAt: content[7],
+		altCodes: content[8] ?? NONE,
+		packs: content[9] ?? NONE,
+		asGiven: content[10] ?? undefined,
+	} as StoredItem;
 }
 
 const sameLists = (a: unknown[], b: unknown[]): boolean =>
@@ -59,7 +72,7 @@ export function wireItemsOf(items: StoredItem[]): WireItem[] {
 	return items.map((item) => {
 		const { code, altCodes, description, unit, packs, updatedAt: time } = item;
 		const updatedAt =
-			typeof time === "number" ? (times[time] ??= new Date(time).toISOString()) : time;
+			typeof time === "number" ? (times[time] ??= new Date(time * 1000).toISOString()) : time;
 		if (item.asGiven) return { updatedAt, ...item.asGiven } as WireItem;
 		return {
 			code,

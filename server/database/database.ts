@@ -1,4 +1,4 @@
-import { CamelCasePlugin, type Dialect, Kysely, type RawBuilder } from "kysely";
+import { CamelCasePlugin, type Dialect, Kysely, type RawBuilder, type SqlBool } from "kysely";
 import pLimit, { type Limit } from "p-limit";
 import type { Tables } from "./tables";
 
@@ -24,8 +24,7 @@ export interface Engine {
 	jsonRows(json: string): RawBuilder<unknown>;
 	/** It follows a column's name. */
 	isAmong(numbers: number[]): RawBuilder<unknown>;
-	/** The function that gives a text's place in another, from 1. */
-	findText: string;
+	holdsText(column: string, text: string): RawBuilder<SqlBool>;
 	hasTable(name: string): RawBuilder<unknown>;
 	/** Keeps other servers from running a job with the same key. */
 	lockServers<T>(database: Queries, key: string, job: Job<T>): Promise<T>;

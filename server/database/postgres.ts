@@ -43,7 +43,7 @@ export function postgresEngine(url: string): Engine {
 			from json_array_elements(${json}::json) with ordinality) as elements`,
 		// With a subquery, the planner may join the numbers to every row of a company that is new to it.
 		isAmong: (numbers) => sql`= any(${`{${numbers}}`}::bigint[])`,
-		findText: "strpos",
+		holdsText: (column, text) => sql`strpos(${sql.ref(column)}, ${text}) > 0`,
 		hasTable: (name) => sql`select 1 where to_regclass(${name}) is not null`,
 		lockServers: (database, key, job) =>
 			database.transaction().execute(async (transaction) => {

@@ -63,7 +63,9 @@ export function sqliteEngine(file: string | null): Engine {
 		},
 		jsonRows: (json) => sql`json_each(${json})`,
 		isAmong: (numbers) => sql`in (select value from json_each(${JSON.stringify(numbers)}))`,
-		findText: "instr",
+		// Its instr takes several times as long.
+		holdsText: (column, text) =>
+			sql`${sql.ref(column)} glob ${`*${text.replace(/[*?[]/g, "[$&]")}*`}`,
 		hasTable: (name) => sql`select 1 from sqlite_schema where name = ${name}`,
 		lockServers: (database, _key, job) => job(database),
 		afterStart: sql`pragma journal_mode = wal`,

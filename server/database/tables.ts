@@ -82,6 +82,8 @@ export interface Tables {
 	itemBlocks: {
 		companyId: string;
 		afterSeq: number;
+		/** No version with a higher `lastSeq` has any of its revisions. */
+		endsAt: number | null;
 		revisionCount: number;
 		codeHashes: Uint8Array;
 		searchText: string;

@@ -3,6 +3,7 @@ import { parseDecimal, type Thousandths } from "@/contract/decimal";
 import type { Queries } from "@/server/database/database";
 import { refuse } from "@/server/errors";
 import { csvRows } from "@/server/import/formats/csv";
+import { isBlank } from "@/server/import/formats/table";
 import { stepsOf } from "@/server/turns";
 import { bytesOf } from "./received";
 import type { FileKey } from "./uploads";
@@ -28,10 +29,7 @@ export async function* linesOf(queries: Queries, key: FileKey): AsyncGenerator<F
 	for await (const rows of csvRows(chunksOf(await bytesOf(queries, key)), "utf-8", ";")) {
 		const lines: FileLine[] = [];
 		for (const { number, cells, fault } of rows) {
-			if (
-				!fault &&
-				(number === 1 ? cells.join(";") === CSV_HEADER : cells.length === 1 && !cells[0])
-			)
+			if (!fault && (number === 1 ? cells.join(";").trim() === CSV_HEADER : cells.every(isBlank)))
 				continue;
 			const [seq, code, written = "", note = "", lot = "", expiry = ""] = cells as string[];
 			if (!quantities.has(written)) quantities.set(written, parseDecimal(written, 3));

@@ -1,8 +1,8 @@
 import { formatDecimal } from "@/contract/decimal";
-import type { Catalogue } from "@/server/catalogue/revisions";
+import { BATCH_ROWS } from "@/server/catalogue/revisions";
 import type { SheetCell, Spreadsheet } from "@/server/spreadsheet";
 import { stepsOf } from "@/server/turns";
-import { type Total, type Totals, uncountedItems, uncountedTotal } from "./totals";
+import { atCost, largestFirst, type Total, type Totals, uncountedTotal } from "./totals";
 
 const HEADER = "code description unit counted stock difference cost differenceAtCost status files";
 
@@ -13,7 +13,7 @@ function statusOf({ item, shares }: Total): string {
 }
 
 function rowOf(total: Total): SheetCell[] {
-	const { code, item, counted, shares, difference, atCost } = total;
+	const { code, item, counted, shares, difference } = total;
 	return [
 		code,
 		item?.description ?? "",
@@ -22,18 +22,19 @@ function rowOf(total: Total): SheetCell[] {
 		[item?.stock ?? null, 3],
 		[difference, 3],
 		[item?.costPrice ?? null, 2],
-		[atCost, 2],
+		[atCost(total), 2],
 		statusOf(total),
-		shares.map(({ file, qty }) => `${file.name}: ${formatDecimal(qty, 3)}`).join(", "),
+		shares.map(([file, qty]) => `${file.name}: ${formatDecimal(qty, 3)}`).join(", "),
 	];
 }
 
-export function totalsSheet(catalogue: Catalogue, all: Totals): Spreadsheet {
+export function totalsSheet(totals: Totals): Spreadsheet {
 	async function* rows(): AsyncGenerator<SheetCell[][]> {
-		for await (const range of stepsOf([0, all.totals.length], 2000))
-			yield all.totals.slice(...range).map(rowOf);
-		for await (const revisions of uncountedItems(catalogue, all))
-			yield revisions.map(({ item }) => rowOf(uncountedTotal(item)));
+		const sums = largestFirst(totals.sums);
+		for await (const range of stepsOf([0, sums.length], BATCH_ROWS))
+			yield (await totals.withDetails(sums.slice(...range))).map(rowOf);
+		for await (const revisions of totals.uncounted())
+			yield revisions.map(uncountedTotal).map(rowOf);
 	}
-	return { name: `totals-${catalogue.companyId}`, header: HEADER.split(" "), rows: rows() };
+	return { name: `totals-${totals.catalogue.companyId}`, header: HEADER.split(" "), rows: rows() };
 }

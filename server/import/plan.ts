@@ -26,6 +26,13 @@ export interface Preview {
 	rejections: Rejection[];
 }
 
+export interface Plan {
+	/** The catalogue's, to which the change applies. */
+	version: number;
+	change: CatalogueChange;
+	preview: Preview;
+}
+
 const codesOf = ({ code, altCodes = [] }: Pick<ListedItem, "code" | "altCodes">): string[] => [
 	code,
 	...altCodes,
@@ -80,21 +87,18 @@ class Planner {
 		const { catalogue, listing } = this;
 		const unlisted: StoredItem[] = [];
 		// Reading on is quicker than looking up, unless the file is much the smaller.
-		const readsAll = isReplace || listing.items.size > catalogue.itemCount / 2;
+		const readsAll = isReplace || listing.items.length > catalogue.itemCount / 2;
 		for await (const revisions of readsAll
 			? allItems(catalogue)
-			: revisionsLike(catalogue, [...listing.items.keys()])) {
-			for (const { code, item } of revisions) {
-				const listed = item && listing.items.get(code);
-				if (listed) this.match(listed, item);
+			: revisionsLike(catalogue, listing.index.codes)) {
+			for (const { seq, code, item } of revisions) {
+				const listed = item && listing.find(code);
+				if (listed) this.match(listed, item, seq);
 				else if (isReplace) unlisted.push(item!);
 			}
 		}
 		const unmatched: ListedItem[] = [];
-		await forEachInTurns(
-			listing.items.values(),
-			(listed) => listed.isMatched || unmatched.push(listed),
-		);
+		await forEachInTurns(listing.items, (listed) => listed.replaces || unmatched.push(listed));
 		const [owners, twins] = [
 			await this.ownersOfCodes(unmatched),
 			await this.rowsWithBarcodes(unmatched),
@@ -113,8 +117,8 @@ class Planner {
 		if (before && before.code !== after?.code) this.change.removed.push(before.code);
 	}
 
-	private match(listed: ListedItem, before: StoredItem): void {
-		listed.isMatched = true;
+	private match(listed: ListedItem, before: StoredItem, seq = 0): void {
+		listed.replaces = seq;
 		const after = complete(listed, before);
 		if (isSameItem(before, after)) this.counts.unchanged++;
 		else this.note(before.code === after.code ? "changed" : "renamed", before, after);
@@ -138,7 +142,7 @@ class Planner {
 		const [wanted, found] = [new Set<string>(), new Map<string, ListedItem>()];
 		await forEachInTurns(rows, ({ code, hasOwnCode }) => hasOwnCode || wanted.add(codeKey(code)));
 		if (wanted.size === 0) return found;
-		await forEachInTurns(this.listing.items.values(), (listed) => {
+		await forEachInTurns(this.listing.items, (listed) => {
 			if (!listed.hasOwnCode) return;
 			for (const key of keysOf(listed)) if (wanted.has(key)) found.set(key, listed);
 		});
@@ -154,7 +158,7 @@ class Planner {
 		if (owners.size + twins.size === 0) return add();
 		const reject = (cause: string): void => this.listing.rejectItem(listed, cause);
 		const rowOf = ({ code }: StoredItem): ListedItem | undefined =>
-			this.listing.items.get(code) ?? this.claims.get(code);
+			this.listing.find(code) ?? this.claims.get(code);
 		const sharers = codesOf(listed).map((code) => owners.get(codeKey(code)) ?? []);
 		const sole = [...new Set(sharers.flatMap((items) => (items.length === 1 ? items : [])))];
 		const free = sole.filter((item) => !rowOf(item));
@@ -193,7 +197,7 @@ export async function planImport(
 	catalogue: Catalogue,
 	listing: Listing,
 	mode: "update" | "replace" = "update",
-): Promise<{ change: CatalogueChange; preview: Preview }> {
+): Promise<Plan> {
 	const planner = new Planner(catalogue, listing);
 	await planner.plan(mode === "replace");
 	const { change, counts, examples } = planner;
@@ -207,5 +211,5 @@ export async function planImport(
 		examples,
 		rejections: rejections.slice(0, EXAMPLES),
 	};
-	return { change, preview };
+	return { version: catalogue.version, change, preview };
 }

@@ -79,7 +79,7 @@ export class FileReader {
 				: await this.readTable(
 						kind === "xlsx" ? await xlsxTables(file) : await this.textTables(kind),
 					);
-		if (listing.items.size > 0) return listing;
+		if (listing.items.length > 0) return listing;
 		const { rejections } = listing;
 		if (rejections.length === 0) refuseEmpty();
 		const first = rejections.find(({ cause }) => cause !== NO_CODE);
@@ -149,7 +149,7 @@ export class FileReader {
 				: (column.provenMark ?? this.settle(markQuestion(column), given)),
 		);
 		if (first.numbers.every(({ assumed }, at) => assumed === marks[at])) return first.finish();
-		first.listing.items.clear();
+		first.listing.items.length = first.listing.index.codes.length = 0;
 		return (await readAll(marks)).finish();
 	}
 

@@ -5,11 +5,11 @@ import type { Catalogue } from "@/server/catalogue/revisions";
 import type { Database, Queries } from "@/server/database/database";
 import type { ImportState } from "@/server/database/tables";
 import { ignore, refusalOf, refuse } from "@/server/errors";
-import { releaseMemory } from "@/server/memory";
+import { keepHeapTight, releaseMemory } from "@/server/memory";
 import { QuestionError } from "./choices";
 import type { ImportFile } from "./file";
 import { dropParts, writeRejections } from "./parts";
-import { planImport, type Preview } from "./plan";
+import { type Plan, planImport, type Preview } from "./plan";
 import { FileReader, layoutOf } from "./read";
 import {
 	changeImport,
@@ -34,6 +34,9 @@ export interface Job {
 	/** The import waits for an administrator, whose choices are remembered. */
 	isAttended?: boolean;
 	onlyGuesses?: boolean;
+	/** Gets a plan that is small enough to hold, for a later run to take as its `earlierPlan`. */
+	keepPlan?(plan: Plan): unknown;
+	earlierPlan?: Plan;
 }
 
 /** One reading of an import's file, up to its preview or its publication. */
@@ -48,19 +51,10 @@ class Run {
 	) {}
 
 	async perform(): Promise<void> {
-		const { database, record, job, outcome } = this;
-		const { id, companyId, choices } = record;
-		const file = await job.open();
-		const listing = await this.read(file).finally(() => file.handle.close());
-		this.progress = { step: "Comparing it with the catalogue" };
-		async function plan(catalogue: Catalogue): ReturnType<typeof planImport> {
-			const planned = await planImport(catalogue, listing, choices.mode);
-			await writeRejections(database, id, listing.rejections);
-			Object.assign(outcome, { preview: planned.preview, catalogueVersion: catalogue.version });
-			return planned;
-		}
+		const { database, record, job } = this;
+		const { id, companyId } = record;
 		if (!job.approve) {
-			await plan(await openCatalogue(database, companyId));
+			await this.plan(await openCatalogue(database, companyId));
 			return this.end(database, job.isAttended ? "waiting" : "discarded");
 		}
 		const publisher = {
@@ -71,7 +65,7 @@ class Run {
 			alongside: (queries: Queries, version: number) => this.notePublished(queries, version),
 		};
 		await publishCatalogue(database, publisher, async (base) => {
-			const { change, preview } = await plan(base);
+			const { change, preview } = await this.plan(base);
 			job.approve!(preview);
 			return change;
 		});
@@ -90,6 +84,21 @@ class Run {
 		await this.end(this.database, state);
 		if (state === "refused")
 			await dropParts(this.database, { importId: this.record.id, kind: "file" });
+	}
+
+	private async plan(catalogue: Catalogue): Promise<Plan> {
+		const { record, job } = this;
+		let plan = job.earlierPlan;
+		if (plan?.version !== catalogue.version) {
+			const file = await job.open();
+			const listing = await this.read(file).finally(() => file.handle.close());
+			this.progress = { step: "Comparing it with the catalogue" };
+			plan = await planImport(catalogue, listing, record.choices.mode);
+			await writeRejections(this.database, record.id, listing.rejections);
+			if (record.fileSize <= LARGE_FILE_BYTES) job.keepPlan?.(plan);
+		} else this.outcome.reading = record.outcome.reading;
+		Object.assign(this.outcome, { preview: plan.preview, catalogueVersion: plan.version });
+		return plan;
 	}
 
 	private async read(file: ImportFile): ReturnType<FileReader["read"]> {
@@ -130,6 +139,7 @@ export async function runImport(
 ): Promise<Outcome> {
 	const run = new Run(database, record, job);
 	const isLarge = record.fileSize > LARGE_FILE_BYTES;
+	if (isLarge) keepHeapTight();
 	const beat = setInterval(
 		() => changeImport(database, record, { progress: run.progress }).catch(ignore),
 		BEAT_MS,

@@ -110,11 +110,13 @@ export function firstTables({
 		`create table item_blocks (
 			company_id text not null,
 			after_seq bigint not null,
+			ends_at bigint,
 			revision_count integer not null,
 			code_hashes ${bytes} not null,
 			search_text text not null,
 			primary key (company_id, after_seq)
 		)`,
+		`create index block_ends on item_blocks (company_id, after_seq, ends_at)`,
 		...uncompressed("item_blocks", "search_text"),
 		`create table imports (
 			id ${generatedId},

@@ -20,10 +20,10 @@ export async function* csvRows(
 	onBytes?: (bytes: number) => void,
 ): AsyncGenerator<TableRow[]> {
 	const decoder = getDecoder(encoding);
-	let [rest, count, bytes, endsInCr] = ["", 0, 0, false];
+	let [rest, count, bytes] = ["", 0, 0];
 	function parse(more: string, isLast: boolean): TableRow[] {
-		const text = rest + (endsInCr ? more.replace(/^\n/, "") : more).replace(/\r\n?/g, "\n");
-		endsInCr = more.endsWith("\r");
+		// A CR before an LF stays, as white space at a cell's end. One at the end may yet get its LF.
+		const text = (rest + more).replace(/\r(?=[^\n])/g, "\n");
 		const parser = new Papa.Parser({ delimiter, newline: "\n", fastMode: false });
 		const { data, errors, meta }: ParseResult<string[]> = parser.parse(text, 0, !isLast);
 		rest = text.slice(meta.cursor);
@@ -39,7 +39,7 @@ export async function* csvRows(
 		return yield [{ number: count + 1, cells: [], fault }];
 	}
 	// DOS ends a file with Ctrl+Z.
-	rest = rest.replace(/\x1a$/, "");
+	rest = rest.replace(/\r?\x1a?$/, "");
 	yield parse(decoder.end() ?? "", true);
 }
 

@@ -9,7 +9,7 @@ const MAX_CHARACTER_BYTES = 4;
 /** A few words that are not UTF-8, or null if all of the file is. */
 export async function wordsNotInUtf8(file: ImportFile): Promise<Buffer | null> {
 	let held = Buffer.alloc(0);
-	for await (const chunk of chunksOf(file)) {
+	for await (const chunk of chunksOf(file, 2 ** 19)) {
 		held = Buffer.concat([held, chunk]);
 		const lastCharacter = held.findLastIndex((byte) => byte >> 6 !== 0b10);
 		const whole = Math.max(lastCharacter, held.length - MAX_CHARACTER_BYTES, 0);

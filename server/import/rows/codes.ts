@@ -3,7 +3,8 @@ import { type Cell, textOf } from "@/server/import/formats/table";
 import { rejectCell } from "./listing";
 import { meansNothing } from "./words";
 
-const PLAIN_NUMBER = /^\d{2,128}$/;
+/** Nearly every code, and none that needs cleaning. */
+const PLAIN_CODE = /^(?:[\w-]{6,128}|\d{2,5})$/;
 const SCIENTIFIC = /^(\d)(?:[.,](\d+)E\+?|E\+)(\d{1,3})$/i;
 const LONG_NUMBER = /^'?\d{8,}$/;
 const IN_THOUSANDS = /^\d{1,3}([.,]\d{3}){2,4}$/;
@@ -51,7 +52,7 @@ export function readCodes(column: string, cell: Cell, kind: "own" | "barcodes"):
 		);
 	const text = textOf(cell);
 	if (text === "" || (kind === "barcodes" && /^0+$/.test(text))) return [];
-	if (PLAIN_NUMBER.test(text)) return [text];
+	if (PLAIN_CODE.test(text)) return [text];
 	if (kind === "barcodes" && IN_THOUSANDS.test(text)) return [text.replace(/\D/g, "")];
 	const isOne = kind === "own" || SCIENTIFIC.test(text) || /^\d+,0{1,3}$/.test(text);
 	const parts = (isOne ? [text] : text.split(/[,;|\n]/)).flatMap(splitNumbers);

@@ -1,4 +1,5 @@
 import { truncate } from "@/contract/wording";
+import { CodeIndex } from "@/server/catalogue/codeIndex";
 import type { StoredItem } from "@/server/catalogue/storedItem";
 import { checkRowCount } from "@/server/import/limits";
 
@@ -8,8 +9,8 @@ export interface ListedItem extends Partial<StoredItem> {
 	code: string;
 	/** False where a barcode stands in for the system's own code. */
 	hasOwnCode: boolean;
-	/** Set once its item is found in the catalogue. */
-	isMatched?: boolean;
+	/** The catalogue's revision with its code, once that is found. */
+	replaces?: number;
 }
 
 export interface Rejection {
@@ -31,17 +32,24 @@ export function rejectCell(column: string, text: string, fault: string): never {
 
 /** A whole file, once it is read. */
 export class Listing {
-	readonly items = new Map<string, ListedItem>();
+	readonly items: ListedItem[] = [];
+	readonly index = new CodeIndex();
 	readonly rejections: Rejection[] = [];
 
 	/** Of two rows with one code, a table means the first, as with prices by quantity, and JSON the later. */
 	constructor(private readonly keeps: "first" | "last") {}
 
 	add(item: ListedItem): void {
-		const earlier = this.items.get(item.code);
-		const [kept, other] = earlier && this.keeps === "first" ? [earlier, item] : [item, earlier];
-		if (other) this.rejectItem(other, `Row ${kept.row} has the same code`);
-		this.items.set(item.code, kept);
+		const number = this.index.add(item.code);
+		const earlier = this.items.at(number);
+		const kept = (this.items[number] = earlier && this.keeps === "first" ? earlier : item);
+		if (earlier)
+			this.rejectItem(kept === item ? earlier : item, `Row ${kept.row} has the same code`);
+	}
+
+	/** By the code that the file gives it. */
+	find(code: string): ListedItem | undefined {
+		return this.items[this.index.numberOf(code)];
 	}
 
 	rejectItem({ row, code, altCodes = [], description = "" }: ListedItem, cause: string): void {
@@ -49,6 +57,6 @@ export class Listing {
 	}
 
 	checkLength(): void {
-		checkRowCount(this.items.size + this.rejections.length);
+		checkRowCount(this.items.length + this.rejections.length);
 	}
 }

@@ -7,6 +7,9 @@ import { meansNoFigure, meansNothing } from "./words";
 /** The data model's decimal(10,2) and decimal(12,3). */
 const LIMITS = { 2: 1e10, 3: 1e12 };
 const MAX_LENGTH = 60;
+/** Such a number is within both limits. */
+const MAX_PLAIN_LENGTH = 8;
+const POWERS_OF_TEN = [1, 10, 100, 1000];
 const MAX_REMEMBERED = 50_000;
 
 const MONEY = String.raw`[a-z]{0,3}\p{Sc}|euros?|eur|usd|gbp|chf|cad|aud|nzd|mxn|brl|sek|nok|dkk|pln|czk|huf|ron|inr|zar|s?fr|kr|zł|kč|ft|lei|rs`;
@@ -57,7 +60,7 @@ export class NumberColumn {
 	}
 
 	read(cell: Cell): number | null {
-		const known = this.known.get(cell);
+		const known = this.readPlain(textOf(cell), typeof cell === "string") ?? this.known.get(cell);
 		if (known !== undefined) return known;
 		const value =
 			typeof cell === "number"
@@ -69,6 +72,21 @@ export class NumberColumn {
 			rejectCell(this.name, textOf(cell), "is below zero");
 		if (this.known.size < MAX_REMEMBERED) this.known.set(cell, value);
 		return value;
+	}
+
+	/** Nearly every cell is a few digits with up to two decimals, which needs no pattern. */
+	private readPlain(text: string, showsMark: boolean): number | undefined {
+		if (text === "" || text.length > MAX_PLAIN_LENGTH) return undefined;
+		let [digits, decimals] = [0, 0];
+		for (let at = 0; at < text.length; at++) {
+			const digit = text.charCodeAt(at) - 48;
+			if (digit >= 0 && digit <= 9) digits = digits * 10 + digit;
+			else if (decimals > 0 || (text[at] !== "." && text[at] !== ",")) return undefined;
+			else if ((decimals = text.length - at - 1) < 1 || decimals > 2) return undefined;
+		}
+		if (decimals > 0 && showsMark)
+			this.marksSeen.add(text[text.length - decimals - 1] === "." ? "point" : "comma");
+		return digits * POWERS_OF_TEN[this.places - decimals];
 	}
 
 	private readText(text: string): number | null {

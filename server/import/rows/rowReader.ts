@@ -96,7 +96,7 @@ export class RowReader {
 		const item: ListedItem = {
 			row,
 			hasOwnCode: own.length > 0,
-			isMatched: false,
+			replaces: 0,
 			code,
 			altCodes:
 				places.barcode.length > 0 || own.length > 1 ? othersThan(code, own, barcodes) : undefined,

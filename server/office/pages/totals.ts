@@ -1,15 +1,15 @@
 import { formatPrice, formatQuantity } from "@/contract/amounts";
 import { formatCount, pluralise } from "@/contract/wording";
 import { openCatalogue, takeItems } from "@/server/catalogue/reading";
-import type { Catalogue } from "@/server/catalogue/revisions";
 import { refuse } from "@/server/errors";
 import { findFiles, type FoundFile } from "@/server/files/browse";
 import {
-	addUp,
+	atCost,
+	largestFirst,
 	MAX_TOTALLED_FILES,
+	type Sum,
 	type Total,
-	type Totals,
-	uncountedItems,
+	Totals,
 	uncountedTotal,
 } from "@/server/files/totals";
 import { totalsSheet } from "@/server/files/totalsSheet";
@@ -35,11 +35,11 @@ import { itemName } from "./itemFacts";
 
 const SHARES_SHOWN = 4;
 const UNCOUNTED = "uncounted";
-const VIEWS: [key: string, name: string, has: (total: Total) => unknown][] = [
+const VIEWS: [key: string, name: string, has: (sum: Sum) => unknown][] = [
 	["", "Counted", () => true],
 	["different", "Differ from stock", ({ difference }) => difference],
-	["several", "In several files", ({ shares }) => shares.length > 1],
-	["unknown", "Not in the catalogue", ({ item }) => !item],
+	["several", "In several files", ({ fileCount }) => fileCount > 1],
+	["unknown", "Not in the catalogue", ({ seq }) => seq === 0],
 ];
 
 const plus = (value: number | null): string => (value !== null && value > 0 ? "+" : "");
@@ -51,7 +51,7 @@ function overlap(total: Total): Content {
 	const { shares } = total;
 	const named = shares
 		.slice(0, SHARES_SHOWN)
-		.map(({ file, qty }) => `${inUnits(total, qty)} by ${joined(senderOf(file), file.reference)}`);
+		.map(([file, qty]) => `${inUnits(total, qty)} by ${joined(senderOf(file), file.reference)}`);
 	const rest = shares.length > SHARES_SHOWN ? ", …" : "";
 	return (
 		shares.length > 1 && small(problem(`In ${shares.length} files: ${named.join(", ")}${rest}`))
@@ -68,13 +68,11 @@ function warnings({ files, leftOut }: Totals): Content {
 	].map((warning) => warning && paragraph(problem(warning)));
 }
 
-function summary(visit: Visit, { files, totals }: Totals): Content {
+function summary(visit: Visit, { files, sums }: Totals): Content {
 	const sumOf = (side: typeof Math.max): number =>
-		totals.reduce((sum, { atCost }) => sum + side(0, atCost ?? 0), 0);
+		sums.reduce((all, sum) => all + side(0, atCost(sum) ?? 0), 0);
 	const [short, over] = [sumOf(Math.min), sumOf(Math.max)];
-	const unvalued = totals.filter(
-		({ atCost, difference }) => atCost === null && difference !== 0,
-	).length;
+	const unvalued = sums.filter((sum) => atCost(sum) === null && sum.difference !== 0).length;
 	return [
 		facts({
 			"Difference at cost": signedPrice(short + over),
@@ -96,19 +94,20 @@ function summary(visit: Visit, { files, totals }: Totals): Content {
 	];
 }
 
-async function uncountedPage(
-	visit: Visit,
-	catalogue: Catalogue,
-	all: Totals,
-): Promise<[Total[], Content]> {
-	const found = await takeItems(uncountedItems(catalogue, all, visit.position), PAGE_SIZE + 1);
-	const [revisions, more] = visit.paged(found, ({ seq }) => seq);
-	return [revisions.map(({ item }) => uncountedTotal(item)), more];
+async function countedPage(visit: Visit, all: Totals, sums: Sum[]): Promise<[Total[], Content]> {
+	const [shown, more] = visit.pageOf(largestFirst(sums, (visit.position ?? 0) + PAGE_SIZE + 1));
+	return [await all.withDetails(shown), more];
 }
 
-async function totalList(visit: Visit, catalogue: Catalogue, all: Totals): Promise<Content> {
+async function uncountedPage(visit: Visit, all: Totals): Promise<[Total[], Content]> {
+	const found = await takeItems(all.uncounted(visit.position), PAGE_SIZE + 1);
+	const [revisions, more] = visit.paged(found, ({ seq }) => seq);
+	return [revisions.map(uncountedTotal), more];
+}
+
+async function totalList(visit: Visit, all: Totals): Promise<Content> {
 	const shown = visit.query("view");
-	const views = VIEWS.map(([key, name, has]) => ({ key, name, totals: all.totals.filter(has) }));
+	const views = VIEWS.map(([key, name, has]) => ({ key, name, sums: all.sums.filter(has) }));
 	const tab = (key: string, name: string): [string, string, boolean] => [
 		name,
 		visit.here({ view: key, after: undefined }),
@@ -116,11 +115,11 @@ async function totalList(visit: Visit, catalogue: Catalogue, all: Totals): Promi
 	];
 	const [rows, more] =
 		shown === UNCOUNTED
-			? await uncountedPage(visit, catalogue, all)
-			: visit.pageOf((views.find(({ key }) => key === shown) ?? all).totals);
+			? await uncountedPage(visit, all)
+			: await countedPage(visit, all, (views.find(({ key }) => key === shown) ?? all).sums);
 	return [
 		tabs("Which items", [
-			...views.map(({ key, name, totals }) => tab(key, `${name} (${formatCount(totals.length)})`)),
+			...views.map(({ key, name, sums }) => tab(key, `${name} (${formatCount(sums.length)})`)),
 			tab(UNCOUNTED, "In stock but not counted"),
 		]),
 		table(
@@ -138,7 +137,7 @@ async function totalList(visit: Visit, catalogue: Catalogue, all: Totals): Promi
 					(total) => plus(total.difference) + inUnits(total, total.difference),
 					"number",
 				],
-				["At cost", ({ atCost }) => signedPrice(atCost), "number"],
+				["At cost", (total) => signedPrice(atCost(total)), "number"],
 			],
 			"There is no such item.",
 		),
@@ -168,16 +167,16 @@ export const totalsPage: Page = {
 			return { title: "Totals", content: [intro, await fileList(visit)] };
 		}
 		const catalogue = await openCatalogue(visit.database, visit.company.id);
-		const all = await addUp(catalogue, files);
+		const all = await Totals.of(catalogue, files);
 		return (
-			visit.download(() => totalsSheet(catalogue, all)) ?? {
+			visit.download(() => totalsSheet(all)) ?? {
 				title: "Totals",
 				tabs: backLink("Choose other files", visit.path("totals")),
 				content: [
 					warnings(all),
 					summary(visit, all),
-					visit.downloadLinks(catalogue.itemCount + all.totals.filter(({ item }) => !item).length),
-					await totalList(visit, catalogue, all),
+					visit.downloadLinks(catalogue.itemCount + all.sums.filter(({ seq }) => seq === 0).length),
+					await totalList(visit, all),
 				],
 			}
 		);

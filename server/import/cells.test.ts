@@ -26,6 +26,7 @@ test.each([
 	[["1.234", "1,234.50", "$2.4", "CHF 1'200.05"], [123, 123450, 240, 120005]],
 	[["1.234", "2,50 EUR", "1\u00a0000,5"], [123400, 250, 100050]],
 	[["", "variable", "0", "35.949999999999"], [null, null, 0, 3595]],
+	[["0E-8", "1.2345E+03", "１２．５"], [0, 123450, 1250]],
 	[["2,50", "2.50"], [250, 250]],
 ])("the prices %j are %j cents", async (cells, cents) => {
 	expect((await readColumn("Price", cells)).items.map(({ salePrice }) => salePrice)).toEqual(cents);
@@ -78,7 +79,9 @@ test.each([
 
 test("rows with one code, with none, or with a stray separator are reported", async () => {
 	expect(
-		await readList("SKU,Name,Price\nA,Tea,2\n\nA,Tea again,3\n,Cake,4\nB,Salt,1,5\nTotal,,9"),
+		await readList(
+			"SKU,Name,Price\nA,Tea,2\n\nA,Tea again,3\n,Cake,4\nB,Salt,1,5\nTotal,,9\nPage 1 of 3",
+		),
 	).toMatchObject({
 		items: [{ code: "A", salePrice: 200 }],
 		rejected: [
@@ -86,6 +89,7 @@ test("rows with one code, with none, or with a stray separator are reported", as
 			"5: It has no code or barcode",
 			expect.stringMatching(/^6: It has more cells/),
 			"7: It is a sum, and no item",
+			"8: It is a heading or a note, and no item",
 		],
 	});
 });

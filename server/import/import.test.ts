@@ -149,6 +149,16 @@ onEachDatabase((engine) => {
 		).toBe(404);
 	});
 
+	test("short codes that a spreadsheet has stripped of their zeros make no twin, and remove nothing", async () => {
+		await send(`SKU;Barcode;Stock\n007;${TEA};1\n0000000001427;;1`);
+		const { rejections } = await replace(`SKU;Barcode;Stock\n7;${TEA};2\n1427;;2`);
+		expect(rejections).toMatchObject([
+			{ row: 3, cause: expect.stringContaining("lost its zeros") },
+		]);
+		expect(await catalogue()).toEqual(["0000000001427 []  null 1.000", `007 [${TEA}]  null 2.000`]);
+		expect(await send("SKU\n007\n7")).toMatchObject({ ...NONE, added: 1 });
+	});
+
 	test("a replace that removes over a fifth needs a second yes", async () => {
 		await send(manyRows(10));
 		await expect(send(manyRows(7), "mode=replace")).rejects.toThrow(

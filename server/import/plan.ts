@@ -1,4 +1,3 @@
-import { MAX_OTHER_CODES } from "@/contract/limits";
 import { pluralise, truncate } from "@/contract/wording";
 import { codeKey } from "@/core/codes/codeKey";
 import type { CatalogueChange } from "@/server/catalogue/draft";
@@ -7,6 +6,15 @@ import { allItems, hasItem, revisionsLike } from "@/server/catalogue/reading";
 import type { Catalogue } from "@/server/catalogue/revisions";
 import { isSameItem, type StoredItem } from "@/server/catalogue/storedItem";
 import { forEachInTurns } from "@/server/turns";
+import {
+	codesOf,
+	complete,
+	joinedCodes,
+	keysOf,
+	renames,
+	spellsCodeOf,
+	withZeros,
+} from "./matching";
 import type { ListedItem, Listing, Rejection } from "./rows/listing";
 import { sparedBy } from "./spared";
 
@@ -31,43 +39,6 @@ export interface Plan {
 	version: number;
 	change: CatalogueChange;
 	preview: Preview;
-}
-
-const codesOf = ({ code, altCodes = [] }: Pick<ListedItem, "code" | "altCodes">): string[] => [
-	code,
-	...altCodes,
-];
-
-const keysOf = (item: Parameters<typeof codesOf>[0]): string[] => codesOf(item).map(codeKey);
-
-/** Fills in what the file lacks. The row itself becomes the item, since a copy of each would double the memory. */
-function complete(listed: ListedItem, before: StoredItem): StoredItem {
-	if (!listed.hasOwnCode && before.altCodes.length > 0)
-		listed.altCodes = joinedCodes(before, listed);
-	listed.altCodes ??= before.altCodes;
-	listed.description ??= before.description;
-	listed.unit ??= before.unit;
-	listed.packs ??= before.packs;
-	if (listed.salePrice === undefined) listed.salePrice = before.salePrice;
-	if (listed.costPrice === undefined) listed.costPrice = before.costPrice;
-	if (listed.promoPrice === undefined) listed.promoPrice = before.promoPrice;
-	if (listed.stock === undefined) listed.stock = before.stock;
-	return listed as StoredItem;
-}
-
-function joinedCodes(item: StoredItem, listed: ListedItem): string[] {
-	const has = new Set(keysOf(item));
-	return [...item.altCodes, ...codesOf(listed).filter((code) => !has.has(codeKey(code)))].slice(
-		-MAX_OTHER_CODES,
-	);
-}
-
-/** Not for a row that names its item by a barcode, or by a code from which a spreadsheet has taken the zeros. */
-function renames(listed: ListedItem, item: StoredItem): boolean {
-	if (!listed.hasOwnCode) return false;
-	const [key, itemKey] = [codeKey(listed.code), codeKey(item.code)];
-	if (key === itemKey) return listed.code.length >= item.code.length;
-	return !item.altCodes.map(codeKey).includes(key) || keysOf(listed).includes(itemKey);
 }
 
 /** Works out what a file changes in a catalogue. It uses the listing up. */
@@ -128,7 +99,9 @@ class Planner {
 	private async ownersOfCodes(rows: ListedItem[]): Promise<Map<string, StoredItem[]>> {
 		const [owners, codes] = [new Map<string, StoredItem[]>(), [] as string[]];
 		if (this.catalogue.itemCount === 0) return owners;
-		await forEachInTurns(rows, (listed) => codes.push(...codesOf(listed)));
+		await forEachInTurns(rows, (listed) =>
+			codes.push(...codesOf(listed), ...withZeros(listed.code)),
+		);
 		for await (const revisions of revisionsLike(this.catalogue, codes)) {
 			for (const { item } of revisions.filter(hasItem))
 				for (const key of new Set(keysOf(item)))
@@ -174,6 +147,13 @@ class Planner {
 				`Its barcodes belong to different items: ${truncate(free.map(({ code }) => code).join(", "), 100)}`,
 			);
 		if (free.length === 1) return this.claim(listed, free[0]);
+		const padded = withZeros(listed.code)
+			.flatMap((code) => owners.get(codeKey(code)) ?? [])
+			.find((item) => !rowOf(item));
+		if (padded)
+			return reject(
+				`The catalogue has ${padded.code}, so its code may have lost its zeros in a spreadsheet`,
+			);
 		const shared = listed.hasOwnCode ? undefined : sharers.find(({ length }) => length > 1);
 		if (shared)
 			reject(
@@ -185,7 +165,7 @@ class Planner {
 	private claim(listed: ListedItem, item: StoredItem): void {
 		this.claims.set(item.code, listed);
 		if (!renames(listed, item)) {
-			const isByOwnCode = listed.hasOwnCode && codeKey(listed.code) === codeKey(item.code);
+			const isByOwnCode = listed.hasOwnCode && spellsCodeOf(listed, item);
 			if (!isByOwnCode) listed.altCodes = joinedCodes(item, listed);
 			listed.code = item.code;
 		}

@@ -1,6 +1,7 @@
 import { codeKey } from "@/core/codes/codeKey";
 import type { StoredItem } from "@/server/catalogue/storedItem";
 import { forEachInTurns } from "@/server/turns";
+import { withZeros } from "./matching";
 import { readScientific } from "./rows/codes";
 import type { Rejection } from "./rows/listing";
 
@@ -15,7 +16,7 @@ export async function sparedBy(rejections: Rejection[]): Promise<(item: StoredIt
 	await forEachInTurns(rejections, ({ codes, description }) => {
 		if (!codes.some((code) => !code.startsWith("#"))) names.add(description);
 		for (const code of codes) {
-			for (const part of [code, ...code.split(/[\s,;|/]+/)])
+			for (const part of [code, ...withZeros(code), ...code.split(/[\s,;|/]+/)])
 				keys.add(codeKey(part.replace(/^['="]+|"$/g, "")));
 			const lost = readScientific(code);
 			if (!lost) continue;

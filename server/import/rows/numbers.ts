@@ -12,6 +12,7 @@ const MAX_PLAIN_LENGTH = 8;
 const POWERS_OF_TEN = [1, 10, 100, 1000];
 const MAX_REMEMBERED = 50_000;
 
+const WITH_EXPONENT = /^-?\d([.,]\d+)?E[+-]\d+$/i;
 const MONEY = String.raw`[a-z]{0,3}\p{Sc}|euros?|eur|usd|gbp|chf|cad|aud|nzd|mxn|brl|sek|nok|dkk|pln|czk|huf|ron|inr|zar|s?fr|kr|zł|kč|ft|lei|rs`;
 const UNITS = "kg|pcs?|pieces?|ea|units?|stk|stück|st|pz|uds?|unités?";
 const LABELS = {
@@ -28,6 +29,7 @@ const FORMS: Record<DecimalMark, RegExp> = {
 /** Null if it is no number under that mark. */
 function readUnder(mark: DecimalMark, written: string, places: 2 | 3): number | null {
 	const bare = written
+		.normalize("NFKC")
 		.replace(/^'/, "")
 		.replace(LABELS[places], "")
 		.replace(/(?<=\d)[.,][-–]+/, "")
@@ -62,10 +64,7 @@ export class NumberColumn {
 	read(cell: Cell): number | null {
 		const known = this.readPlain(textOf(cell), typeof cell === "string") ?? this.known.get(cell);
 		if (known !== undefined) return known;
-		const value =
-			typeof cell === "number"
-				? (parseDecimal(cell.toFixed(6), this.places) ?? Infinity)
-				: this.readText(textOf(cell));
+		const value = typeof cell === "number" ? this.readFloat(cell) : this.readText(textOf(cell));
 		if (value !== null && Math.abs(value) >= LIMITS[this.places])
 			rejectCell(this.name, textOf(cell), "is too large");
 		if (value !== null && value < 0 && this.places === 2)
@@ -89,8 +88,14 @@ export class NumberColumn {
 		return digits * POWERS_OF_TEN[this.places - decimals];
 	}
 
+	private readFloat(value: number): number {
+		return parseDecimal(value.toFixed(6), this.places) ?? Infinity;
+	}
+
 	private readText(text: string): number | null {
 		if (text === "" || meansNothing(text) || meansNoFigure(text)) return null;
+		// Programs write a zero as 0E-8, and what is left of a sum as 1.1e-16.
+		if (WITH_EXPONENT.test(text)) return this.readFloat(Number(text.replace(",", ".")));
 		const [point, comma] = (["point", "comma"] as const).map((mark) =>
 			text.length > MAX_LENGTH ? null : readUnder(mark, text, this.places),
 		);

@@ -93,6 +93,8 @@ export class RowReader {
 		if (code === undefined) throw new RowFault(NO_CODE);
 		if (own.length === 0 && !name && this.system?.hasBarcodeRows) return this.addToLast(barcodes);
 		if (!name && SUM_ROW.test(code)) throw new RowFault("It is a sum, and no item");
+		if (!name && this.isHeading(cells, code))
+			throw new RowFault("It is a heading or a note, and no item");
 		const item: ListedItem = {
 			row,
 			hasOwnCode: own.length > 0,
@@ -117,6 +119,15 @@ export class RowReader {
 		if (parent || (handle && !name))
 			this.families.addMember(item, parent || handle, variant, parent !== "");
 		this.listing.add((this.last = item));
+	}
+
+	/** Words that stand alone in a row, in a list whose items have names. */
+	private isHeading(cells: Cell[], code: string): boolean {
+		return (
+			this.places.description.length > 0 &&
+			/^\D*$|\s/.test(code) &&
+			cells.filter((cell) => !isBlank(cell)).length === 1
+		);
 	}
 
 	private hasSlipped(cells: Cell[]): boolean {

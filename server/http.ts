@@ -33,6 +33,9 @@ export async function readBytes(call: Call, maxSize = SMALL_BODY_BYTES): Promise
 	return new Uint8Array(bytes);
 }
 
+export const isMultipart = (call: Call): boolean =>
+	/^multipart\//i.test(call.req.header("Content-Type") ?? "");
+
 /** A name that comes more than once gives a list. */
 export function queryOf(call: Call): Record<string, string | string[]> {
 	const entries = Object.entries(call.req.queries());

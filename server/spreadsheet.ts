@@ -2,8 +2,8 @@ import { Readable } from "node:stream";
 import { ReadableStream } from "node:stream/web";
 import { escapeUTF8 } from "entities/escape";
 import { ZipFile } from "yazl";
+import { formatNumber, formatPrice } from "@/contract/amounts";
 import { CSV_CONTENT_TYPE, textCell } from "@/contract/csv";
-import { formatDecimal } from "@/contract/decimal";
 
 /** Excel's, less the header. */
 export const MAX_XLSX_ROWS = 1_048_575;
@@ -30,8 +30,9 @@ const FIXED_PARTS = {
 	"xl/workbook.xml": `<workbook ${MAIN} xmlns:r="${OPEN_XML}/officeDocument/2006/relationships"><sheets><sheet name="Sheet1" sheetId="1" r:id="r1"/></sheets></workbook>`,
 };
 
+/** Where the decimal mark is a comma, a spreadsheet would read `6.000` as six thousand. */
 function numberText([value, places]: Exclude<SheetCell, string>): string {
-	return value === null ? "" : places === 0 ? String(value) : formatDecimal(value, places);
+	return value === null ? "" : { 0: String, 2: formatPrice, 3: formatNumber }[places](value);
 }
 
 function csvRow(cells: SheetCell[]): string {

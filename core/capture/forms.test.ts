@@ -207,3 +207,14 @@ test("a scale rule takes the value digits that are left, and says so when there 
 		"The scale rule for prefix 24 can't be used: its 6 item and 5 value digits don't fit into 10",
 	);
 });
+
+test("an item without a price or stock is counted, but not by a label that gives a price", async () => {
+	const items = [
+		wireItem("2012345", { unit: "kg", salePrice: null, stock: null }),
+		{ code: PASSATA },
+	];
+	const rig = await captureRig({ items, weightRules: [{ valueKind: "price" }] });
+	await rig.scan(PASSATA, "2012345015005");
+	expect(rig.lines()).toEqual([`#1 ${PASSATA} 1`]);
+	expect(JSON.stringify(rig.view())).toContain("the item has no sale price");
+});

@@ -14,7 +14,7 @@ import { isoTime, wholeNumberSchema } from "@/server/inputs";
 import type { Services } from "@/server/services";
 import { spreadsheetResponse } from "@/server/spreadsheet";
 
-const querySchema = choicesSchema.extend({
+const optionsSchema = choicesSchema.extend({
 	name: z.string().optional(),
 	preview: z.stringbool().optional(),
 	confirmRemovals: z.stringbool().optional(),
@@ -34,13 +34,10 @@ export function importRoutes({ database, authorise }: Services): Hono<Env> {
 		.basePath("/companies/:companyId/imports")
 		.post("/", async (call) => {
 			const author = nameOf(await authorise(call, "companyData"));
-			const {
-				name: _name,
-				preview,
-				confirmRemovals,
-				...choices
-			} = querySchema.parse(queryOf(call));
-			const { file } = await receiveFile(call);
+			const [file, { name: _name, preview, confirmRemovals, ...choices }] = await receiveFile(
+				call,
+				(fields) => optionsSchema.parse({ ...queryOf(call), ...fields }),
+			);
 			const approve = preview
 				? undefined
 				: (planned: Preview) => void (confirmRemovals || checkFewAreRemoved(planned));

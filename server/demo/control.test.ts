@@ -105,3 +105,15 @@ test("the control page shows a file's text as text", async () => {
 	await api.upload(token, "a.csv", "<script>alert(1)</script>");
 	expect(await api.get("GET /control")).toContain("&lt;script&gt;alert(1)&lt;/script&gt;");
 });
+
+test("a file replaces the demo device's catalogue with no second yes, or is refused with its cause", async () => {
+	const send = (body) => api.ask("POST /control/import?name=items.csv", { body });
+	expect((await send("SKU;Name\nA;Tea")).status).toBe(200);
+	expect(await send("Name\nCola")).toMatchObject({
+		status: 400,
+		data: { message: expect.stringContaining("no code column") },
+	});
+	expect((await download([api], token)).items).toMatchObject([
+		{ code: "A", description: "Tea", salePrice: null, stock: null },
+	]);
+});

@@ -1,4 +1,4 @@
-import { formatDecimal } from "@/contract/decimal";
+import { formatNumber } from "@/contract/amounts";
 import { BATCH_ROWS } from "@/server/catalogue/revisions";
 import type { SheetCell, Spreadsheet } from "@/server/spreadsheet";
 import { stepsOf } from "@/server/turns";
@@ -24,7 +24,7 @@ function rowOf(total: Total): SheetCell[] {
 		[item?.costPrice ?? null, 2],
 		[atCost(total), 2],
 		statusOf(total),
-		shares.map(([file, qty]) => `${file.name}: ${formatDecimal(qty, 3)}`).join(", "),
+		shares.map(([file, qty]) => `${file.name}: ${formatNumber(qty)}`).join(", "),
 	];
 }
 

@@ -144,3 +144,12 @@ test("a JSON array is read in pieces, and a bad item is a rejected row", async (
 	);
 	expect(read).toEqual({ items, rejected: [expect.stringMatching(/^6001: salePrice/)] });
 });
+
+test("a field that only some JSON items have stays in an update, and is emptied in a replace", async () => {
+	const text = JSON.stringify([{ code: "A" }, { code: "B", promoPrice: 1 }]);
+	expect((await readList(text)).items[0]).toEqual({ code: "A" });
+	expect((await readList(text, { mode: "replace" })).items[0]).toEqual({
+		code: "A",
+		promoPrice: null,
+	});
+});

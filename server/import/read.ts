@@ -75,7 +75,7 @@ export class FileReader {
 		const kind = await kindOf(file);
 		const listing =
 			kind === "json"
-				? await listJsonItems(jsonElements(file, onShare))
+				? await listJsonItems(jsonElements(file, onShare), this.choices.mode === "replace")
 				: await this.readTable(
 						kind === "xlsx" ? await xlsxTables(file) : await this.textTables(kind),
 					);

@@ -49,11 +49,11 @@ onEachDatabase((engine) => {
 		);
 		expect((await page.follow("Download as CSV")).html.split("\r\n")).toEqual([
 			"code;description;unit;counted;stock;difference;cost;differenceAtCost;status;files",
-			"007;'=1+1;pc;6.000;10.000;-4.000;0.80;-3.20;in several files;a.csv: 4.000, b.csv: 2.000",
-			"K;Apples;kg;1.250;2.500;-1.250;1.99;-2.49;counted;a.csv: 1.250",
-			"N;No stock;pc;2.000;;;1.00;;counted;a.csv: 2.000",
-			"'-9;;;1.000;;;;;not in catalogue;b.csv: 1.000",
-			"S;<script>;pc;;2.000;-2.000;3.00;-6.00;not counted;",
+			"007;'=1+1;pc;6;10;-4;0.80;-3.20;in several files;a.csv: 4, b.csv: 2",
+			"K;Apples;kg;1.25;2.5;-1.25;1.99;-2.49;counted;a.csv: 1.25",
+			"N;No stock;pc;2;;;1.00;;counted;a.csv: 2",
+			"'-9;;;1;;;;;not in catalogue;b.csv: 1",
+			"S;<script>;pc;;2;-2;3.00;-6.00;not counted;",
 			"",
 		]);
 		expect((await open("/totals?all=1")).text).toContain(

@@ -5,7 +5,7 @@ import { type Company, findCompany, listCompanies } from "@/server/accounts/comp
 import type { Authorise } from "@/server/api/authorise";
 import { refuse } from "@/server/errors";
 import { noteFailure } from "@/server/failures";
-import type { Call } from "@/server/http";
+import { type Call, isMultipart } from "@/server/http";
 import type { Services } from "@/server/services";
 import { keepCookie, readCookie, takeCookie } from "./cookies";
 import { ClashError } from "./edits";
@@ -37,9 +37,6 @@ export interface Page {
 	upload?: Action;
 }
 
-const isUpload = (call: Call): boolean =>
-	/^multipart\//i.test(call.req.header("Content-Type") ?? "");
-
 async function companyToShow(
 	call: Call,
 	services: Services,
@@ -62,7 +59,7 @@ function sendAgain(posted: URLSearchParams, ...buttons: Content[]): Content {
 async function askToSignIn(call: Call): Promise<Response> {
 	const { pathname, search } = new URL(call.req.url);
 	const signIn = withQuery(SIGN_IN_PATH, { next: pathname === OFFICE ? "" : pathname + search });
-	if (call.req.method !== "POST" || isUpload(call)) return call.redirect(signIn, 303);
+	if (call.req.method !== "POST" || isMultipart(call)) return call.redirect(signIn, 303);
 	call.set("checkAccess", undefined);
 	call.status(401);
 	return showPage(call, {
@@ -80,7 +77,7 @@ async function askToSignIn(call: Call): Promise<Response> {
 /** Gives nothing if the page is to be shown again. */
 async function act(page: Page, visit: Visit): Promise<View | Response | undefined> {
 	const { call, services } = visit;
-	const upload = isUpload(call) && page.upload;
+	const upload = isMultipart(call) && page.upload;
 	if (!upload) visit.posted = await readValues(call);
 	const values: Values = upload ? { form: "upload" } : Object.fromEntries(visit.posted);
 	visit.sent = { values, problems: {}, labels: {} };

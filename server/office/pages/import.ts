@@ -7,6 +7,7 @@ import {
 	discardImport,
 	getImport,
 	type ImportRecord,
+	type Outcome,
 	refuseOutOfDate,
 } from "@/server/import/records";
 import { rejectedRowsSheet } from "@/server/import/rejectedRows";
@@ -67,6 +68,14 @@ function questionForm({ run }: ImportRecord, { text, options }: Question): Conte
 	);
 }
 
+function previewIntro({ company }: Visit, { preview, catalogueVersion }: Outcome): Content {
+	if (catalogueVersion! < company.catalogueVersion)
+		return problem("The catalogue has changed since this preview. Publish checks it again.");
+	return changesNothing(preview!)
+		? "The catalogue is as this file says already."
+		: "Nothing has changed yet. This is what the file would do.";
+}
+
 function previewForm(visit: Visit, record: ImportRecord): Content {
 	const { preview, problem: cause } = record.outcome;
 	const isCurrent = visit.sent?.values.run === String(record.run);
@@ -77,11 +86,7 @@ function previewForm(visit: Visit, record: ImportRecord): Content {
 		html`<button hidden></button>`,
 		cause && paragraph(problem(cause)),
 		preview && [
-			paragraph(
-				changesNothing(preview)
-					? "The catalogue is as this file says already."
-					: "Nothing has changed yet. This is what the file would do.",
-			),
+			paragraph(previewIntro(visit, record.outcome)),
 			previewCounts(preview),
 			mainButton("Publish", "publish"),
 			previewDetails(visit, preview),
@@ -93,11 +98,11 @@ function previewForm(visit: Visit, record: ImportRecord): Content {
 
 function published(visit: Visit, { author, createdAt, outcome }: ImportRecord): Content {
 	const preview = outcome.preview!;
-	const isLatest = outcome.catalogueVersion === visit.company.catalogueVersion;
+	const isLatest = outcome.catalogueVersion! >= visit.company.catalogueVersion;
 	const result = changesNothing(preview)
 		? "It changed nothing."
 		: isLatest
-			? "Phones get it at their next refresh."
+			? "Phones fetch it by themselves."
 			: "The catalogue has changed again since.";
 	return [
 		html`<p class="saved" role="status">Published. ${result}</p>`,

@@ -3,6 +3,7 @@ import { formatCount, pluralise } from "@/contract/wording";
 import { formatCounts } from "@/server/catalogue/publish";
 import { undoVersion } from "@/server/catalogue/undo";
 import { latestVersion, versionBefore } from "@/server/catalogue/versions";
+import { choicesSchema } from "@/server/import/choices";
 import { MAX_FILE_MEGABYTES, MAX_ROWS } from "@/server/import/limits";
 import { receiveFile } from "@/server/import/receive";
 import { type ImportRecord, listImports } from "@/server/import/records";
@@ -29,7 +30,7 @@ function uploadForm(visit: Visit): Content {
 	const hint = `CSV, Excel (.xlsx) or JSON, up to ${formatCount(MAX_ROWS)} rows and ${MAX_FILE_MEGABYTES} MB`;
 	return html`<form method="post" enctype="multipart/form-data">
 		${paragraph("Take the item list as your shop system exports it, or your own spreadsheet. You see what it would change before anything changes.")}
-		${modeField(form)} ${form.input("file", "File", { type: "file", required: true, hint })}
+		${form.input("file", "File", { type: "file", required: true, hint })} ${modeField(form)}
 		${mainButton("Preview")}
 		<p class="while-busy">Sending the file…</p>
 	</form>`;
@@ -65,14 +66,11 @@ export const importsPage: Page = {
 		];
 		return { title: "Import", tabs: catalogueTabs(visit), content };
 	},
-	async upload(visit, values) {
-		const { file, fields } = await receiveFile(visit.call);
-		const mode = (values.mode = fields.mode === "replace" ? "replace" : "update");
-		const request = {
-			companyId: visit.company.id,
-			author: visit.caller.email,
-			choices: { mode },
-		} as const;
+	async upload(visit) {
+		const [file, choices] = await receiveFile(visit.call, ({ mode }) =>
+			choicesSchema.parse({ mode }),
+		);
+		const request = { companyId: visit.company.id, author: visit.caller.email, choices };
 		return { to: visit.path("imports", await visit.services.imports.begin(file, request)) };
 	},
 	actions: {

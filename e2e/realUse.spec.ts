@@ -3,8 +3,9 @@ import fs from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { expect, test } from "@playwright/test";
-import { apiAt, RESELLER } from "@/testing/apiCaller";
+import { addCompany, apiAt, download, RESELLER, setUpReseller } from "@/testing/apiCaller";
 import { wireItem } from "@/testing/catalogueServer";
+import { sendCount } from "@/testing/counts";
 import { rowsOf } from "@/testing/demoServer";
 import { environment, spawnServer } from "@/testing/serverProcess";
 import { installCamera, showPicture } from "./support/camera";
@@ -38,32 +39,53 @@ async function submitSetUp(page, { email, password }) {
 	await page.getByRole("button", { name: "Set up" }).click();
 }
 
-/** Runs the manual's own lines, with this server's address and account. It gives the API key. */
-function followManual(blocks, KEY = "") {
-	const [section] = /## The first company[^]*?\n## /.exec(
-		fs.readFileSync("docs/server.md", "utf8"),
-	);
-	const [, making, publishing, fetching] = [...section.matchAll(/```sh\n([^]*?)```/g)].map(
-		([, lines]) => lines,
-	);
-	const helpers = making.split("\n").filter((line) => /^\w+\(\)/.test(line));
-	const lines = blocks === "roll-out" ? [making, publishing] : [...helpers, "TOKEN=$KEY", fetching];
-	const env = environment({
-		URL: server.url,
-		EMAIL: RESELLER.email,
-		PASSWORD: RESELLER.password,
-		KEY,
-		no_proxy: "*",
-	});
-	const script = [...lines, 'printf "\\n%s" "$KEY"'].join("\n");
-	return execFileSync("bash", ["-eo", "pipefail", "-c", script], {
+function shellBlocks(file, heading) {
+	const [section] = new RegExp(`## ${heading}[^]*?\\n## `).exec(fs.readFileSync(file, "utf8"));
+	return [...section.matchAll(/```sh\n([^]*?)```/g)].map(([, lines]) => lines);
+}
+
+function runShell(lines, settings) {
+	const env = environment({ ...settings, no_proxy: "*" });
+	return execFileSync("bash", ["-eo", "pipefail", "-c", lines.join("\n")], {
 		cwd: folder,
 		env,
 		encoding: "utf8",
-	})
+	});
+}
+
+/** Runs the manual's own lines, with this server's address and account. It gives the API key. */
+function followManual(blocks, KEY = "") {
+	const [, making, publishing, fetching] = shellBlocks("docs/server.md", "The first company");
+	const helpers = making.split("\n").filter((line) => /^\w+\(\)/.test(line));
+	const lines = blocks === "roll-out" ? [making, publishing] : [...helpers, "TOKEN=$KEY", fetching];
+	const settings = { URL: server.url, EMAIL: RESELLER.email, PASSWORD: RESELLER.password, KEY };
+	return runShell([...lines, 'printf "\\n%s" "$KEY"'], settings)
 		.split("\n")
 		.at(-1);
 }
+
+test("the manual's nightly round publishes the item list, and fetches each new file once", async () => {
+	const api = apiAt(server.url);
+	const {
+		path: shop,
+		key,
+		device,
+	} = await addCompany(api, await setUpReseller(api, server.banner), "corner-shop");
+	const [, round] = shellBlocks("docs/api.md", "The nightly round");
+	fs.writeFileSync(`${folder}/items.csv`, `Barcode;Name\n${CODE};Highlighter`);
+	for (const names of [["a.csv", "b.csv"], [], ["c.csv"]]) {
+		const sent = [];
+		for (const name of names)
+			sent.push(await sendCount(api, device, name, [{ code: CODE, qty: 1, note: name }]));
+		runShell([round], { KEY: key, SHOP: server.url + shop });
+		expect(fs.readdirSync(folder)).toEqual([...names, "data", "items.csv"]);
+		expect(names.map((name) => fs.readFileSync(`${folder}/${name}`))).toEqual(sent);
+		for (const name of names) fs.rmSync(`${folder}/${name}`);
+	}
+	expect((await download([api], device.token)).items).toMatchObject([
+		{ description: "Highlighter" },
+	]);
+});
 
 test("the set-up form keeps what was typed, names its fault, and works once", async ({ page }) => {
 	await page.goto(`${server.url}/office`);

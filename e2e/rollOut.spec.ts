@@ -86,7 +86,7 @@ test("a shop is rolled out through the pages alone, and every change reaches its
 		await office.follow("In stock but not counted");
 		await office.hasRows(["Olive oil A-3 – 4 -4 -24.00"]);
 		expect(String((await office.download("Download as CSV")).bytes)).toContain(
-			"A-1;Highlighter;pc;5.000;10.000;-5.000;0.80;-4.00;in several files;",
+			"A-1;Highlighter;pc;5;10;-5;0.80;-4.00;in several files;",
 		);
 	});
 

@@ -1,4 +1,5 @@
 import { chromium } from "@playwright/test";
+import { Office } from "@/e2e/support/office";
 import { Operator } from "@/e2e/support/operator";
 import { startDemo } from "@/testing/demoServer";
 import { chromiumOptions } from "./chromium";
@@ -31,6 +32,36 @@ async function takeScreens(app: Operator): Promise<Buffer[]> {
 	return [home, capture, await app.page.screenshot(), summary];
 }
 
+const PRICE_LIST = `Barcode;Price
+8001234567895;7,20
+8009990000023;1,35
+8009990000030;1,35`;
+
+async function takeOffice(app: Operator, office: Office): Promise<Buffer[]> {
+	await app.back();
+	await app.open("inventory");
+	for (const [code, qty] of [
+		["8001234567895", "22"],
+		["8009990000023", "40"],
+		["8009990000030", "31"],
+	]) {
+		await app.scan(code);
+		await app.lookFirst();
+		await app.pad(qty);
+	}
+	await app.send();
+	const { fileName } = await app.delivered();
+	await office.page.goto(`${app.server.url}/office`);
+	await office.submit("Sign in", { Email: "admin@example.com", Password: "demo" });
+	await office.upload("prices.csv", PRICE_LIST);
+	const preview = await office.page.screenshot();
+	await office.follow("Totals");
+	await office.field(fileName).check();
+	await office.press("Add up ticked files");
+	await office.sees("Difference at cost");
+	return [preview, await office.page.screenshot()];
+}
+
 async function makeStrip(): Promise<void> {
 	const server = await startDemo();
 	const browser = await chromium.launch(chromiumOptions());
@@ -41,12 +72,22 @@ async function makeStrip(): Promise<void> {
 			locale: "en-GB",
 			permissions: ["camera"],
 		});
-		const images = (await takeScreens(new Operator(page, server))).map(
-			(png) => `<img width="390" src="data:image/png;base64,${png.toString("base64")}">`,
+		const desk = await browser.newPage({
+			viewport: { width: 940, height: 755 },
+			deviceScaleFactor: 1.5,
+		});
+		const app = new Operator(page, server);
+		const pictures = [
+			...(await takeScreens(app)),
+			...(await takeOffice(app, new Office(desk, server))),
+		];
+		const images = pictures.map(
+			(png, at) =>
+				`<img width="${at < 4 ? 390 : 804}" src="data:image/png;base64,${png.toString("base64")}">`,
 		);
 		await page.goto("about:blank");
 		await page.setContent(
-			`<main style="display: inline-flex; gap: 24px; padding: 40px; background: #383838">${images.join("")}</main>`,
+			`<main style="display: flex; flex-wrap: wrap; width: 1632px; gap: 24px; padding: 40px; background: #383838">${images.join("")}</main>`,
 		);
 		await page.locator("main").screenshot({ path: STRIP });
 	} finally {

@@ -3,13 +3,13 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { test as base, expect, type Page } from "@playwright/test";
 import { RESELLER } from "@/testing/apiCaller";
-import { type ServerProcess, spawnServer } from "@/testing/serverProcess";
+import { spawnServer } from "@/testing/serverProcess";
 
 /** Works the back office as an administrator does, by its words. */
 export class Office {
 	constructor(
 		readonly page: Page,
-		readonly server: ServerProcess,
+		readonly server: { url: string; banner?: string },
 	) {}
 
 	async follow(...links: (string | RegExp)[]) {
@@ -35,7 +35,7 @@ export class Office {
 	}
 
 	async setUp() {
-		await this.page.goto(/http\S+set-up\S+/.exec(this.server.banner)![0]);
+		await this.page.goto(/http\S+set-up\S+/.exec(this.server.banner!)![0]);
 		await this.submit("Set up", { Email: RESELLER.email, Password: RESELLER.password });
 		await this.sees("Add a company");
 	}

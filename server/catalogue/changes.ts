@@ -24,7 +24,7 @@ export const catalogueChangeSchema = z.strictObject({
 
 export type ItemReader = (item: unknown) => StoredItem;
 
-export function storableCode(value: unknown): string {
+function storableCode(value: unknown): string {
 	const code = readCode("code", value);
 	if (UNSTORABLE.test(code))
 		throw new Error("code should be text without NUL or broken characters");

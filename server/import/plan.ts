@@ -18,7 +18,7 @@ import {
 import type { ListedItem, Listing, Rejection } from "./rows/listing";
 import { sparedBy } from "./spared";
 
-export const EXAMPLES = 5;
+const EXAMPLES = 5;
 /** A replace that removes more needs a second yes. */
 const MANY_REMOVED = 1 / 5;
 // prettier-ignore

@@ -10,8 +10,8 @@ import type { Preview } from "./plan";
 import type { Reading } from "./read";
 
 /** Work that has given no sign for this long died with its server. */
-export const SILENCE_MS = 30_000;
-export const IMPORTS_KEPT = 50;
+const SILENCE_MS = 30_000;
+const IMPORTS_KEPT = 50;
 const WAITING_FILES_KEPT = 5;
 const LAYOUTS_KEPT = 20;
 

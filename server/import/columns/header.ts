@@ -28,7 +28,7 @@ export interface Head {
 	score: number;
 }
 
-export const columnLetters = (index: number): string =>
+const columnLetters = (index: number): string =>
 	(index < 26 ? "" : columnLetters(Math.floor(index / 26) - 1)) +
 	String.fromCharCode(65 + (index % 26));
 

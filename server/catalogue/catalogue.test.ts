@@ -8,7 +8,8 @@ import { liveServer, onEachDatabase, skipTime } from "@/testing/liveServer";
 import * as downloads from "./download";
 import { Draft } from "./draft";
 import { publishCatalogue } from "./publish";
-import { openCatalogue, searchItems, takeItems } from "./reading";
+import { findItems, openCatalogue, searchItems, takeItems } from "./reading";
+import { BLOCK_ROWS } from "./revisions";
 import { undoVersion } from "./undo";
 
 const HOUR = 3600_000;
@@ -205,12 +206,14 @@ onEachDatabase((engine) => {
 			// This plans a download whose later pages are asked for only once it is pruned.
 			await page(`since=${versions[0]}&at=${versions[1] ?? versions[0]}`);
 		}
-		const { count } = await live.database
-			.selectFrom("itemRevisions")
-			.select(sql`count(*)`.as("count"))
+		const runs = await live.database
+			.selectFrom("itemRuns")
+			.select("lines")
 			.where("companyId", "=", shop.id)
-			.executeTakeFirst();
-		expect(count).toBeLessThanOrEqual(4 * 4002);
+			.execute();
+		expect(runs.flatMap(({ lines }) => lines.match(/.+/g)).length).toBeLessThan(
+			4 * 4002 + BLOCK_ROWS / 4,
+		);
 		const latest = [...itemsOf(4000, { stock: "7.000" }), wireItem("N7")];
 		expect(await fetchAll({ since: versions[0] })).toMatchObject({ full: true, items: latest });
 		expect(await fetchAll({ since: versions[5] })).toMatchObject({
@@ -222,6 +225,49 @@ onEachDatabase((engine) => {
 			catalogueVersion: versions[7],
 			full: true,
 		});
+	});
+
+	test("over days of changes, with pruning, every kept version stays whole, and lookups find the latest", async () => {
+		const codes = fc
+			.tuple(fc.nat(2500), fc.nat(2500), fc.constantFrom(1, 1, 2, 7))
+			.map(([start, count, step]) =>
+				Array.from(
+					{ length: Math.ceil(count / step) },
+					(_, at) => `C${(start + at * step) % 2500}`,
+				),
+			);
+		const days = fc.sample(fc.noBias(fc.tuple(codes, codes)), { seed: 5, numRuns: 40 });
+		const [model, history] = [{}, []];
+		for (const [day, [changed, removed]] of days.entries()) {
+			const gone = day % 3 === 2 ? removed : [];
+			for (const code of gone) delete model[code];
+			for (const code of changed) model[code] = `Day ${day}`;
+			const { catalogueVersion } = await publish(
+				changed.map((code) => wireItem(code, { description: model[code] })),
+				gone,
+			);
+			history.push({ version: catalogueVersion, items: { ...model } });
+			await passHours(24);
+			const from = history[Math.max(0, day - 1 - (day % 9))];
+			const delta = await fetchAll({ since: from.version });
+			const kept = Object.entries(delta.full ? {} : from.items).filter(
+				([code]) => !delta.removed.includes(code),
+			);
+			expect({ ...Object.fromEntries(kept), ...byCode(delta.items) }).toEqual(model);
+			const catalogue = await openCatalogue(live.database, shop.id);
+			const searched = (await takeItems(searchItems(catalogue, "day", 0), Infinity)).map(
+				({ item }) => item,
+			);
+			const found = (
+				await findItems(
+					catalogue,
+					itemsOf(2500).map(({ code }) => code),
+				)
+			).filter(Boolean);
+			for (const items of [searched, found, (await fetchAll()).items])
+				expect([byCode(items), items.length]).toEqual([model, catalogue.itemCount]);
+		}
+		expect((await fetchAll({ since: history[10].version })).full).toBe(true);
 	});
 
 	test("days after every item has changed, the way back still has them all", async () => {

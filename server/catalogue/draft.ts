@@ -1,19 +1,19 @@
-import { sql } from "kysely";
-import { atomically, type Queries } from "@/server/database/database";
-import { forEachInTurns, stepsOf } from "@/server/turns";
-import { BLOCK_ROWS, blockStart, writeBlock } from "./blocks";
+import { atomically } from "@/server/database/database";
+import type { Tables } from "@/server/database/tables";
+import { forEachInTurns, letOthersRun, stepsOf } from "@/server/turns";
+import { writeBlock } from "./blocks";
 import { revisionsLike } from "./reading";
 import {
 	BATCH_ROWS,
+	BLOCK_ROWS,
+	blockStart,
 	type Catalogue,
-	hasSeq,
-	inVersion,
 	readRevisions,
 	type Revision,
-	SCATTERED_ROWS,
-	sweepRevisions,
 } from "./revisions";
-import { contentOf, isSameItem, type StoredItem } from "./storedItem";
+import { isSameItem, type StoredItem } from "./storedItem";
+
+const ENDS_PER_STEP = 100;
 
 /** No code comes twice in it. */
 export interface CatalogueChange {
@@ -25,9 +25,8 @@ export interface CatalogueChange {
 /** Revisions after the latest version's last, which no phone can see until a version names them. */
 export class Draft {
 	readonly counts = { added: 0, changed: 0, removed: 0 };
-	readonly ended: number[] = [];
+	private readonly ended: number[] = [];
 	lastSeq: number;
-	private readonly now = Math.floor(Date.now() / 1000);
 
 	constructor(
 		private readonly base: Catalogue,
@@ -43,25 +42,29 @@ export class Draft {
 	/** Takes back what a publication that failed, or was killed, has written. */
 	async clear(): Promise<void> {
 		const { queries, companyId, lastSeq } = this.base;
-		await sweepRevisions(this.base, "delete", (where) => where("seq", ">", lastSeq));
-		await sweepRevisions(this.base, "reopen", (where) => where("endsAt", ">=", lastSeq));
 		await queries
-			.deleteFrom("itemBlocks")
+			.deleteFrom("itemEnds")
 			.where("companyId", "=", companyId)
-			.where("afterSeq", ">=", lastSeq)
+			.where("endsAt", ">=", lastSeq)
 			.execute();
+		const blocks = queries
+			.selectFrom("itemBlocks")
+			.select("afterSeq")
+			.where("companyId", "=", companyId);
+		for (const { afterSeq } of await blocks.where("afterSeq", ">=", lastSeq).execute()) {
+			await letOthersRun();
+			await atomically(queries, (inStep) => writeBlock(inStep, companyId, afterSeq, []));
+		}
 	}
 
 	/** Writes what changes something. A draft takes one change. */
 	async write({ items, removed }: CatalogueChange): Promise<void> {
 		const stored = await this.compare(items, removed);
-		for await (const range of stepsOf([0, this.ended.length], SCATTERED_ROWS)) {
-			await this.base.queries
-				.updateTable("itemRevisions")
-				.set({ endsAt: this.base.lastSeq })
-				.where(hasSeq(this.base, this.ended.slice(...range)))
-				.execute();
-		}
+		await this.noteEnds("replaced", this.ended);
+		await this.noteEnds(
+			"removals",
+			stored.removed.map((_code, at) => this.lastSeq + 1 + at),
+		);
 		const fresh = stored.same.size > 0 ? items.filter((item) => !stored.same.has(item)) : items;
 		this.counts.added = fresh.length - this.counts.changed;
 		await this.append(stored.removed);
@@ -102,8 +105,7 @@ export class Draft {
 		const { companyId } = this.base;
 		const [first, last] = [this.lastSeq, this.lastSeq + entries.length];
 		// Earlier versions need the block's ended revisions too.
-		const inOpenBlock = inVersion({ ...this.base, lastSeq: 0 }, [blockStart(first), first], true);
-		const earlier = await readRevisions(this.base.queries, inOpenBlock);
+		const earlier = await readRevisions({ ...this.base, lastSeq: 0 }, [blockStart(first), first]);
 		for await (const [after, upTo] of stepsOf([blockStart(first), last], BATCH_ROWS)) {
 			const start = Math.max(after, first);
 			const fresh = entries.slice(start - first, upTo - first).map((entry, at): Revision => {
@@ -113,11 +115,10 @@ export class Draft {
 					: { seq, code: entry.code, item: entry };
 			});
 			this.onShare?.((start - first) / entries.length);
-			const all = [...earlier.splice(0), ...fresh];
+			const all = earlier.splice(0).concat(fresh);
 			await atomically(this.base.queries, async (queries) => {
-				await this.insert(queries, fresh);
 				for (let block = after; block < upTo; block += BLOCK_ROWS) {
-					const own = all.filter(({ seq }) => blockStart(seq - 1) === block);
+					const own = all.filter(({ seq }) => seq > block && seq <= block + BLOCK_ROWS);
 					await writeBlock(queries, companyId, block, own);
 				}
 			});
@@ -125,11 +126,25 @@ export class Draft {
 		this.lastSeq = last;
 	}
 
-	private async insert(queries: Queries, revisions: Revision[]): Promise<void> {
-		const [{ seq, item }] = revisions;
-		const contents = JSON.stringify(revisions.map((revision) => contentOf(revision, this.now)));
-		await sql`insert into item_revisions (company_id, seq, is_removal, content)
-			select ${this.base.companyId}, key + cast(${seq} as bigint), ${sql.lit(item ? 0 : 1)}, value
-			from ${this.base.engine.jsonRows(contents)}`.execute(queries);
+	private async noteEnds(kind: Tables["itemEnds"]["kind"], seqs: number[]): Promise<void> {
+		const { queries, companyId, lastSeq: endsAt } = this.base;
+		const byBlock = new Map<number, number[]>();
+		await forEachInTurns(
+			seqs,
+			(seq) =>
+				byBlock.get(blockStart(seq - 1))?.push(seq) ?? byBlock.set(blockStart(seq - 1), [seq]),
+		);
+		const blocks = [...byBlock];
+		for await (const range of stepsOf([0, blocks.length], ENDS_PER_STEP)) {
+			const ends = blocks.slice(...range).map(([afterSeq, own]) => ({
+				companyId,
+				afterSeq,
+				endsAt,
+				kind,
+				seqCount: own.length,
+				seqs: String(own),
+			}));
+			await queries.insertInto("itemEnds").values(ends).execute();
+		}
 	}
 }

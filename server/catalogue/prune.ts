@@ -1,65 +1,73 @@
-import { letOthersRun, stepsOf } from "@/server/turns";
-import { BLOCK_ROWS, blockStart, searchTextOf, writeBlock } from "./blocks";
-import { type Catalogue, inVersion, readRevisions, sweepRevisions } from "./revisions";
-import { type Version, versionBefore } from "./versions";
+import { sql } from "kysely";
+import { atomically } from "@/server/database/database";
+import { letOthersRun } from "@/server/turns";
+import { searchTextOf, writeBlock } from "./blocks";
+import {
+	BLOCK_ROWS,
+	type Catalogue,
+	type ItemLog,
+	readRevisions,
+	type SeqRange,
+} from "./revisions";
+import { versionBefore } from "./versions";
 
 /** How long a download may go on after a newer version has come. */
 export const DOWNLOAD_MS = 3600_000;
 export const CHANGES_ALWAYS_KEPT = 10_000;
-/** Blocks are written again once they name this many revisions for each that is still read. */
-const MAX_BLOCK_GROWTH = 1.25;
+/** A block is written again for each such part of it that has ended, so that this costs what changes do. */
+const BLOCK_PARTS = sql.lit(4);
 
-/** Leaves in the blocks only what `oldest` and the versions after it have. */
-async function thinBlocks(latest: Catalogue, oldest: Version): Promise<void> {
-	const { queries, companyId } = latest;
-	const blocks = await queries
-		.selectFrom("itemBlocks")
-		.select(["afterSeq", "revisionCount"])
-		.where("companyId", "=", companyId)
-		.execute();
-	const { removals } = await queries
-		.selectFrom("itemRevisions")
-		.select((select) => select.fn.countAll<number>().as("removals"))
-		.where("companyId", "=", companyId)
-		.where((where) => where("isRemoval", "=", where.lit(1)))
-		.executeTakeFirstOrThrow();
-	const named = blocks.reduce((sum, { revisionCount }) => sum + revisionCount, 0);
-	const needed = oldest.itemCount + removals + latest.lastSeq - oldest.lastSeq;
-	if (named <= needed * MAX_BLOCK_GROWTH + BLOCK_ROWS) return;
-	for await (const [index] of stepsOf([0, blocks.length], 1)) {
-		const { afterSeq } = blocks[index];
-		const isKept = inVersion(oldest, [afterSeq, afterSeq + BLOCK_ROWS], true);
-		const kept = await readRevisions(queries, isKept);
-		if (kept.length > 0) await writeBlock(queries, companyId, afterSeq, kept);
-		else
+const rangeOf = (afterSeq: number, { lastSeq }: ItemLog): SeqRange => [
+	afterSeq,
+	Math.min(afterSeq + BLOCK_ROWS, lastSeq),
+];
+
+/** How many parts of each block had ended before this version. Those with none are left out. */
+async function endedParts({ queries, companyId, lastSeq }: ItemLog): Promise<Map<number, number>> {
+	const { rows } = await sql<{ start: number; parts: number }>`
+		select after_seq as start, cast(sum(seq_count) as integer) * ${BLOCK_PARTS} / (select revision_count from item_blocks
+			where company_id = ${companyId} and after_seq = item_ends.after_seq) as parts
+		from item_ends where company_id = ${companyId} and ends_at < ${lastSeq}
+		group by after_seq`.execute(queries);
+	return new Map(rows.flatMap(({ start, parts }) => (parts > 0 ? [[start, parts]] : [])));
+}
+
+/** Takes out of the blocks what neither `oldest` nor a later version needs. */
+async function thinBlocks(latest: ItemLog, oldest: ItemLog): Promise<void> {
+	const { companyId } = latest;
+	for (const afterSeq of (await endedParts(oldest)).keys()) {
+		await letOthersRun();
+		const left = await readRevisions(oldest, rangeOf(afterSeq, latest));
+		const kept = left.filter(({ seq, item }) => item || seq > oldest.lastSeq);
+		await atomically(latest.queries, async (queries) => {
+			await writeBlock(queries, companyId, afterSeq, kept);
 			await queries
-				.deleteFrom("itemBlocks")
+				.deleteFrom("itemEnds")
 				.where((where) => where.and({ companyId, afterSeq }))
+				.where("endsAt", "<", oldest.lastSeq)
 				.execute();
+		});
+		await retireBlock(latest, afterSeq);
 	}
 }
 
-/** After a publication that has ended much of a block, lists and searches needn't wade through that. */
-export async function retireBlocks(latest: Catalogue, endedSeqs: number[]): Promise<void> {
-	const { queries, companyId } = latest;
-	const counts = new Map<number, number>();
-	for (const seq of endedSeqs)
-		counts.set(blockStart(seq - 1), (counts.get(blockStart(seq - 1)) ?? 0) + 1);
-	for (const [afterSeq, ended] of counts) {
-		if (ended < BLOCK_ROWS / 4) continue;
+async function retireBlock(latest: ItemLog, afterSeq: number): Promise<void> {
+	const { queries, companyId, lastSeq } = latest;
+	const left = await readRevisions(latest, rangeOf(afterSeq, latest));
+	await queries
+		.updateTable("itemBlocks")
+		.set({ searchText: searchTextOf(afterSeq, left), endsAt: left.length > 0 ? null : lastSeq - 1 })
+		.where((where) => where.and({ companyId, afterSeq }))
+		.execute();
+}
+
+/** So that lists and searches needn't wade through what has ended since `before`. */
+export async function retireBlocks(latest: ItemLog, before: ItemLog): Promise<void> {
+	const partsBefore = await endedParts(before);
+	for (const [afterSeq, parts] of await endedParts(latest)) {
+		if (parts === partsBefore.get(afterSeq)) continue;
 		await letOthersRun();
-		const left = await readRevisions(
-			queries,
-			inVersion(latest, [afterSeq, afterSeq + BLOCK_ROWS], true),
-		);
-		await queries
-			.updateTable("itemBlocks")
-			.set({
-				searchText: searchTextOf(afterSeq, left),
-				endsAt: left.length > 0 ? null : latest.lastSeq - 1,
-			})
-			.where((where) => where.and({ companyId, afterSeq }))
-			.execute();
+		await retireBlock(latest, afterSeq);
 	}
 }
 
@@ -87,9 +95,5 @@ export async function pruneHistory(latest: Catalogue): Promise<void> {
 		.where("companyId", "=", companyId)
 		.where("version", "<", version)
 		.execute();
-	await sweepRevisions(latest, "delete", (where) => where("endsAt", "<", lastSeq));
-	await sweepRevisions(latest, "delete", (where) =>
-		where("isRemoval", "=", where.lit(1)).and("seq", "<=", lastSeq),
-	);
-	await thinBlocks(latest, maybeInUse.version < toGoBackTo.version ? maybeInUse : toGoBackTo);
+	await thinBlocks(latest, { ...latest, lastSeq });
 }

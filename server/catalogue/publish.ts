@@ -80,14 +80,14 @@ export function publishCatalogue(
 			await draft.clear().catch(ignore);
 			throw error;
 		}
-		const { lastSeq, counts, ended } = draft;
+		const { lastSeq, counts } = draft;
 		if (lastSeq === base.lastSeq) {
 			await publisher.alongside?.(queries, base.version);
 			return { catalogueVersion: base.version, ...counts };
 		}
 		const catalogueVersion = await commit(queries, publisher, draft);
 		// It is published, and without this step only slower to search.
-		await retireBlocks({ ...base, lastSeq }, ended).catch(ignore);
+		await retireBlocks({ ...base, lastSeq }, base).catch(ignore);
 		return { catalogueVersion, ...counts };
 	});
 }

@@ -2,15 +2,15 @@ import { fold } from "@/contract/fold";
 import { codeKey } from "@/core/codes/codeKey";
 import type { Database, Queries } from "@/server/database/database";
 import { forEachInTurns, stepsOf } from "@/server/turns";
-import { blockSteps, seqsWithCodes, seqsWithWords } from "./blocks";
+import { blockSteps, seqsWithCodes, seqsWithWords } from "./blockScans";
 import { CodeIndex } from "./codeIndex";
 import {
 	BATCH_ROWS,
 	type Catalogue,
-	hasSeq,
-	inVersion,
 	readRevisions,
 	type Revision,
+	revisionsAt,
+	SCATTERED_ROWS,
 } from "./revisions";
 import type { StoredItem } from "./storedItem";
 import { latestVersion } from "./versions";
@@ -31,20 +31,8 @@ export async function openCatalogue(
 
 export async function* allItems(catalogue: Catalogue, after = 0): AsyncGenerator<ItemRevision[]> {
 	for await (const [start, end] of blockSteps(catalogue, after, BATCH_ROWS)) {
-		const isListed = inVersion(catalogue, [Math.max(start, after), end], false);
-		yield (await readRevisions(catalogue.queries, isListed)).filter(hasItem);
+		yield (await readRevisions(catalogue, [Math.max(start, after), end])).filter(hasItem);
 	}
-}
-
-export async function revisionsAt(catalogue: Catalogue, seqs: number[]): Promise<Revision[]> {
-	const published = seqs.filter((seq) => seq <= catalogue.lastSeq);
-	if (published.length === 0) return [];
-	return readRevisions(catalogue.queries, (where) =>
-		where.and([
-			hasSeq(catalogue, published),
-			where("endsAt", "is", null).or("endsAt", ">=", catalogue.lastSeq),
-		]),
-	);
 }
 
 /** All that have one of these codes in any spelling, removals too, and now and then one that doesn't. */
@@ -53,7 +41,7 @@ export async function* revisionsLike(
 	codes: string[],
 ): AsyncGenerator<Revision[]> {
 	const seqs = await seqsWithCodes(catalogue, codes);
-	for await (const range of stepsOf([0, seqs.length], BATCH_ROWS))
+	for await (const range of stepsOf([0, seqs.length], SCATTERED_ROWS))
 		yield revisionsAt(catalogue, seqs.slice(...range));
 }
 

@@ -1,18 +1,22 @@
-import { type Expression, type ExpressionBuilder, sql, type SqlBool } from "kysely";
+import { type Expression, sql, type SqlBool } from "kysely";
 import type { Engine, Queries } from "@/server/database/database";
-import type { Tables } from "@/server/database/tables";
-import { letOthersRun } from "@/server/turns";
-import { type Content, type StoredItem, storedItemOf } from "./storedItem";
+import { readLine, type StoredItem } from "./storedItem";
 import type { Version } from "./versions";
 
-/** Long work takes this many rows at a time, which holds SQLite's thread for a few milliseconds. */
-export const BATCH_ROWS = 2000;
-/** Changing rows that lie far apart writes a page for each. */
-export const SCATTERED_ROWS = 1000;
+/** A row of the database holds a run of this many revisions. A row for each is much slower to write. */
+export const RUN_ROWS = 40;
+export const BLOCK_ROWS = 1000;
+/** Long work takes this many at a time, which holds SQLite's thread for a few milliseconds. */
+export const BATCH_ROWS = 2 * BLOCK_ROWS;
+/** Reading revisions that lie far apart takes a run for each. */
+export const SCATTERED_ROWS = 500;
 
-/** One version of a company's catalogue, with the way to its rows. */
-export interface Catalogue extends Version {
+/** A company's revisions, as one version has them. */
+export interface ItemLog extends Pick<Version, "companyId" | "lastSeq"> {
 	queries: Queries;
+}
+
+export interface Catalogue extends Version, ItemLog {
 	engine: Engine;
 }
 
@@ -23,66 +27,89 @@ export interface Revision {
 	item: StoredItem | null;
 }
 
-export type RevisionFilter = (
-	where: ExpressionBuilder<Tables, "itemRevisions">,
-) => Expression<SqlBool>;
-
 /** Queries are bounded by one, and so cost the same whatever PostgreSQL's planner believes of the table. */
 export type SeqRange = [after: number, upTo: number];
 
-/** The revisions of a range that a version has, with or without its removals. */
-export function inVersion(
-	{ companyId, lastSeq }: Version,
-	[after, upTo]: SeqRange,
-	withRemovals: boolean,
-): RevisionFilter {
-	return () => sql`company_id = ${companyId} and seq > ${after} and seq <= ${upTo}
-		and (ends_at is null or ends_at >= ${lastSeq})
-		${withRemovals ? sql`` : sql`and is_removal = 0`}`;
+/** The seq after which the block begins that takes the next revision. */
+export const blockStart = (lastSeq: number): number => lastSeq - (lastSeq % BLOCK_ROWS);
+
+export const runStart = (lastSeq: number): number => lastSeq - (lastSeq % RUN_ROWS);
+
+/** For runs, blocks and ends. */
+export const startsIn = (companyId: string, [after, upTo]: SeqRange): Expression<SqlBool> =>
+	sql`company_id = ${companyId} and after_seq >= ${after} and after_seq < ${upTo}`;
+
+/** Read these before the runs: pruning takes a revision and its end away together. */
+async function readEnded(
+	{ queries, lastSeq }: ItemLog,
+	isWanted: Expression<SqlBool>,
+): Promise<Set<number>> {
+	const ends = await queries
+		.selectFrom("itemEnds")
+		.select("seqs")
+		.where(isWanted)
+		.where("endsAt", "<", lastSeq)
+		.where("kind", "=", "replaced")
+		.execute();
+	return new Set(JSON.parse(`[${ends.map(({ seqs }) => seqs)}]`));
 }
 
-/** The values of `expression`, which are JSON. Either driver takes far longer to hand over rows than one text. */
-export async function selectAsList<T>(
+async function readRuns(
 	queries: Queries,
-	expression: Expression<unknown>,
-	filter: RevisionFilter,
-): Promise<[seq: number, value: T][]> {
-	const { list } = await queries
-		.selectFrom("itemRevisions")
-		.select(sql<string | null>`string_agg(seq || ',' || ${expression}, '],[')`.as("list"))
-		.where(filter)
-		.executeTakeFirstOrThrow();
-	const pairs: [number, T][] = list === null ? [] : JSON.parse(`[[${list}]]`);
-	return pairs.sort((a, b) => a[0] - b[0]);
+	isWanted: Expression<SqlBool>,
+): Promise<Map<number, string>> {
+	const runs = await queries
+		.selectFrom("itemRuns")
+		.select(["afterSeq", "lines"])
+		.where(isWanted)
+		.orderBy("afterSeq")
+		.execute();
+	return new Map(runs.map(({ afterSeq, lines }) => [afterSeq, lines]));
 }
 
-export async function readRevisions(queries: Queries, filter: RevisionFilter): Promise<Revision[]> {
-	const pairs = await selectAsList<Content>(queries, sql`content`, filter);
-	return pairs.map(([seq, content]) => ({ seq, code: content[0], item: storedItemOf(content) }));
-}
-
-export function hasSeq({ companyId, engine }: Catalogue, seqs: number[]): Expression<SqlBool> {
-	return sql`company_id = ${companyId} and seq ${engine.isAmong(seqs)}`;
-}
-
-/** Deletes, or takes the end off, every revision that `filter` finds. */
-export async function sweepRevisions(
-	catalogue: Catalogue,
-	action: "delete" | "reopen",
-	filter: RevisionFilter,
-): Promise<void> {
-	const { queries, companyId } = catalogue;
-	const batch = queries
-		.selectFrom("itemRevisions")
-		.select("seq")
-		.where("companyId", "=", companyId)
-		.where(filter)
-		.limit(SCATTERED_ROWS);
-	for (let rows; (rows = await batch.execute()).length > 0; await letOthersRun()) {
-		const seqs = rows.map(({ seq }) => seq);
-		const isInBatch = hasSeq(catalogue, seqs);
-		await (action === "delete"
-			? queries.deleteFrom("itemRevisions").where(isInBatch).execute()
-			: queries.updateTable("itemRevisions").set({ endsAt: null }).where(isInBatch).execute());
+/** The revisions of a range that have not ended, as they are stored. */
+export async function readLines(
+	log: ItemLog,
+	[after, upTo]: SeqRange,
+): Promise<[seq: number, line: string][]> {
+	const ended = await readEnded(log, startsIn(log.companyId, [blockStart(after), upTo]));
+	const found: [number, string][] = [];
+	for (const [start, lines] of await readRuns(
+		log.queries,
+		startsIn(log.companyId, [runStart(after), upTo]),
+	)) {
+		let seq = start;
+		for (const line of lines.split("\n"))
+			if (++seq > after && seq <= upTo && line && !ended.has(seq)) found.push([seq, line]);
 	}
+	return found;
+}
+
+export async function readRevisions(log: ItemLog, range: SeqRange): Promise<Revision[]> {
+	return (await readLines(log, range)).map(([seq, line]) => readLine(seq, line));
+}
+
+function lineAt(lines: string, place: number): string {
+	let start = 0;
+	for (let skipped = 0; skipped < place; skipped++)
+		if (!(start = lines.indexOf("\n", start) + 1)) return "";
+	const end = lines.indexOf("\n", start);
+	return lines.slice(start, end < 0 ? undefined : end);
+}
+
+/** Those of these that the version has. */
+export async function revisionsAt(catalogue: Catalogue, seqs: number[]): Promise<Revision[]> {
+	const { queries, engine, companyId, lastSeq } = catalogue;
+	const published = seqs.filter((seq) => seq > 0 && seq <= lastSeq);
+	if (published.length === 0) return [];
+	const startsAt = (startOf: typeof runStart): Expression<SqlBool> =>
+		sql`company_id = ${companyId} and after_seq ${engine.isAmong([...new Set(published.map((seq) => startOf(seq - 1)))])}`;
+	const ended = await readEnded(catalogue, startsAt(blockStart));
+	const runs = await readRuns(queries, startsAt(runStart));
+	const found: Revision[] = [];
+	for (const seq of published) {
+		const line = lineAt(runs.get(runStart(seq - 1)) ?? "", (seq - 1) % RUN_ROWS);
+		if (line && !ended.has(seq)) found.push(readLine(seq, line));
+	}
+	return found;
 }

@@ -1,6 +1,7 @@
 import type { WireItem } from "@/contract/catalogue";
 import { formatDecimal } from "@/contract/decimal";
 import type { Item } from "@/contract/item";
+import type { Revision } from "./revisions";
 
 export interface StoredItem extends Item {
 	/** As its sender gave it, or else its publication's time in seconds. */
@@ -9,40 +10,47 @@ export interface StoredItem extends Item {
 	asGiven?: object;
 }
 
-/** A revision's JSON: an item's fields, without the empty ones at its end, or for a removal the code alone. */
-export type Content = [code: string, ...fields: unknown[]];
-
 const NONE: never[] = [];
 
-export function contentOf(
-	{ code, item }: { code: string; item: StoredItem | null },
-	now: number,
-): Content {
-	if (!item) return [code];
-	const { description, salePrice, costPrice, promoPrice, stock, unit, altCodes, packs, asGiven } =
-		item;
+/** JSON: an item's fields, without the empty ones at its end, or for a removal the code alone. */
+export function lineOf({ code, item }: Revision, now: number): string {
+	if (!item) return JSON.stringify(code);
+	const { description, salePrice, costPrice, promoPrice, stock, unit, altCodes, packs } = item;
 	const time = item.updatedAt ?? now;
-	const content: Content = [code, description, salePrice, costPrice, promoPrice, stock, unit, time];
-	if (asGiven || packs.length > 0) content.push(altCodes, packs, asGiven);
-	else if (altCodes.length > 0) content.push(altCodes);
-	return content;
+	const fields: unknown[] = [
+		code,
+		description,
+		salePrice,
+		costPrice,
+		promoPrice,
+		stock,
+		unit,
+		time,
+	];
+	if (item.asGiven || packs.length > 0) fields.push(altCodes, packs, item.asGiven);
+	else if (altCodes.length > 0) fields.push(altCodes);
+	return JSON.stringify(fields);
 }
 
-export function storedItemOf(content: Content): StoredItem | null {
-	if (content.length === 1) return null;
-	return {
-		code: content[0],
-		description: content[1],
-		salePrice: content[2],
-		costPrice: content[3],
-		promoPrice: content[4],
-		stock: content[5],
-		unit: content[6],
-		updatedAt: content[7],
-		altCodes: content[8] ?? NONE,
-		packs: content[9] ?? NONE,
-		asGiven: content[10] ?? undefined,
-	} as StoredItem;
+export const isRemoval = (line: string): boolean => line[0] === '"';
+
+export function readLine(seq: number, line: string): Revision {
+	const fields = JSON.parse(line);
+	if (isRemoval(line)) return { seq, code: fields, item: null };
+	const item = {
+		code: fields[0],
+		description: fields[1],
+		salePrice: fields[2],
+		costPrice: fields[3],
+		promoPrice: fields[4],
+		stock: fields[5],
+		unit: fields[6],
+		updatedAt: fields[7],
+		altCodes: fields[8] ?? NONE,
+		packs: fields[9] ?? NONE,
+		asGiven: fields[10] ?? undefined,
+	};
+	return { seq, code: item.code, item };
 }
 
 const sameLists = (a: unknown[], b: unknown[]): boolean =>

@@ -3,7 +3,7 @@ import { refuse } from "@/server/errors";
 import { stepsOf } from "@/server/turns";
 import { type Publication, publishCatalogue } from "./publish";
 import { hasItem, revisionsLike } from "./reading";
-import { BATCH_ROWS, inVersion, readRevisions } from "./revisions";
+import { BATCH_ROWS, readRevisions } from "./revisions";
 import type { StoredItem } from "./storedItem";
 import { versionBefore } from "./versions";
 
@@ -20,8 +20,7 @@ export function undoVersion(
 		if (!before) refuse(409, "The catalogue has changed again meanwhile, so nothing was undone.");
 		const touched = new Set<string>();
 		for await (const range of stepsOf([before.lastSeq, latest.lastSeq], BATCH_ROWS))
-			for (const { code } of await readRevisions(latest.queries, inVersion(latest, range, true)))
-				touched.add(code);
+			for (const { code } of await readRevisions(latest, range)) touched.add(code);
 		const items: StoredItem[] = [];
 		for await (const revisions of revisionsLike({ ...latest, ...before }, [...touched]))
 			for (const { code, item } of revisions.filter(hasItem))

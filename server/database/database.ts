@@ -16,12 +16,9 @@ export interface Engine {
 	ddl: {
 		bytes: string;
 		generatedId: string;
-		clustered: string;
 		/** Statements that keep a large column from being compressed, which costs more than reading it. */
 		uncompressed(table: string, column: string): string[];
 	};
-	/** A table with a row for each element of a JSON array: its index in `key`, and its JSON in `value`. */
-	jsonRows(json: string): RawBuilder<unknown>;
 	/** It follows a column's name. */
 	isAmong(numbers: number[]): RawBuilder<unknown>;
 	holdsText(column: string, text: string): RawBuilder<SqlBool>;

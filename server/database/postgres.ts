@@ -34,13 +34,10 @@ export function postgresEngine(url: string): Engine {
 		ddl: {
 			bytes: "bytea",
 			generatedId: "bigint generated always as identity primary key",
-			clustered: "",
 			uncompressed: (table, column) => [
 				`alter table ${table} alter ${column} set storage external`,
 			],
 		},
-		jsonRows: (json) => sql`(select ordinality - 1 as key, value::text
-			from json_array_elements(${json}::json) with ordinality) as elements`,
 		// With a subquery, the planner may join the numbers to every row of a company that is new to it.
 		isAmong: (numbers) => sql`= any(${`{${numbers}}`}::bigint[])`,
 		holdsText: (column, text) => sql`strpos(${sql.ref(column)}, ${text}) > 0`,

@@ -58,10 +58,8 @@ export function sqliteEngine(file: string | null): Engine {
 		ddl: {
 			bytes: "blob",
 			generatedId: "integer primary key",
-			clustered: "without rowid",
 			uncompressed: () => [],
 		},
-		jsonRows: (json) => sql`json_each(${json})`,
 		isAmong: (numbers) => sql`in (select value from json_each(${JSON.stringify(numbers)}))`,
 		// Its instr takes several times as long.
 		holdsText: (column, text) =>

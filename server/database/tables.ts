@@ -69,14 +69,19 @@ export interface Tables {
 		itemCount: number;
 		summary: string | null;
 	};
-	itemRevisions: {
+	/** Each line is a revision (see `catalogue/storedItem.ts`), or empty once that is pruned. */
+	itemRuns: { companyId: string; afterSeq: number; lines: string };
+	/** What one publication did to one block. Those revisions can go once no earlier version is kept. */
+	itemEnds: {
 		companyId: string;
-		seq: number;
-		isRemoval: 0 | 1;
-		/** JSON; see `catalogue/storedItem.ts`. */
-		content: string;
-		/** The `lastSeq` of the last version that has this revision; null while none has replaced it. */
-		endsAt: number | null;
+		afterSeq: number;
+		/** The `lastSeq` of the version before it. */
+		endsAt: number;
+		/** Revisions that it ended, or its own removals, which only deltas need. */
+		kind: "replaced" | "removals";
+		seqCount: number;
+		/** Between commas. */
+		seqs: string;
 	};
 	/** See `catalogue/blocks.ts`. */
 	itemBlocks: {

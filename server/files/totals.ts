@@ -1,8 +1,8 @@
 import { type Cents, divideRounded, ONE, type Thousandths } from "@/contract/decimal";
 import type { Item } from "@/contract/item";
 import { CodeIndex } from "@/server/catalogue/codeIndex";
-import { allItems, findEach, type ItemRevision, revisionsAt } from "@/server/catalogue/reading";
-import type { Catalogue } from "@/server/catalogue/revisions";
+import { allItems, findEach, type ItemRevision } from "@/server/catalogue/reading";
+import { type Catalogue, revisionsAt } from "@/server/catalogue/revisions";
 import { refuse } from "@/server/errors";
 import { letOthersRun, stepsOf } from "@/server/turns";
 import type { FoundFile } from "./browse";
@@ -12,7 +12,7 @@ export const MAX_TOTALLED_FILES = 500;
 const MAX_TOTALLED_MEGABYTES = 100;
 const LINES_PER_TURN = 50_000;
 
-/** One code's figures. Holding every item too would take twice the time. */
+/** One code's figures. Its item is read again only if it is shown. */
 export interface Sum {
 	code: string;
 	/** Its item's revision, or 0 for a code that is not in the catalogue. */

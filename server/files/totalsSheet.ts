@@ -1,5 +1,5 @@
 import { formatNumber } from "@/contract/amounts";
-import { BATCH_ROWS } from "@/server/catalogue/revisions";
+import { SCATTERED_ROWS } from "@/server/catalogue/revisions";
 import type { SheetCell, Spreadsheet } from "@/server/spreadsheet";
 import { stepsOf } from "@/server/turns";
 import { atCost, largestFirst, type Total, type Totals, uncountedTotal } from "./totals";
@@ -31,7 +31,7 @@ function rowOf(total: Total): SheetCell[] {
 export function totalsSheet(totals: Totals): Spreadsheet {
 	async function* rows(): AsyncGenerator<SheetCell[][]> {
 		const sums = largestFirst(totals.sums);
-		for await (const range of stepsOf([0, sums.length], BATCH_ROWS))
+		for await (const range of stepsOf([0, sums.length], SCATTERED_ROWS))
 			yield (await totals.withDetails(sums.slice(...range))).map(rowOf);
 		for await (const revisions of totals.uncounted())
 			yield revisions.map(uncountedTotal).map(rowOf);

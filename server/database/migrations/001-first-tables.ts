@@ -1,11 +1,6 @@
 import type { Engine } from "@/server/database/database";
 
-export function firstTables({
-	bytes,
-	generatedId,
-	clustered,
-	uncompressed,
-}: Engine["ddl"]): string[] {
+export function firstTables({ bytes, generatedId, uncompressed }: Engine["ddl"]): string[] {
 	return [
 		`create table installation (
 			kind text not null,
@@ -97,16 +92,23 @@ export function firstTables({
 			summary text,
 			primary key (company_id, version)
 		)`,
-		`create table item_revisions (
+		`create table item_runs (
 			company_id text not null,
-			seq bigint not null,
-			ends_at bigint,
-			is_removal smallint not null,
-			content text not null,
-			primary key (company_id, seq)
-		) ${clustered}`,
-		`create index ended_revisions on item_revisions (company_id, ends_at) where ends_at is not null`,
-		`create index removals on item_revisions (company_id, seq) where is_removal = 1`,
+			after_seq bigint not null,
+			lines text not null,
+			primary key (company_id, after_seq)
+		)`,
+		...uncompressed("item_runs", "lines"),
+		`create table item_ends (
+			company_id text not null,
+			after_seq bigint not null,
+			ends_at bigint not null,
+			kind text not null,
+			seq_count integer not null,
+			seqs text not null,
+			primary key (company_id, after_seq, ends_at, kind)
+		)`,
+		`create index ends_by_version on item_ends (company_id, ends_at)`,
 		`create table item_blocks (
 			company_id text not null,
 			after_seq bigint not null,

@@ -58,36 +58,48 @@ function commit(database: Queries, publisher: Publisher, draft: Draft): Promise<
 	});
 }
 
+type Planner = (base: Catalogue) => CatalogueChange | Promise<CatalogueChange>;
+
+async function publishOn(
+	base: Catalogue,
+	publisher: Publisher,
+	plan: Planner,
+): Promise<Publication> {
+	const draft = new Draft(base, publisher.onShare);
+	await draft.clear();
+	await pruneHistory(base);
+	try {
+		await draft.write(await plan(base));
+		checkItemCount(draft.itemCount);
+	} catch (error) {
+		// Uploads may need the space. If this fails too, the next publication does it.
+		await draft.clear().catch(ignore);
+		throw error;
+	}
+	if (draft.lastSeq > base.lastSeq)
+		return { catalogueVersion: await commit(base.queries, publisher, draft), ...draft.counts };
+	await publisher.alongside?.(base.queries, base.version);
+	return { catalogueVersion: base.version, ...draft.counts };
+}
+
 /**
  * Writes the change in small steps, between which phones are served, and then shows all of it at
  * once. One that changes nothing makes no version. No other publication comes between `plan` and it.
  */
-export function publishCatalogue(
+export async function publishCatalogue(
 	database: Database,
 	publisher: Publisher,
-	plan: (base: Catalogue) => CatalogueChange | Promise<CatalogueChange>,
+	plan: Planner,
 ): Promise<Publication> {
-	return database.exclusively(`catalogue ${publisher.companyId}`, async (queries) => {
-		const base = await openCatalogue(database, publisher.companyId, queries);
-		const draft = new Draft(base, publisher.onShare);
-		await draft.clear();
-		await pruneHistory(base);
-		try {
-			await draft.write(await plan(base));
-			checkItemCount(draft.itemCount);
-		} catch (error) {
-			// Uploads may need the space. If this fails too, the next publication does it.
-			await draft.clear().catch(ignore);
-			throw error;
-		}
-		const { lastSeq, counts } = draft;
-		if (lastSeq === base.lastSeq) {
-			await publisher.alongside?.(queries, base.version);
-			return { catalogueVersion: base.version, ...counts };
-		}
-		const catalogueVersion = await commit(queries, publisher, draft);
-		// It is published, and without this step only slower to search.
-		await retireBlocks({ ...base, lastSeq }, base).catch(ignore);
-		return { catalogueVersion, ...counts };
-	});
+	const { companyId } = publisher;
+	const onLatest = <T>(job: (latest: Catalogue) => Promise<T>): Promise<T> =>
+		database.exclusively(`catalogue ${companyId}`, (queries) =>
+			openCatalogue(database, companyId, queries).then(job),
+		);
+	const [{ lastSeq }, publication] = await onLatest(
+		async (base) => [base, await publishOn(base, publisher, plan)] as const,
+	);
+	// It is published, and without this step only slower to search.
+	await onLatest((latest) => retireBlocks(latest, { ...latest, lastSeq })).catch(ignore);
+	return publication;
 }

@@ -45,6 +45,13 @@ export async function* revisionsLike(
 		yield revisionsAt(catalogue, seqs.slice(...range));
 }
 
+/** At least the items with just these codes. Reading on is quicker than looking up, unless they are few. */
+export function itemsCovering(catalogue: Catalogue, codes: string[]): AsyncGenerator<Revision[]> {
+	return codes.length > catalogue.itemCount / 2
+		? allItems(catalogue)
+		: revisionsLike(catalogue, codes);
+}
+
 /** For each code, the item that has just that code, or else the only one with its like as a code or barcode. */
 export async function findEach(
 	catalogue: Catalogue,
@@ -53,7 +60,7 @@ export async function findEach(
 ): Promise<void> {
 	const isFound = new Uint8Array(index.codes.length);
 	let hasLikes = false;
-	for await (const revisions of revisionsLike(catalogue, index.codes)) {
+	for await (const revisions of itemsCovering(catalogue, index.codes)) {
 		hasLikes = true;
 		for (const revision of revisions.filter(hasItem)) {
 			const number = index.numberOf(revision.code);

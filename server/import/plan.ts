@@ -2,7 +2,7 @@ import { pluralise, truncate } from "@/contract/wording";
 import { codeKey } from "@/core/codes/codeKey";
 import type { CatalogueChange } from "@/server/catalogue/draft";
 import { checkItemCount } from "@/server/catalogue/publish";
-import { allItems, hasItem, revisionsLike } from "@/server/catalogue/reading";
+import { allItems, hasItem, itemsCovering, revisionsLike } from "@/server/catalogue/reading";
 import type { Catalogue } from "@/server/catalogue/revisions";
 import { isSameItem, type StoredItem } from "@/server/catalogue/storedItem";
 import { forEachInTurns } from "@/server/turns";
@@ -57,11 +57,9 @@ class Planner {
 	async plan(isReplace: boolean): Promise<void> {
 		const { catalogue, listing } = this;
 		const unlisted: StoredItem[] = [];
-		// Reading on is quicker than looking up, unless the file is much the smaller.
-		const readsAll = isReplace || listing.items.length > catalogue.itemCount / 2;
-		for await (const revisions of readsAll
+		for await (const revisions of isReplace
 			? allItems(catalogue)
-			: revisionsLike(catalogue, listing.index.codes)) {
+			: itemsCovering(catalogue, listing.index.codes)) {
 			for (const { seq, code, item } of revisions) {
 				const listed = item && listing.find(code);
 				if (listed) this.match(listed, item, seq);

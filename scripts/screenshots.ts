@@ -73,7 +73,7 @@ async function makeStrip(): Promise<void> {
 			permissions: ["camera"],
 		});
 		const desk = await browser.newPage({
-			viewport: { width: 940, height: 755 },
+			viewport: { width: 960, height: 755 },
 			deviceScaleFactor: 1.5,
 		});
 		const app = new Operator(page, server);

@@ -150,3 +150,15 @@ onEachDatabase((engine) => {
 		expect((await kept.press("Send it again")).text).toContain("Typed late Saved");
 	});
 });
+
+test("behind a proxy, forms come from its address, and the cookie is for HTTPS only", async () => {
+	const publicUrl = "https://stock.example.com";
+	const live = await liveServer("sqlite", { publicUrl });
+	const body = String(new URLSearchParams(RESELLER));
+	const signInFrom = (Origin) => live.ask("POST /office/sign-in", { body, headers: { Origin } });
+	const [own, other] = await Promise.all([publicUrl, live.url].map(signInFrom)).finally(live.close);
+	expect([own.headers["set-cookie"][0], other.status]).toEqual([
+		expect.stringContaining("Secure"),
+		403,
+	]);
+});

@@ -69,7 +69,7 @@ export function facts(values: Record<string, Content>): Html {
 export type TableColumn<Row> = [
 	name: string,
 	cell: (row: Row) => Content,
-	kind?: "lead" | "number" | "brief" | "tick" | "code" | "email",
+	kind?: "lead" | "number" | "brief" | "tick" | "wide" | "email",
 ];
 
 export function table<Row>(rows: Row[], columns: TableColumn<Row>[], ifEmpty?: Content): Content {

@@ -26,7 +26,7 @@ code { font-family: ui-monospace, monospace; user-select: all }
 header > .words:first-child { justify-content: space-between; flex-wrap: nowrap }
 header { margin-bottom: .5rem; border-bottom: 1px solid var(--rule) }
 header nav { font-size: 20px }
-header button { white-space: nowrap }
+header form { flex: none }
 footer { margin-top: 4rem }
 .tabs a { color: var(--muted); text-decoration: none }
 .tabs a:hover, .tabs [aria-current] { color: var(--ink) }
@@ -38,7 +38,7 @@ form, fieldset { margin: 0; padding: 0; border: 0; min-width: 0 }
 fieldset { margin-top: 1.5rem }
 legend { padding: 0; color: var(--muted) }
 .fields { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 20rem), 1fr)); column-gap: 2rem }
-.fields.short { grid-template-columns: repeat(auto-fit, minmax(min(100%, 9.5rem), 1fr)); column-gap: 1.5rem }
+.fields.short { grid-template-columns: repeat(auto-fit, minmax(min(100%, 8rem), 1fr)); column-gap: 1rem }
 .field { margin: .75rem 0; max-width: 36rem }
 .field > label { display: block; color: var(--muted) }
 input, select { width: 100%; min-height: 48px; padding: 0; font-size: 24px; background: var(--ground); border: 0; border-bottom: 1px solid; border-radius: 0 }
@@ -75,12 +75,12 @@ td > a, li > a { display: inline-block; min-width: 48px; padding: 12px 0; margin
 td .choice, td button { margin: -.5rem 0 }
 .tick { width: 48px; padding-right: 0 }
 .qr svg { display: block; width: min(100%, 20rem); margin: 1rem 0 }
-@media (min-width: 56rem) {
+@media (min-width: 60rem) {
 	.number { text-align: right }
 	.number, .brief { white-space: nowrap }
-	td { min-width: 7rem } .tick, .number { min-width: 0 } .lead, .code { min-width: 10rem } .email { min-width: 15rem }
+	td { min-width: 7rem } .tick, .number { min-width: 0 } .lead, .wide { min-width: 11rem } .email { min-width: 15rem }
 }
-@media screen and (max-width: 55.99rem) {
+@media screen and (max-width: 59.99rem) {
 	header nav { font-size: 16px }
 	thead { display: none }
 	tr { position: relative; display: flex; flex-wrap: wrap; gap: .25rem 1.25rem; padding: .75rem 0 }

@@ -85,7 +85,7 @@ function fileTable(visit: Visit, files: FoundFile[]): Content {
 		["Tick", tick, "tick"],
 		["File", name, "lead"],
 		["Type", typeOf],
-		["Device", senderOf],
+		["Device", senderOf, "wide"],
 		["Reference", ({ reference }) => reference],
 		["Received", ({ receivedAt }) => visit.time.format(receivedAt), "brief"],
 		[

@@ -2,18 +2,18 @@ import { formatNumber, formatPrice, formatQuantity } from "@/contract/amounts";
 import type { Item } from "@/contract/item";
 import { type Content, problem, small } from "@/server/office/parts";
 
-type ItemFact = [name: string, (item: Item) => string, kind?: "lead" | "code" | "number"];
+type ItemFact = [name: string, (item: Item) => string, kind?: "lead" | "wide" | "number"];
 
 export const ITEM_FACTS: ItemFact[] = [
 	["Name", ({ description }) => description || "–", "lead"],
-	["Code", ({ code }) => code, "code"],
+	["Code", ({ code }) => code, "wide"],
 	[
 		"Barcodes",
 		({ altCodes, packs }) =>
 			[...altCodes, ...packs.map(({ code, qty }) => `${code} (pack of ${formatNumber(qty)})`)].join(
 				", ",
 			) || "–",
-		"code",
+		"wide",
 	],
 	["Price", ({ salePrice }) => formatPrice(salePrice), "number"],
 	["Promo", ({ promoPrice }) => formatPrice(promoPrice), "number"],

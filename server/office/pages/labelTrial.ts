@@ -2,8 +2,8 @@ import { html } from "hono/html";
 import { formatDecimal } from "@/contract/decimal";
 import type { WeightRule } from "@/contract/settings";
 import { LIKELY_FORMS } from "@/core/codes/forms";
-import { parseCode } from "@/core/codes/parseCode";
-import type { ScaleLabel } from "@/core/codes/scaleLabel";
+import { hasValidCheckDigit } from "@/core/codes/gtin";
+import { readScaleLabel, type ScaleLabel } from "@/core/codes/scaleLabel";
 import { findItems, openCatalogue } from "@/server/catalogue/reading";
 import type { StoredItem } from "@/server/catalogue/storedItem";
 import { type Content, facts, paragraph, problem } from "@/server/office/parts";
@@ -34,9 +34,8 @@ async function reading(
 		return paragraph(
 			`That whole number is a code of ${whole.description || whole.code}, so no rule is needed.`,
 		);
-	const code = parseCode({ text, source: "manual" }, rules, Date.now());
-	if (code.kind === "invalid") return refusal(`That is not a label: ${code.cause}.`);
-	const scale = code.kind === "gtin" && code.scale;
+	if (!hasValidCheckDigit(text)) return refusal("That is not a label: its check digit is wrong.");
+	const { scale } = readScaleLabel(text.padStart(13, "0"), rules);
 	if (!scale)
 		return refusal("No rule has this label's prefix, so phones take it for an ordinary barcode.");
 	const likely = LIKELY_FORMS.filter(({ usesScale }) => usesScale).flatMap(

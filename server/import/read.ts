@@ -34,11 +34,9 @@ const refuseEmpty = (): never => refuse(400, "The file has no rows of items");
 
 function markQuestion({ name, doubtful }: NumberColumn): Question {
 	const inWords = (value: number): string =>
-		value >= 1000
+		value >= 1000 || Number.isInteger(value)
 			? String(value)
-			: Number.isInteger(value)
-				? String(value)
-				: `between ${Math.floor(value)} and ${Math.ceil(value)}`;
+			: `between ${Math.floor(value)} and ${Math.ceil(value)}`;
 	return {
 		choice: "decimalMark",
 		text: `The column "${name}" doesn't show its decimal mark. What is ${doubtful}?`,

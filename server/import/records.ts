@@ -1,6 +1,6 @@
 import type { Selectable } from "kysely";
 import type { Queries } from "@/server/database/database";
-import type { ImportState, Tables } from "@/server/database/tables";
+import type { Tables } from "@/server/database/tables";
 import { refuse } from "@/server/errors";
 import type { Choices, Question } from "./choices";
 import type { KnownLayout } from "./columns/header";
@@ -23,15 +23,10 @@ export interface Outcome {
 	catalogueVersion?: number;
 }
 
-export interface ImportRecord {
-	id: number;
-	companyId: string;
-	fileName: string;
-	fileSize: number;
-	author: string;
-	createdAt: number;
-	state: ImportState;
-	run: number;
+export interface ImportRecord extends Omit<
+	Selectable<Tables["imports"]>,
+	"beatAt" | "progress" | "choices" | "outcome"
+> {
 	/** In words, and from 0 to 1 where that is known. */
 	progress: { step: string; share?: number };
 	choices: Choices;

@@ -144,8 +144,8 @@ export class Form {
 		);
 	}
 
-	toggle(name: string, label: string, { required = false } = {}): Html {
-		const all = { checked: Boolean(this.values[name]), required, ...this.control(name, label) };
+	toggle(name: string, label: string): Html {
+		const all = { checked: Boolean(this.values[name]), ...this.control(name, label) };
 		return html`<div>
 			<label class="choice"
 				><input type="checkbox" class="switch" ${attributes(all)} />${label}</label

@@ -141,9 +141,8 @@ export const companyPage: Page = {
 				async (queries) => valuesOf(await getCompany(queries, id)),
 				(queries, values, isChanged) => {
 					const { name, exportPath } = values;
-					const changed = CAPTURE_TYPE_IDS.filter((type) => isChanged(pathOf(type)));
 					const captureTypes = CAPTURE_TYPE_IDS.map((type) =>
-						changed.includes(type)
+						isChanged(pathOf(type))
 							? typeChange(type, values)
 							: { id: type, enabled: Boolean(values[`${pathOf(type)}enabled`]) },
 					);

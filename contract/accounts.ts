@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { idSchema, spareTextSchema } from "./lenient";
 
 /** A day alone means its start in UTC, and a time without a zone is the device's own. */
 export const dateTimeSchema = z.union(
@@ -12,8 +13,8 @@ export const loginSchema = z.object({ email: z.string(), password: z.string() })
 
 export const deviceQrSchema = z.object({
 	v: z.literal(1),
-	companyId: z.string().min(1),
-	deviceId: z.string().min(1),
+	companyId: idSchema,
+	deviceId: idSchema,
 	token: z.string().min(1),
 });
 
@@ -22,11 +23,11 @@ export const refreshTokenSchema = z.object({ refreshToken: z.string() });
 /** The answer to both sign-in calls and to the token refresh. */
 export const grantSchema = z.object({
 	accessToken: z.string().min(1),
-	refreshToken: z.string(),
+	refreshToken: spareTextSchema,
 	licenceValidUntil: dateTimeSchema,
-	companyId: z.string().min(1),
-	deviceId: z.string().min(1),
-	userId: z.string(),
+	companyId: idSchema,
+	deviceId: idSchema,
+	userId: spareTextSchema,
 });
 
 export const appInfoSchema = z.object({ latestVersion: z.string(), minVersion: z.string() });

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { dateTimeSchema } from "./accounts";
+import { idSchema, readableOf, spareTextSchema } from "./lenient";
 
 export const CAPTURE_TYPE_IDS = [
 	"check",
@@ -54,27 +55,41 @@ export const weightRuleSchema = z.object({
 	valueDigits: wholeNumber(1, 7).optional(),
 });
 
+/** Were a rule that can't be read just left out, the default one would take its prices for weights. */
+function readWeightRule(value: unknown): WeightRule {
+	const prefixes = z.object({ prefixes: z.array(idSchema) }).safeParse(value).data?.prefixes;
+	return (
+		weightRuleSchema.safeParse(value).data ?? { prefixes, valueKind: "weight", isUnreadable: true }
+	);
+}
+
+/** Only what the app can't do without may void the settings, since a licence change comes with them. */
 export const settingsSchema = z.object({
 	company: z.object({
-		id: z.string().min(1),
-		name: z.string(),
+		id: idSchema,
+		name: spareTextSchema,
 		catalogueVersion: z.int(),
 		settingsVersion: z.int(),
 	}),
 	device: z.object({
-		id: z.string().min(1),
-		companyId: z.string(),
-		label: z.string(),
-		pinHash: z.string(),
+		id: idSchema,
+		companyId: spareTextSchema,
+		label: spareTextSchema,
+		pinHash: spareTextSchema,
 		licenceValidUntil: dateTimeSchema,
-		exportTarget: z.object({ kind: z.literal("bucketPath"), path: z.string() }),
-		formerCompanyIds: z.array(z.string()).optional(),
+		exportTarget: z
+			.object({ kind: z.literal("bucketPath"), path: z.string() })
+			.catch({ kind: "bucketPath", path: "" }),
+		formerCompanyIds: readableOf(idSchema).optional().catch(undefined),
 	}),
-	captureTypes: z.array(captureTypeSchema),
-	weightRules: z.array(weightRuleSchema).optional(),
+	captureTypes: readableOf(captureTypeSchema),
+	weightRules: z
+		.unknown()
+		.transform((rules) => [rules].flat().filter(Boolean).map(readWeightRule))
+		.optional(),
 });
 
 export type CaptureType = z.infer<typeof captureTypeSchema>;
 export type CaptureTypeId = CaptureType["id"];
-export type WeightRule = z.infer<typeof weightRuleSchema>;
+export type WeightRule = z.infer<typeof weightRuleSchema> & { isUnreadable?: true };
 export type Settings = z.infer<typeof settingsSchema>;

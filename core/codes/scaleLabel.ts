@@ -33,11 +33,13 @@ export function scaleRuleFault(rule: WeightRule): string | undefined {
 
 /** Reads 13 digits by the rule with the longest prefix that fits. The check digit is not looked at. */
 export function readScaleLabel(ean13: string, rules: readonly WeightRule[]): ScaleReading {
+	const readable = rules.filter((rule) => !rule.isUnreadable);
+	const inOrder = readable.length > 0 ? [...readable, ...rules] : [...rules, ...DEFAULT_RULES];
 	for (const prefix of [ean13.slice(0, 3), ean13.slice(0, 2)]) {
-		const rule = (rules.length > 0 ? rules : DEFAULT_RULES).find((each) =>
-			(each.prefixes ?? DEFAULT_PREFIXES).includes(prefix),
-		);
+		const rule = inOrder.find((each) => (each.prefixes ?? DEFAULT_PREFIXES).includes(prefix));
 		if (!rule) continue;
+		if (rule.isUnreadable)
+			return { scale: null, scaleFault: `The app can't read the scale rule for prefix ${prefix}` };
 		const { itemDigits = DEFAULT_DIGITS, valueKind: kind } = rule;
 		const room = DATA_DIGITS - prefix.length;
 		const { valueDigits = Math.max(1, Math.min(DEFAULT_DIGITS, room - itemDigits)) } = rule;

@@ -23,7 +23,7 @@ import {
 } from "@/contract/paths";
 import { refusalSchema, RefusedError } from "@/contract/refusal";
 import { type Settings, settingsSchema } from "@/contract/settings";
-import { UnreachableError } from "@/core/errors";
+import { NOT_FROM_THE_SERVER, UnreachableError } from "@/core/errors";
 import type { ExportedSession } from "@/core/sessions/session";
 
 const TIMEOUT_MS = 15_000;
@@ -42,9 +42,10 @@ export interface Credentials {
 
 type Answer = AxiosResponse<string>;
 
+/** A null is the same as a field that is left out. */
 function jsonOf(answer: Answer): unknown {
 	try {
-		return JSON.parse(answer.data);
+		return JSON.parse(answer.data, (_key, value) => value ?? undefined);
 	} catch {
 		return undefined;
 	}
@@ -52,8 +53,7 @@ function jsonOf(answer: Answer): unknown {
 
 function bodyOf<T>(schema: ZodType<T>, answer: Answer): T {
 	const json = jsonOf(answer);
-	if (json === undefined)
-		throw new Error("The answer is not from the app's server. Does this network need a sign-in?");
+	if (json === undefined) throw new Error(NOT_FROM_THE_SERVER);
 	const { data, error } = schema.safeParse(json);
 	if (!error) return data;
 	const [{ path, message }] = error.issues;
@@ -109,10 +109,13 @@ export class ApiClient {
 		return answer.status === NOT_MODIFIED ? null : bodyOf(settingsSchema, answer);
 	}
 
-	async cataloguePage(companyId: string, since: number, page: number): Promise<string> {
-		return (
-			await this.call(companyId, { url: PATHS.catalogue, params: { since, page } }, PAGE_TIMEOUT_MS)
-		).data;
+	async cataloguePage(
+		companyId: string,
+		params: { since: number; page: number; at?: number },
+		signal?: AbortSignal,
+	): Promise<string> {
+		return (await this.call(companyId, { url: PATHS.catalogue, params, signal }, PAGE_TIMEOUT_MS))
+			.data;
 	}
 
 	async upload(session: ExportedSession, bytes: Uint8Array): Promise<void> {
@@ -182,7 +185,10 @@ export class ApiClient {
 	private async send(request: AxiosRequestConfig, timeoutMs = TIMEOUT_MS): Promise<Answer> {
 		// The native stacks' own time-outs start again with each packet.
 		const abort = new AbortController();
-		const timer = setTimeout(() => abort.abort(), timeoutMs);
+		const giveUp = (): void => abort.abort();
+		const timer = setTimeout(giveUp, timeoutMs);
+		if (request.signal?.aborted) giveUp();
+		request.signal?.addEventListener?.("abort", giveUp);
 		try {
 			return await axios.request({
 				...request,
@@ -195,10 +201,11 @@ export class ApiClient {
 			throw new UnreachableError(
 				abort.signal.aborted
 					? `The server did not answer within ${Math.round(timeoutMs / 1000)} seconds`
-					: "The server can't be reached",
+					: undefined,
 			);
 		} finally {
 			clearTimeout(timer);
+			request.signal?.removeEventListener?.("abort", giveUp);
 		}
 	}
 }

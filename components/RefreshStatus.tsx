@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatWait } from "@/core/catalogue/report";
 import { usePalette } from "@/hooks/usePalette";
+import { useRefreshStatus } from "@/hooks/useRefreshStatus";
 import { useCatalogue } from "@/stores/catalogue";
 import { AppText } from "./AppText";
 import { Notice } from "./Notice";
@@ -9,14 +11,17 @@ interface RefreshStatusProps {
 	testID?: string;
 }
 
-/** The catalogue refresh: its progress, and then its result. */
+const TONES = { good: "saved", warning: "ink", failure: "problem" } as const;
+
+/** The progress of a refresh, or else how catalogue and settings stand. */
 export function RefreshStatus({ testID }: RefreshStatusProps): ReactElement {
-	const { progress, result } = useCatalogue();
+	const { progress, isStalled } = useCatalogue();
+	const status = useRefreshStatus();
 	const { ink, muted } = usePalette();
 	if (!progress) {
 		return (
-			<Notice testID={testID} tone={result?.failed ? "problem" : "saved"}>
-				{result?.text}
+			<Notice testID={testID} tone={status ? TONES[status.kind] : undefined}>
+				{status?.text}
 			</Notice>
 		);
 	}
@@ -34,6 +39,7 @@ export function RefreshStatus({ testID }: RefreshStatusProps): ReactElement {
 			<View style={[styles.track, { backgroundColor: muted }]}>
 				<View style={[styles.done, { backgroundColor: ink, width: `${percent}%` }]} />
 			</View>
+			<Notice tone="ink">{isStalled ? formatWait(progress) : null}</Notice>
 		</View>
 	);
 }

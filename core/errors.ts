@@ -1,5 +1,13 @@
 /** The server could not be reached or did not answer in time. */
-export class UnreachableError extends Error {}
+export class UnreachableError extends Error {
+	constructor(message = "The server can't be reached") {
+		super(message);
+	}
+}
+
+/** A hotspot answers every call with its own page. */
+export const NOT_FROM_THE_SERVER =
+	"The answer is not from the app's server. Does this network need a sign-in?";
 
 /** For a failure that changes nothing for the caller. */
 export const ignore = (): void => undefined;

@@ -33,3 +33,6 @@ export type Sha256 = (bytes: Uint8Array) => Promise<string>;
 
 /** Resolves once the platform has had a turn to handle input and paint. */
 export type Pause = () => Promise<void>;
+
+/** Resolves after `ms`, or as soon as the signal is aborted. */
+export type Sleep = (ms: number, signal?: AbortSignal) => Promise<void>;

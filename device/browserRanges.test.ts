@@ -26,3 +26,12 @@ test("files are read from memory as far as there is room, and anew once they hav
 	contents["a/1"] = 3;
 	expect(await readTwice("a/1")).toEqual([[3, 3], 0]);
 });
+
+test("a file that failed to open once is opened again", async () => {
+	const open = jest
+		.fn(async () => new Blob([Uint8Array.of(7)]))
+		.mockRejectedValueOnce(new Error("Busy"));
+	const ranges = new BrowserRanges(open);
+	await expect(ranges.read("a", 0, 1)).rejects.toThrow("Busy");
+	expect([...(await ranges.read("a", 0, 1))]).toEqual([7]);
+});

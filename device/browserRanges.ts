@@ -41,7 +41,13 @@ export class BrowserRanges {
 	async read(path: string, offset: number, length: number): Promise<Uint8Array> {
 		const { file, bytes } = this.sources.get(path);
 		const end = offset + length;
-		return bytes?.slice(offset, end) ?? bytesOf((await file).slice(offset, end));
+		try {
+			return bytes?.slice(offset, end) ?? (await bytesOf((await file).slice(offset, end)));
+		} catch (error) {
+			// Or every later read would meet this same failure.
+			this.closeUnder(path);
+			throw error;
+		}
 	}
 
 	/** To be called before the file or folder at `path` changes. */

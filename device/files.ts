@@ -22,8 +22,14 @@ function storeAt(root: Directory): FileStore {
 		readText: async (path) => new File(root, path).text(),
 		async readRange(path, offset, length) {
 			const handle = handles.get(path);
-			handle.offset = offset;
-			return handle.readBytes(length);
+			try {
+				handle.offset = offset;
+				return handle.readBytes(length);
+			} catch (error) {
+				// The fault may lie with the handle, so the next read opens the file anew.
+				handles.closeUnder(path);
+				throw error;
+			}
 		},
 		async list(path) {
 			const folder = new Directory(root, path);

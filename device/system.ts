@@ -2,7 +2,7 @@ import Constants from "expo-constants";
 import { CryptoDigestAlgorithm, digest, randomUUID } from "expo-crypto";
 import { AppState, Platform } from "react-native";
 import { unstable_LowPriority, unstable_scheduleCallback } from "scheduler";
-import type { Clock, Pause, Sha256 } from "@/core/ports";
+import type { Clock, Pause, Sha256, Sleep } from "@/core/ports";
 
 export const appVersion: string = Constants.expoConfig?.version ?? "0.0.0";
 
@@ -24,6 +24,12 @@ export const sha256: Sha256 = async (bytes) => {
 /** React's scheduler puts input and rendering first, and does not wait for a frame as a timer does. */
 export const pause: Pause = () =>
 	new Promise((resolve) => unstable_scheduleCallback(unstable_LowPriority, () => resolve()));
+
+export const sleep: Sleep = (ms, signal) =>
+	new Promise((resolve) => {
+		const timer = setTimeout(resolve, ms);
+		signal?.addEventListener("abort", () => resolve(clearTimeout(timer)));
+	});
 
 export function isInForeground(): boolean {
 	return AppState.currentState !== "background";

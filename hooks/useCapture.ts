@@ -6,7 +6,7 @@ import { hideToast } from "./attempt";
 import { keyRouter } from "./keyRouting";
 import { type SessionScreen, useSessionScreen } from "./useSessionScreen";
 
-type Cover = "search" | "entries" | null;
+type Cover = "search" | "entries" | "sharedCode" | null;
 
 interface CaptureScreenState {
 	screen: SessionScreen;
@@ -28,8 +28,8 @@ export function useCapture(capture: Capture): CaptureScreenState {
 		(next: Cover) => {
 			showCover(next);
 			void flow.send({ kind: "idle" });
-			if (next === "search") flow.edit("search", "");
-			else keyRouter.focusScanner();
+			if (next === "search" || next === "sharedCode") flow.edit("search", "");
+			if (next !== "search") keyRouter.focusScanner();
 		},
 		[flow],
 	);

@@ -7,12 +7,12 @@ import { prepareSounds } from "@/device/signals";
 import { clock, isInForeground, onForegroundChange } from "@/device/system";
 import { claimWindow } from "@/device/window";
 import { loadAccount, useAccount } from "./account";
-import { compactCatalogue, openCatalogue } from "./catalogue";
+import { openCatalogue, tidyCatalogue } from "./catalogue";
 import { closeQueue, openQueue, runQueue } from "./exports";
 import { loadPreferences } from "./preferences";
 import { openSessions } from "./sessions";
 import { useNow } from "./standing";
-import { obeySettings, pullSettings, useSync } from "./sync";
+import { applySettings, forgetAnswers, noteConnection, pullSettings, useSync } from "./sync";
 
 const POLL_MS = 60_000;
 const CLOCK_TICK_MS = 5000;
@@ -40,19 +40,21 @@ function keepInTouch(): () => void {
 		onForegroundChange((isActive) => isActive && checkIn()),
 		onConnectionChange((isOnline) => {
 			const isBack = isOnline && !useSync.getState().isOnline;
-			useSync.setState({ isOnline });
+			noteConnection(isOnline);
 			if (!isBack) return;
 			pullSettings().catch(ignore);
 			void runQueue(() => true);
 		}),
 		useAccount.subscribe(({ grant }, earlier) => {
 			if (grant && !earlier.grant) checkIn();
+			if (!grant && earlier.grant) forgetAnswers();
 		}),
 	];
-	obeySettings().catch(ignore);
+	applySettings().catch(ignore);
 	checkIn();
 	return () => {
 		closeQueue();
+		forgetAnswers();
 		timers.forEach(clearInterval);
 		stops.forEach((stop) => stop());
 	};
@@ -74,7 +76,7 @@ export async function launch(): Promise<() => void> {
 		});
 		return ignore;
 	}
-	compactCatalogue();
+	tidyCatalogue();
 	prepareSounds().catch(ignore);
 	prepareCamera().catch(ignore);
 	useLaunch.setState({ isReady: true, notice: null });

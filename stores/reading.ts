@@ -1,7 +1,7 @@
 import type { Item } from "@/contract/item";
 import { namesCatalogueItem, type Resolution } from "@/core/capture/resolution";
 import { type ReadingRules, resolveRead } from "@/core/capture/resolve";
-import type { SearchRequest } from "@/core/catalogue/search";
+import type { SearchRequest } from "@/core/catalogue/search/search";
 import type { RawRead } from "@/core/codes/rawRead";
 import { clock } from "@/device/system";
 import { useAccount } from "./account";

@@ -1,28 +1,45 @@
 import { create } from "zustand";
-import { messageOf } from "@/contract/wording";
-import { formatRefreshFailure } from "@/core/catalogue/report";
-import { ignore } from "@/core/errors";
-import { appVersion } from "@/device/system";
+import { formatFailure, type RefreshOutcome, type SettingsCheck } from "@/core/catalogue/status";
+import { ignore, UnreachableError } from "@/core/errors";
+import { appVersion, clock } from "@/device/system";
 import { api, updateAccount, useAccount } from "./account";
-import { catalogue, followSettings, refreshCatalogue } from "./catalogue";
+import {
+	catalogue,
+	dropOtherCatalogue,
+	followSettings,
+	refreshCatalogue,
+	stopRefresh,
+	useCatalogue,
+} from "./catalogue";
 import { sessions } from "./sessions";
 
 interface SyncState {
 	isOnline: boolean;
-	/** Why the last pull of settings failed. */
-	failure: string | null;
+	check: SettingsCheck | null;
 }
 
-export const useSync = create<SyncState>(() => ({ isOnline: true, failure: null }));
+export const useSync = create<SyncState>(() => ({ isOnline: true, check: null }));
 
 let pulling: Promise<void> | null = null;
 
+export function noteConnection(isOnline: boolean): void {
+	useSync.setState({ isOnline });
+	if (!isOnline) useSync.setState({ check: { askedAt: clock(), error: new UnreachableError() } });
+}
+
+/** What the server said under one sign-in tells nothing about the next. */
+export function forgetAnswers(): void {
+	stopRefresh();
+	useSync.setState({ check: null });
+}
+
 /** Brings sessions and catalogue in line with the settings. It is safe to repeat, and after a kill. */
-export async function obeySettings(): Promise<void> {
+export async function applySettings(earlier: RefreshOutcome | null = null): Promise<void> {
 	const company = useAccount.getState().settings?.company;
 	if (!company) return;
+	dropOtherCatalogue(company.id);
 	await sessions.closeOthersThan(company.id);
-	await followSettings();
+	await followSettings(earlier);
 	await notePrepared();
 }
 
@@ -45,11 +62,12 @@ function reportCatalogue(reported: number | undefined): void {
 		api.settings(company.id, company.settingsVersion, held).catch(ignore);
 }
 
-async function pull(): Promise<void> {
+async function pull(isWhole: boolean): Promise<void> {
 	const { grant, settings } = useAccount.getState();
 	if (!grant) return;
 	const isSameSignIn = (): boolean => useAccount.getState().grant?.deviceId === grant.deviceId;
-	const companyId = settings?.company.id ?? grant.companyId;
+	const company = settings?.company;
+	const companyId = company?.id ?? grant.companyId;
 	const pullAppInfo = async (): Promise<void> => {
 		const appInfo = await api.appInfo(companyId);
 		const isNew = JSON.stringify(appInfo) !== JSON.stringify(useAccount.getState().appInfo);
@@ -57,35 +75,47 @@ async function pull(): Promise<void> {
 	};
 	// Without an answer the last known versions hold.
 	pullAppInfo().catch(ignore);
+	const [askedAt, held, { outcome }] = [clock(), heldVersions(), useCatalogue.getState()];
+	const note = (error: unknown): void => {
+		if (isSameSignIn()) useSync.setState({ check: { askedAt, error } });
+	};
 	try {
-		const held = heldVersions();
-		const latest = await api.settings(companyId, settings?.company.settingsVersion ?? 0, held);
-		if (latest && isSameSignIn()) await updateAccount({ settings: latest });
-		useSync.setState({ failure: null });
-		obeySettings().then(() => reportCatalogue(held.catalogue), noteFailure);
+		const latest = await api.settings(
+			companyId,
+			isWhole ? 0 : (company?.settingsVersion ?? 0),
+			held,
+		);
+		if (latest && isSameSignIn()) {
+			const { id, catalogueVersion } = latest.company;
+			if (id === company?.id && catalogueVersion < company.catalogueVersion)
+				catalogue.disown(catalogueVersion);
+			await updateAccount({ settings: latest });
+		}
+		note(null);
+		applySettings(outcome).then(() => reportCatalogue(held.catalogue), note);
 	} catch (error) {
-		noteFailure(error);
+		note(error);
 		throw error;
 	}
 }
 
-function noteFailure(error: unknown): void {
-	useSync.setState({ failure: messageOf(error) });
-}
-
-/** Rejects with the cause of a failure, which keeps the last settings. */
-export function pullSettings(): Promise<void> {
-	return (pulling ??= pull().finally(() => (pulling = null)));
+/**
+ * Rejects with the cause of a failure, which keeps the last settings. When a person asks, they are
+ * fetched whole: a server that was restored from a backup may find nothing new since our version.
+ */
+export function pullSettings({ isWhole = false } = {}): Promise<void> {
+	return (pulling ??= pull(isWhole).finally(() => (pulling = null)));
 }
 
 export async function refreshSettings(): Promise<void> {
-	await pullSettings().catch((error) => {
-		throw new Error(formatRefreshFailure(error, catalogue.info()));
+	await pullSettings({ isWhole: true }).catch((error) => {
+		throw new Error(formatFailure(error, catalogue.info()));
 	});
 }
 
 /** The one-tap refresh. Settings come along, since they may name another company. */
-export async function refreshAll(): Promise<void> {
-	await Promise.allSettled([refreshCatalogue(), pullSettings()]);
+export async function refreshAll({ full = false } = {}): Promise<void> {
+	useSync.setState({ check: null });
+	await Promise.allSettled([refreshCatalogue({ full }), pullSettings({ isWhole: true })]);
 	await notePrepared();
 }

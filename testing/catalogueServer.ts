@@ -14,6 +14,12 @@ export const wireItem = (code: string, fields = {}) => ({
 	...fields,
 });
 
+export const numbered = (count: number, fields = {}) =>
+	Array.from({ length: count }, (_, at) => wireItem(`C${at}`, fields));
+
+export const descriptions = async (catalogue: Catalogue, code: string) =>
+	(await catalogue.lookUp(code)).map((item) => item.description);
+
 /** A page source that answers with these items and removals, whatever `since` is. */
 export function pagesOf(items, { removed = [], version = 1, perPage = 1000, ...fields } = {}) {
 	const pageCount = Math.max(1, Math.ceil(items.length / perPage));
@@ -37,6 +43,7 @@ export function cataloguePorts(faults = new Faults()) {
 		sha256,
 		clock: () => Date.parse("2027-01-04T12:00:00Z"),
 		pause: async () => undefined,
+		sleep: async () => undefined,
 	};
 }
 

@@ -34,7 +34,7 @@ export default function HomeScreen(): ReactElement | null {
 					testID="refresh-catalogue"
 					icon="refresh"
 					label="Refresh the catalogue"
-					onPress={refreshAll}
+					onPress={() => refreshAll()}
 				/>
 			}
 		>

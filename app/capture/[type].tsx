@@ -4,6 +4,7 @@ import { type ReactElement, useState } from "react";
 import { CaptureBody } from "@/components/capture/CaptureBody";
 import { CaptureSearch } from "@/components/capture/CaptureSearch";
 import { LineCount } from "@/components/capture/LineCount";
+import { SharedCodeList } from "@/components/capture/SharedCodeList";
 import { Column } from "@/components/Column";
 import { OpenEntries } from "@/components/entries/OpenEntries";
 import { IconButton } from "@/components/IconButton";
@@ -35,6 +36,7 @@ function CaptureScreen({ capture, companyId }: CaptureScreenProps): ReactElement
 
 	const covers = {
 		search: <CaptureSearch screen={screen} onClose={() => setCover(null)} />,
+		sharedCode: !blocked && <SharedCodeList screen={screen} onClose={() => setCover(null)} />,
 		entries: <OpenEntries screen={screen} canPutBack={!blocked} onClose={() => setCover(null)} />,
 	};
 	return (
@@ -53,7 +55,11 @@ function CaptureScreen({ capture, companyId }: CaptureScreenProps): ReactElement
 						<Notice size="title">{blocked}</Notice>
 					</Column>
 				) : (
-					<CaptureBody screen={screen} onSearch={() => setCover("search")} />
+					<CaptureBody
+						screen={screen}
+						onSearch={() => setCover("search")}
+						onListMatches={() => setCover("sharedCode")}
+					/>
 				)}
 			</Screen>
 		</Overlay>

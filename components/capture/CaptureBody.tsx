@@ -16,10 +16,11 @@ import { ScanRow } from "./ScanRow";
 interface CaptureBodyProps {
 	screen: SessionScreen;
 	onSearch(): void;
+	onListMatches(): void;
 }
 
 /** What is read stands at the top or left, and what is pressed at the bottom or right. */
-export function CaptureBody({ screen, onSearch }: CaptureBodyProps): ReactElement {
+export function CaptureBody({ screen, onSearch, onListMatches }: CaptureBodyProps): ReactElement {
 	const { isWide, isTablet, hasShortPad, sizes } = useCaptureLayout();
 	const camera = useHeldCamera(screen);
 	const hasKeyboard = useSoftKeyboard();
@@ -32,7 +33,7 @@ export function CaptureBody({ screen, onSearch }: CaptureBodyProps): ReactElemen
 		<View style={[styles.body, isWide && styles.wide, isTablet && styles.tablet]}>
 			<View style={styles.fill}>
 				<View style={styles.fill}>
-					<CardPane screen={screen} sizes={sizes} />
+					<CardPane screen={screen} sizes={sizes} onListMatches={onListMatches} />
 					{camera.watcher && (
 						<Viewfinder types={CODE_TYPES} {...camera.watcher} torch={camera.torch} />
 					)}

@@ -9,13 +9,14 @@ import type { CardSizes } from "./layout";
 interface CardPaneProps {
 	screen: SessionScreen;
 	sizes: CardSizes;
+	onListMatches(): void;
 }
 
 const newsOf = ({ cardId, problem, remark, question, undo }: CaptureView): string =>
 	[cardId, problem, remark, question?.text, undo?.label].join();
 
 /** The only part of Capture that scrolls. Whatever happens brings the card back into view. */
-export function CardPane({ screen, sizes }: CardPaneProps): ReactElement {
+export function CardPane({ screen, sizes, onListMatches }: CardPaneProps): ReactElement {
 	const scroller = useRef<ScrollView>(null);
 	const isScrolled = useRef(false);
 	useEffect(
@@ -34,7 +35,7 @@ export function CardPane({ screen, sizes }: CardPaneProps): ReactElement {
 			scrollEventThrottle={50}
 			onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
 		>
-			<ItemCard screen={screen} sizes={sizes} />
+			<ItemCard screen={screen} sizes={sizes} onListMatches={onListMatches} />
 			<LatestLines screen={screen} size={sizes.line} />
 		</ScrollView>
 	);

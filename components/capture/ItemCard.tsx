@@ -15,10 +15,11 @@ import { LineDetails } from "./LineDetails";
 interface ItemCardProps {
 	screen: SessionScreen;
 	sizes: CardSizes;
+	onListMatches(): void;
 }
 
 /** Whose the fields are. What needs the operator comes first, and what is only good to know comes last. */
-export function ItemCard({ screen, sizes }: ItemCardProps): ReactElement {
+export function ItemCard({ screen, sizes, onListMatches }: ItemCardProps): ReactElement {
 	const view = useStore(screen.view);
 	const { cardId, title, itemView, typedAhead, question, prompt, problem, remark, errors } = view;
 	const choose = ({ answer }: Choice): Promise<void> =>
@@ -42,7 +43,14 @@ export function ItemCard({ screen, sizes }: ItemCardProps): ReactElement {
 			)}
 			{!itemView && <ExpiryEcho text={view.texts.expiry} />}
 			<Notice size={sizes.message}>{Object.values(errors).join("\n")}</Notice>
-			{question && <QuestionBlock question={question} size={sizes.question} onChoose={choose} />}
+			{question && (
+				<QuestionBlock
+					question={question}
+					size={sizes.question}
+					onChoose={choose}
+					onListMatches={onListMatches}
+				/>
+			)}
 			{itemView && (
 				<Figures
 					view={view}

@@ -10,13 +10,15 @@ interface QuestionBlockProps {
 	question: Question;
 	size: TextSize;
 	onChoose(choice: Choice): unknown;
+	onListMatches?(): void;
 }
 
 /** A filled band, since it has to be noticed by someone who is not looking for it. */
 export function QuestionBlock({
-	question: { text, wayOut, choices },
+	question: { text, wayOut, choices, allMatches },
 	size,
 	onChoose,
+	onListMatches,
 }: QuestionBlockProps): ReactElement {
 	const { problem } = usePalette();
 	return (
@@ -31,6 +33,13 @@ export function QuestionBlock({
 			</AppText>
 			{wayOut && <AppText style={styles.wayOut}>{wayOut}</AppText>}
 			<View style={styles.choices}>
+				{allMatches && onListMatches && (
+					<PressTarget testID="list-matches" onPress={onListMatches}>
+						<AppText size="input" isUnderlined>
+							Show the list
+						</AppText>
+					</PressTarget>
+				)}
 				{choices.map((choice) => (
 					<PressTarget
 						key={`${choice.label} ${choice.detail}`}

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { List } from "@/components/List";
 import { Notice } from "@/components/Notice";
 import type { UnderlinedInputProps } from "@/components/UnderlinedInput";
 import type { Item } from "@/contract/item";
-import { useMargin } from "@/hooks/useMargin";
-import { SEARCH_LIMIT, useSearch } from "@/hooks/useSearch";
+import { NO_CATALOGUE } from "@/core/catalogue/report";
+import { type Search, useSearch } from "@/hooks/useSearch";
+import { SearchHead } from "./SearchHead";
 
 interface SearchPanelProps {
 	query: string;
@@ -15,17 +15,26 @@ interface SearchPanelProps {
 	renderItem(item: Item, isOnly: boolean): ReactElement;
 }
 
+function emptyText({ hasCatalogue, isSearching, answered }: Search): string {
+	if (!hasCatalogue) return `${NO_CATALOGUE}. Home shows how its download stands.`;
+	if (isSearching) return "Searching…";
+	return answered.trim()
+		? "No item matches. Try fewer words."
+		: "Type words of the description, in any order, or part of a code.";
+}
+
 export function SearchPanel({
 	query,
 	problem,
 	renderInput,
 	renderItem,
 }: SearchPanelProps): ReactElement {
-	const { items, failure, answered } = useSearch(query);
-	const hint = "Type words of the description, in any order, or part of a code.";
+	const search = useSearch(query);
+	const { items, answered } = search;
+	const notice = search.hasCatalogue ? (search.failure ?? problem) : null;
 	return (
 		<>
-			<View style={[styles.head, { paddingHorizontal: useMargin() }]}>
+			<SearchHead>
 				{renderInput({
 					testID: "search-query",
 					label: "Words or code",
@@ -33,29 +42,16 @@ export function SearchPanel({
 					autoFocus: true,
 					enterKeyHint: "search",
 				})}
-				<Notice>{failure ?? problem}</Notice>
-			</View>
+				<Notice>{notice}</Notice>
+			</SearchHead>
 			<List
 				key={answered}
 				data={items}
 				keyExtractor={({ code }) => code}
 				renderItem={({ item }) => renderItem(item, items.length === 1)}
-				empty={
-					(failure ?? problem) ? "" : answered.trim() ? "No item matches. Try fewer words." : hint
-				}
-				ListFooterComponent={
-					<Notice tone="muted" style={styles.foot}>
-						{items.length === SEARCH_LIMIT
-							? `These are the first ${SEARCH_LIMIT}. Add a word to narrow them.`
-							: null}
-					</Notice>
-				}
+				onEndReached={search.showMore}
+				empty={notice ? "" : emptyText(search)}
 			/>
 		</>
 	);
 }
-
-const styles = StyleSheet.create({
-	head: { paddingVertical: 8, gap: 8 },
-	foot: { paddingVertical: 14 },
-});

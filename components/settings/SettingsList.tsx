@@ -26,7 +26,11 @@ export function SettingsList({ settings: { device }, onSignOut }: SettingsListPr
 	return (
 		<Column>
 			<View>
-				<WordButton word="Refresh catalogue" size="input" onPress={refreshAll} />
+				<WordButton
+					word="Refresh catalogue"
+					size="input"
+					onPress={() => refreshAll({ full: true })}
+				/>
 				<RefreshStatus />
 				<WordButton
 					word="Refresh settings"

@@ -1,204 +1,150 @@
 import type { Item } from "@/contract/item";
 import { ignore } from "@/core/errors";
-import { createSerial } from "@/core/serial";
-import { loadStored, saveStored } from "@/core/stored";
+import type { Pause } from "@/core/ports";
 import { firstToMerge, mergeLayers } from "./compaction";
-import { CatalogueMovedError, downloadPages } from "./download";
+import { refresh } from "./download/refresh";
 import { type Layers, lookUp } from "./lookup";
 import { createPacer } from "./pacer";
-import { search, type SearchRequest } from "./search";
-import { CATALOGUE_FOLDER, type Segment } from "./segmentFormat";
-import { SegmentReader } from "./segmentReader";
-import { SegmentWriter } from "./segmentWriter";
+import { search, type SearchRequest } from "./search/search";
+import { SearchIndex } from "./search/searchIndex";
+import type { SearchPart } from "./search/searchPart";
+import { SegmentStore } from "./segment/store";
 import {
 	CatalogueDamagedError,
 	type CatalogueInfo,
 	type CataloguePorts,
 	type PageSource,
-	type RefreshProgress,
+	type RefreshOptions,
 	type RefreshResult,
 } from "./types";
-
-const MANIFEST_KEY = "catalogue";
-const MAX_RESTARTS = 3;
-
-/** The one stored value that says which files are the catalogue. Changing it is the commit. */
-interface Manifest extends CatalogueInfo {
-	segments: Segment[];
-}
 
 export class Catalogue {
 	/** Called when a read finds a damaged file. */
 	onDamage: () => void = () => undefined;
-	private manifest: Manifest | null = null;
-	private layers: Layers = [];
-	private wipes = 0;
-	private readonly inTurn = createSerial();
+	private readonly searchIndex: SearchIndex;
+	private readonly paceLookups: Pause;
 
-	private constructor(private readonly ports: CataloguePorts) {}
+	private constructor(
+		private readonly ports: CataloguePorts,
+		private readonly store: SegmentStore,
+	) {
+		this.searchIndex = new SearchIndex(ports);
+		this.paceLookups = createPacer(ports.pause);
+	}
 
 	static async open(ports: CataloguePorts): Promise<Catalogue> {
-		const catalogue = new Catalogue(ports);
-		const manifest = await loadStored<Manifest>(ports.keyValues, MANIFEST_KEY).catch((error) => {
-			if (error instanceof SyntaxError) return null;
-			throw error;
-		});
-		catalogue.use(manifest);
-		return catalogue;
+		return new Catalogue(ports, await SegmentStore.open(ports));
 	}
 
 	/** Null until the first download is complete. */
 	info(): CatalogueInfo | null {
-		return this.manifest;
+		return this.store.manifest;
+	}
+
+	/** Whether the last refresh left pages that the next need not fetch again. */
+	canResume(): boolean {
+		return this.store.draft !== null;
 	}
 
 	/** Every item with a primary, alternative or pack code that has the same `codeKey` as `code`. */
 	lookUp(code: string): Promise<Item[]> {
-		return this.read((layers) => lookUp(layers, code));
+		return this.read((layers) => lookUp(layers, code, this.paceLookups));
 	}
 
-	/** Items that have every word of the query in their description or codes. */
+	/** The items that match best, best first. */
 	search(request: SearchRequest): Promise<Item[]> {
-		return this.read((layers) => search(layers, request, createPacer(this.ports.pause)));
+		const { signal } = request;
+		const pace = createPacer(this.ports.pause, () => {
+			if (signal?.aborted) throw new Error("The search was stopped");
+		});
+		return this.read((layers) => {
+			const onFirstItems: SearchRequest["onFirstItems"] = (...news) => {
+				if (layers === this.store.layers) request.onFirstItems?.(...news);
+			};
+			return search(layers, this.searchIndex.partsOf(layers), { ...request, onFirstItems }, pace);
+		});
 	}
 
-	/** Frees the memory that makes a run of searches quick. */
-	endSearch(): void {
-		for (const layer of this.layers) layer.dropSearchTexts();
+	/** Loads the search index ahead of the first key. Gives what frees its memory again. */
+	beginSearching(): () => void {
+		let isOver = false;
+		const parts = (): SearchPart[] => this.searchIndex.partsOf(this.store.layers);
+		const load = async (): Promise<void> => {
+			for (const part of parts()) if (!isOver) await part.index().then(this.ports.pause);
+		};
+		// The first search meets the same failure, and reports it.
+		load().catch(ignore);
+		return () => {
+			isOver = true;
+			for (const part of parts()) part.release();
+		};
 	}
 
 	/** Swaps in the server's catalogue, or rejects and leaves the old one whole. */
 	refresh(
 		companyId: string,
 		source: PageSource,
-		onProgress: (progress: RefreshProgress) => void = () => undefined,
+		options: RefreshOptions = {},
 	): Promise<RefreshResult> {
-		const wipes = this.wipes;
-		const report = (progress: RefreshProgress): void => {
-			if (wipes !== this.wipes) throw new Error("The catalogue was wiped during the download");
-			onProgress(progress);
-		};
-		return this.change(async () => {
-			for (let restarts = 0; ; restarts++) {
-				// A download that was cut off has left files, perhaps under the name that this one takes.
-				await this.removeLeftovers();
-				try {
-					return await this.download(companyId, source, report);
-				} catch (error) {
-					if (!(error instanceof CatalogueMovedError) || restarts === MAX_RESTARTS) throw error;
-				}
-			}
-		});
+		const { ports, store } = this;
+		return store.change((pace) => refresh(ports, store, { ...options, companyId, source, pace }));
 	}
 
 	/** Folds deltas together once they are out of proportion, and removes leftover files. */
 	compact(): Promise<void> {
-		return this.change(async () => {
-			const { manifest, layers } = this;
+		return this.store.change(async (pace) => {
+			const { manifest, layers } = this.store;
 			const first = manifest && !manifest.damaged ? firstToMerge(manifest.segments) : null;
 			if (!manifest || first === null) return;
-			await this.removeLeftovers();
-			const pace = createPacer(this.ports.pause);
-			const writer = new SegmentWriter(this.ports, this.nextSegmentId(), pace);
-			await mergeLayers(layers.slice(first), first > 0, writer, pace).catch((error) => {
-				if (error instanceof CatalogueDamagedError) this.noteDamage();
-				throw error;
-			});
-			const segments = withSegment(manifest.segments.slice(0, first), await writer.finish());
-			await this.commit({ ...manifest, segments });
+			const writer = this.store.newWriter(pace);
+			await mergeLayers(layers.slice(first), first > 0, writer, pace).catch((error) =>
+				this.noteFailure(error),
+			);
+			const segments = [...manifest.segments.slice(0, first), ...(await writer.finish())];
+			await this.store.commit({ ...manifest, segments });
 		});
 	}
 
-	/** Forgets the catalogue, and cuts short a refresh that is under way. */
+	/** Builds what the search index lacks, so that no search has to wait for it. */
+	buildSearchIndex(): Promise<void> {
+		return this.read((layers) => this.searchIndex.buildMissing(layers));
+	}
+
+	/** For a server that has fallen to this version: every refresh is a full one, until one has succeeded. */
+	disown(serverVersion: number): void {
+		if (this.info()?.version !== serverVersion) this.mark("isDisowned");
+	}
+
+	/** Forgets the catalogue at once, and cuts short any change that is under way. */
 	wipe(): Promise<void> {
-		this.wipes++;
-		return this.change(async () => {
-			await this.ports.keyValues.remove(MANIFEST_KEY);
-			this.use(null);
-		});
+		return this.store.wipe();
 	}
 
-	private async download(
-		companyId: string,
-		source: PageSource,
-		onProgress: (progress: RefreshProgress) => void,
-	): Promise<RefreshResult> {
-		const base =
-			this.manifest?.companyId === companyId && !this.manifest.damaged ? this.manifest : null;
-		const pace = createPacer(this.ports.pause);
-		const writer = new SegmentWriter(this.ports, this.nextSegmentId(), pace);
-		const { version, ...result } = await downloadPages({
-			companyId,
-			since: base?.version ?? 0,
-			source,
-			pace,
-			onProgress,
-			keep: (rows) => writer.add(rows),
-		});
-		const segments = withSegment(result.full ? [] : base!.segments, await writer.finish());
-		const damaged = !result.full && base!.damaged;
-		await this.commit({ companyId, version, refreshedAt: this.ports.clock(), damaged, segments });
-		return result;
-	}
-
+	/** Gives only answers of the present catalogue. */
 	private async read<T>(reading: (layers: Layers) => Promise<T>): Promise<T> {
-		const { layers } = this;
+		const { layers } = this.store;
 		try {
-			return await reading(layers);
-		} catch {
+			const result = await reading(layers);
+			if (layers === this.store.layers) return result;
+		} catch (error) {
 			// A commit removes the files that it replaces, perhaps from under this read.
-			if (layers !== this.layers) return this.read(reading);
-			this.noteDamage();
-			throw new CatalogueDamagedError();
+			if (layers === this.store.layers) this.noteFailure(error);
 		}
+		return this.read(reading);
 	}
 
-	private noteDamage(): void {
-		if (!this.manifest || this.manifest.damaged) return;
-		this.manifest.damaged = true;
-		// If this can't be stored, the next read of that file finds the damage again.
-		this.inTurn(() => this.manifest && this.commit(this.manifest)).catch(ignore);
-		this.onDamage();
+	private noteFailure(error: unknown): never {
+		if (error instanceof CatalogueDamagedError && this.mark("damaged")) this.onDamage();
+		throw error;
 	}
 
-	private change<T>(job: () => Promise<T>): Promise<T> {
-		// What can't be removed now is removed after the next change.
-		return this.inTurn(() => job().finally(() => this.removeLeftovers().catch(ignore)));
+	/** Tells whether the mark is new. */
+	private mark(flag: "damaged" | "isDisowned"): boolean {
+		const { store } = this;
+		if (!store.manifest || store.manifest[flag]) return false;
+		store.manifest[flag] = true;
+		// If this can't be stored, the mark still holds until the app ends.
+		store.change(async () => store.manifest && store.commit(store.manifest)).catch(ignore);
+		return true;
 	}
-
-	private async commit(manifest: Manifest): Promise<void> {
-		await saveStored(this.ports.keyValues, MANIFEST_KEY, manifest);
-		this.use(manifest);
-	}
-
-	private use(manifest: Manifest | null): void {
-		this.manifest = manifest;
-		this.layers = (manifest?.segments ?? []).map(
-			(segment) =>
-				this.layers.find((layer) => layer.segment === segment) ??
-				new SegmentReader(this.ports, segment),
-		);
-	}
-
-	private nextSegmentId(): number {
-		return (this.manifest?.segments.at(-1)?.id ?? 0) + 1;
-	}
-
-	private async removeLeftovers(): Promise<void> {
-		const inUse = this.manifest?.segments.map((segment) => String(segment.id)) ?? [];
-		const { files, pause } = this.ports;
-		const pace = createPacer(pause);
-		for (const name of await files.list(CATALOGUE_FOLDER)) {
-			if (inUse.includes(name)) continue;
-			// File by file: the phone removes a folder in one call, which holds the thread for all of it.
-			const folder = `${CATALOGUE_FOLDER}/${name}`;
-			for (const file of await files.list(folder))
-				await files.remove(`${folder}/${file}`).then(pace);
-			await files.remove(folder);
-		}
-	}
-}
-
-function withSegment(segments: Segment[], segment: Segment | null): Segment[] {
-	return segment ? [...segments, segment] : segments;
 }

@@ -1,4 +1,5 @@
-import type { Clock, FileStore, KeyValueStore, Pause, Sha256 } from "@/core/ports";
+import type { Clock, FileStore, KeyValueStore, Pause, Sha256, Sleep } from "@/core/ports";
+import type { Flaws } from "./download/flaws";
 
 export interface CataloguePorts {
 	files: FileStore;
@@ -6,6 +7,7 @@ export interface CataloguePorts {
 	sha256: Sha256;
 	clock: Clock;
 	pause: Pause;
+	sleep: Sleep;
 }
 
 export interface CatalogueInfo {
@@ -15,24 +17,36 @@ export interface CatalogueInfo {
 	refreshedAt: number;
 	/** A stored file failed its check, so the next refresh downloads everything. */
 	damaged: boolean;
+	/** The server has gone back to an earlier version, so the next refresh downloads everything. */
+	isDisowned?: boolean;
 }
 
-/** Fetches the body of one catalogue page. */
-export type PageSource = (since: number, page: number) => Promise<string>;
+/** Fetches the body of one catalogue page, from the version `at` if the server can. */
+export type PageSource = (since: number, page: number, at?: number) => Promise<string>;
 
 export interface RefreshProgress {
 	pagesDone: number;
 	/** Null when the server doesn't say. */
 	pageCount: number | null;
+	/** Why the next page is being asked for again. */
+	retryCause?: string;
+}
+
+export interface RefreshOptions {
+	/** Download everything, whatever the device holds. */
+	full?: boolean;
+	/** Ends the waits between tries. The source has to give up by itself. */
+	signal?: AbortSignal;
+	onProgress?(progress: RefreshProgress): void;
 }
 
 export interface RefreshResult {
 	/** The catalogue was replaced, not amended. */
 	full: boolean;
+	added: number;
 	changed: number;
 	removed: number;
-	skipped: number;
-	firstSkipCause: string | null;
+	flaws: Flaws;
 }
 
 export class CatalogueDamagedError extends Error {

@@ -19,6 +19,15 @@ export function codeKey(code: string): string {
 	return LONG_NUMBER.test(plain) ? plain.padStart(14, "0") : plain.toLowerCase();
 }
 
+const { imul } = Math;
+const { isInteger } = Number;
+
+export const isHashedAsNumber = (number: number): boolean =>
+	number >= 0 && number < 1e15 && isInteger(number);
+
+export const numberHash = (number: number): number =>
+	imul(number ^ imul(number / 2 ** 32, 0x85ebca6b), 0x9e3779b1);
+
 /**
  * A 32-bit hash that plainly spelled codes with one `codeKey` share. It is part of the stored
  * format, where any other code stands under the hash of its plain spelling too.
@@ -26,12 +35,9 @@ export function codeKey(code: string): string {
 export function codeHash(code: string): number {
 	// Most codes are numbers, and one conversion is far quicker than a loop where there is no JIT.
 	const number = +code;
-	if (number >= 0 && number < 1e15 && number % 1 === 0) {
-		return Math.imul(number ^ Math.imul(number / 2 ** 32, 0x85ebca6b), 0x9e3779b1);
-	}
+	if (isHashedAsNumber(number)) return numberHash(number);
 	const key = code.toLowerCase();
 	let hash = 0x811c9dc5;
-	for (let at = key.length - 1; at >= 0; at--)
-		hash = Math.imul(hash ^ key.charCodeAt(at), 0x1000193);
-	return Math.imul(hash, 0x9e3779b1);
+	for (let at = key.length - 1; at >= 0; at--) hash = imul(hash ^ key.charCodeAt(at), 0x1000193);
+	return imul(hash, 0x9e3779b1);
 }

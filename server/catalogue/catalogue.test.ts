@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { sql } from "kysely";
 import { itemOf } from "@/contract/item";
-import { parsePage } from "@/core/catalogue/page";
+import { parsePage } from "@/core/catalogue/download/page";
 import { addDevice, download } from "@/testing/apiCaller";
 import { wireItem } from "@/testing/catalogueServer";
 import { liveServer, onEachDatabase, skipTime } from "@/testing/liveServer";
@@ -152,7 +152,7 @@ onEachDatabase((engine) => {
 		await publish(itemsOf(300, { altCodes }));
 		const { pageCount, items } = await fetchAll();
 		expect([pageCount, items.length]).toEqual([3, 300]);
-		expect(parsePage(JSON.stringify((await page("page=1")).data), 1).skipCauses).toEqual([]);
+		expect(parsePage(JSON.stringify((await page("page=1")).data), 1).flaws).toEqual({});
 	});
 
 	test.each([true, false])(

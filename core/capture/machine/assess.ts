@@ -1,7 +1,7 @@
 import type { Unit } from "@/contract/catalogue";
 import { divideRounded, ONE, type Thousandths } from "@/contract/decimal";
 import type { CaptureType } from "@/contract/settings";
-import { truncate } from "@/contract/wording";
+import { formatCount, truncate } from "@/contract/wording";
 import { MAX_QTY, totalOf } from "@/core/capture/fields/quantity";
 import type { Match } from "@/core/capture/match";
 import {
@@ -90,7 +90,7 @@ function itemHold(
 	lines: PendingLines,
 ): HoldReason | null {
 	if (matches.length > 0)
-		return { why: `${matches.length} items share this code`, needs: "choice" };
+		return { why: `${formatCount(matches.length)} items share this code`, needs: "choice" };
 	if (type.allowUnknown && lines.countsAsUnknown(code)) return null;
 	return {
 		why: NOT_IN_CATALOGUE,

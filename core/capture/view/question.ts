@@ -13,6 +13,7 @@ import {
 	type WaitingRead,
 } from "@/core/capture/machine/state";
 import { nameOnCard } from "@/core/capture/machine/turn";
+import type { Match } from "@/core/capture/match";
 
 export interface Choice {
 	label: string;
@@ -26,7 +27,11 @@ export interface Question {
 	/** What to do about it, where no choice says so. */
 	wayOut: string | null;
 	choices: Choice[];
+	/** Where more items share the code than the card can offer. */
+	allMatches?: readonly Match[];
 }
+
+const MAX_ITEM_CHOICES = 8;
 
 function wayOut({ needs }: HoldReason, type: CaptureType): string | null {
 	const number = takesPrice(type) ? "the price" : type.fields.qty && "the quantity";
@@ -55,12 +60,15 @@ const offerChoice = (label: string, isItem: boolean): Choice => ({
 function aboutHolds({ holds, read }: WaitingRead, type: CaptureType): Question {
 	const [first] = holds;
 	if (first.needs === "choice") {
-		const choices = read.resolution.matches.map(({ item }): Choice => ({
+		const [text, { matches }] = [`${first.why}. Choose one.`, read.resolution];
+		if (matches.length > MAX_ITEM_CHOICES)
+			return { text, wayOut: null, choices: [], allMatches: matches };
+		const choices = matches.map(({ item }): Choice => ({
 			label: item.description || item.code,
 			detail: item.code,
 			answer: { kind: "item", code: item.code },
 		}));
-		return { text: `${first.why}. Choose one.`, wayOut: null, choices };
+		return { text, wayOut: null, choices };
 	}
 	// One Save line or Yes answers them all, so all are said.
 	const text = holds.map(({ why }) => (/[.?]$/.test(why) ? why : `${why}.`)).join(" ");

@@ -1,0 +1,31 @@
+import type { Layers } from "@/core/catalogue/lookup";
+import type { SegmentReader } from "@/core/catalogue/segment/reader";
+import type { CataloguePorts } from "@/core/catalogue/types";
+import { SearchPart } from "./searchPart";
+import { ROWS_PER_PART } from "./wordIndex";
+
+/** A smaller segment is soon merged away, and is indexed within a frame or two if a search comes first. */
+const MIN_ROWS_INDEXED_AHEAD = 8192;
+
+/** The parts of every segment's search index. */
+export class SearchIndex {
+	private readonly parts = new WeakMap<SegmentReader, SearchPart[]>();
+
+	constructor(private readonly ports: CataloguePorts) {}
+
+	partsOf(layers: Layers): SearchPart[] {
+		return layers.flatMap((reader) => {
+			if (!this.parts.has(reader)) {
+				const length = Math.ceil(reader.segment.rowCount / ROWS_PER_PART);
+				const parts = Array.from({ length }, (_, at) => new SearchPart(this.ports, reader, at));
+				this.parts.set(reader, parts);
+			}
+			return this.parts.get(reader)!;
+		});
+	}
+
+	async buildMissing(layers: Layers): Promise<void> {
+		const large = layers.filter(({ segment }) => segment.rowCount >= MIN_ROWS_INDEXED_AHEAD);
+		for (const part of this.partsOf(large)) await part.buildIfMissing();
+	}
+}

@@ -11,6 +11,8 @@ export const disk = {
 	/** As on Android, a write then stops short and says nothing. */
 	isFull: false,
 	openHandles: 0,
+	/** Raising it breaks every handle that is open. */
+	mounts: 0,
 	/** What the folder picker gives; null when the person backs out. */
 	picked: null as string | null,
 	reset() {
@@ -88,8 +90,11 @@ export class File extends Entry {
 		return this.mustExist(disk.files.get(this.path)).slice();
 	}
 
+	/** Android hands text over as modified UTF-8, in which a NUL is two bytes that nothing else reads. */
 	async text() {
-		return Buffer.from(await this.bytes()).toString();
+		return Buffer.from(await this.bytes())
+			.toString()
+			.replaceAll("\0", "\ufffd\ufffd");
 	}
 
 	/** A handle keeps reading the file that it opened, even once another has taken its name. */
@@ -97,9 +102,11 @@ export class File extends Entry {
 		const bytes = this.mustExist(disk.files.get(this.path));
 		if (disk.openHandles === 256) throw new Error("Too many open files");
 		disk.openHandles++;
+		const { mounts } = disk;
 		return {
 			offset: 0,
 			readBytes(length: number) {
+				if (mounts !== disk.mounts) throw new Error("Bad file descriptor");
 				return bytes.slice(this.offset, (this.offset += length));
 			},
 			close: () => disk.openHandles--,

@@ -5,20 +5,21 @@ import { Column } from "@/components/Column";
 import { RefreshStatus } from "@/components/RefreshStatus";
 import { Screen } from "@/components/Screen";
 import { WordButton } from "@/components/WordButton";
+import { WAITING_FOR_SETTINGS } from "@/core/account/standing";
 import { useRefreshStatus } from "@/hooks/useRefreshStatus";
 import { signOut, useAccount } from "@/stores/account";
 import { useCatalogue } from "@/stores/catalogue";
 import { refreshAll } from "@/stores/sync";
 
 export default function FirstDownloadScreen(): ReactElement {
-	const company = useAccount(({ settings }) => settings?.company.name);
+	const company = useAccount(({ settings }) => settings?.company);
 	const hasFailed = useRefreshStatus()?.kind === "failure";
 	const isStuck = useCatalogue(({ progress, isStalled }) => (progress ? isStalled : hasFailed));
 	return (
-		<Screen title={company ?? "Signed in"}>
+		<Screen title={company?.name || "Signed in"}>
 			<Column>
 				<AppText size="input">Getting this device ready to work offline</AppText>
-				<RefreshStatus />
+				{company || hasFailed ? <RefreshStatus /> : <AppText>{WAITING_FOR_SETTINGS}</AppText>}
 			</Column>
 			{isStuck && (
 				<Actions>

@@ -11,6 +11,8 @@ interface RefreshStatusProps {
 	testID?: string;
 }
 
+/** A longer one is set small, so that it leaves Home's room to the capture types. */
+const LONG_TEXT = 80;
 const TONES = { good: "saved", warning: "ink", failure: "problem" } as const;
 
 /** The progress of a refresh, or else how catalogue and settings stand. */
@@ -19,8 +21,13 @@ export function RefreshStatus({ testID }: RefreshStatusProps): ReactElement {
 	const status = useRefreshStatus();
 	const { ink, muted } = usePalette();
 	if (!progress) {
+		const isLong = (status?.text.length ?? 0) > LONG_TEXT;
 		return (
-			<Notice testID={testID} tone={status ? TONES[status.kind] : undefined}>
+			<Notice
+				testID={testID}
+				size={isLong ? "label" : "body"}
+				tone={status ? TONES[status.kind] : undefined}
+			>
 				{status?.text}
 			</Notice>
 		);

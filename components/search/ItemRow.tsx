@@ -17,7 +17,7 @@ export function ItemRow({ item, onPress, showsFacts, children }: ItemRowProps): 
 	return (
 		<PressTarget testID="item-row" onPress={onPress} style={styles.row}>
 			<AppText size="input" numberOfLines={showsFacts ? undefined : 2}>
-				{item.description}
+				{item.description || item.code}
 			</AppText>
 			{showsFacts ? (
 				<ItemFacts item={item} />

@@ -14,6 +14,7 @@ export interface Standing {
 	now: number;
 }
 
+export const WAITING_FOR_SETTINGS = "Waiting for this device's settings";
 export const UPDATE_NEEDED = "This version of the app is too old. Update it to go on";
 
 /** Why nothing may be captured just now. */
@@ -25,7 +26,7 @@ export function captureBlockedBecause({
 	now,
 }: Standing): string | null {
 	if (version === "blocked") return UPDATE_NEEDED;
-	if (!settings) return "Waiting for this device's settings";
+	if (!settings) return WAITING_FOR_SETTINGS;
 	if (companyId && companyId !== settings.company.id) {
 		return `This device now works for ${settings.company.name}. These lines are kept under Sessions`;
 	}

@@ -19,13 +19,15 @@ type RanksByWord = Map<string, number[]>;
 /** Whole stretches of names are split at once, since each call is dear without a JIT. */
 async function collectRanks(
 	names: string[],
+	rows: number[],
 	pace: Pause,
 ): Promise<[first: RanksByWord, any: RanksByWord]> {
 	const [first, any]: RanksByWord[] = [new Map(), new Map()];
 	for (let rank = 0; rank < names.length; rank++) {
 		await pace();
-		const words = names
+		const words = rows
 			.slice(rank, rank + STEP)
+			.map((row) => names[row])
 			.join(` ${NAME_BREAK} `)
 			.split(" ");
 		for (let at = 0, count = words.length, nameStart = 0; at < count; at++) {
@@ -83,12 +85,15 @@ export async function buildPart(runs: AsyncIterable<Row[]>, pace: Pause): Promis
 		codes += `${lines.join("\n")}\n`;
 	}
 
-	const rows = (await sortTexts(keys, pace)).map((key) => key.charCodeAt(key.length - 1));
-	await pace();
-	const [first, any] = await collectRanks(
-		rows.map((row) => names[row]),
-		pace,
-	);
+	const ranked = await sortTexts(keys, pace);
+	const rows: number[] = [];
+	while (rows.length < ranked.length) {
+		await pace();
+		rows.push(
+			...ranked.slice(rows.length, rows.length + STEP).map((key) => key.charCodeAt(key.length - 1)),
+		);
+	}
+	const [first, any] = await collectRanks(names, rows, pace);
 	const words = await sortTexts([...any.keys()], pace);
 	const wordOffsets = new Uint32Array(words.length + 1);
 	for (let at = 0, end = 0; at < words.length; at++)

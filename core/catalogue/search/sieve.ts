@@ -4,6 +4,7 @@ const MAX_PASSES = 255;
 
 /** The ranks of a part that may still match. There are none before the first `keep`. */
 export class Sieve {
+	/** At most so many. */
 	left = Infinity;
 	private passes = 0;
 	/** How many passes each rank has come through. */
@@ -21,6 +22,12 @@ export class Sieve {
 		const passed = ++this.passes;
 		let left = 0;
 		for (const ranks of lists) {
+			if (passes === 0) {
+				// The lists of a first letter are the longest of all, and here nothing needs checking.
+				for (let at = ranks.length; at--;) marks[ranks[at]] = 1;
+				left += ranks.length;
+				continue;
+			}
 			for (let at = ranks.length - 1; at >= 0; at--) {
 				const rank = ranks[at];
 				if (marks[rank] !== passes) continue;

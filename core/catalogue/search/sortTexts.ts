@@ -1,6 +1,6 @@
 import type { Pause } from "@/core/ports";
 
-const MAX_SORTED_AT_ONCE = 2048;
+const TEXTS_PER_STEP = 2048;
 
 /** Sorts distinct texts in short steps: a large group is first split by one character after another. */
 export async function sortTexts(texts: string[], pace: Pause): Promise<string[]> {
@@ -9,13 +9,14 @@ export async function sortTexts(texts: string[], pace: Pause): Promise<string[]>
 	for (let next = pending.pop(); next; next = pending.pop()) {
 		const [group, depth] = next;
 		await pace();
-		if (group.length <= MAX_SORTED_AT_ONCE) {
+		if (group.length <= TEXTS_PER_STEP) {
 			sorted.push(...group.sort());
 			continue;
 		}
 		// A text that ends here goes into slot 0.
 		const byCharacter: string[][] = [];
 		for (let at = 0; at < group.length; at++) {
+			if (at % TEXTS_PER_STEP === 0) await pace();
 			const text = group[at];
 			(byCharacter[text.charCodeAt(depth) + 1 || 0] ??= []).push(text);
 		}

@@ -5,6 +5,7 @@ import {
 	indexPath,
 	ROWS_PER_RUN,
 	runPath,
+	RUNS_PER_FILE,
 	type Segment,
 	type SegmentFiles,
 	SPAN_WORDS,
@@ -43,6 +44,7 @@ export function openSegmentFiles(
 ): SegmentFiles {
 	const [shardCount, runCount] = [1 << shardBits, Math.ceil(rowCount / ROWS_PER_RUN)];
 	const runMaps = new Array<RunMap | undefined>(runCount);
+	const paths: string[] = [];
 	let contents: Int32Array | undefined;
 
 	async function readChecked(
@@ -64,7 +66,8 @@ export function openSegmentFiles(
 	}
 
 	async function mapRun(number: number): Promise<RunMap> {
-		const [path, span] = [runPath(id, number), shardCount + number];
+		const path = (paths[Math.floor(number / RUNS_PER_FILE)] ??= runPath(id, number));
+		const span = shardCount + number;
 		const rows = Math.min(ROWS_PER_RUN, rowCount - number * ROWS_PER_RUN);
 		const bytes = await readSpan(path, span);
 		const rowStarts = runMaps[number]?.rowStarts ?? findRowStarts(bytes, rows);

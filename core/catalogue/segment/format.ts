@@ -27,10 +27,10 @@ export interface SegmentFiles {
 	run(number: number): Promise<Row[]>;
 }
 
-/** Few enough for the phone to decode within a frame. */
-export const ROWS_PER_RUN = 512;
+/** Few, since reading one row checks them all. */
+export const ROWS_PER_RUN = 256;
 /** Large, so that a million items are few enough files to keep open. */
-export const RUNS_PER_FILE = 32;
+export const RUNS_PER_FILE = 64;
 /** A span is a start and an end, in bytes, and a digest. */
 export const SPAN_WORDS = 3;
 export const TAG_SHIFT = 24;

@@ -51,7 +51,7 @@ export async function openCatalogue(): Promise<void> {
 	useCatalogue.setState({ info: catalogue.info() });
 }
 
-async function download({ companyId, full, stop }: Refresh): Promise<void> {
+async function download({ companyId, stop }: Refresh): Promise<void> {
 	const { signal } = stop;
 	let stallTimer: ReturnType<typeof setTimeout> | undefined;
 	signal.addEventListener("abort", () => clearTimeout(stallTimer));
@@ -66,7 +66,7 @@ async function download({ companyId, full, stop }: Refresh): Promise<void> {
 		.refresh(
 			companyId,
 			(since, page, at) => api.cataloguePage(companyId, { since, page, at }, signal),
-			{ full, signal, onProgress },
+			{ signal, onProgress },
 		)
 		.then(
 			(result) => ({ result }),
@@ -95,6 +95,7 @@ export function refreshCatalogue({ full = false } = {}): Promise<void> {
 	const companyId = useAccount.getState().settings?.company.id;
 	if (!companyId) return Promise.resolve();
 	if (running && (running.full || !full) && !useCatalogue.getState().isStalled) return running.done;
+	if (full) catalogue.requireFullDownload();
 	const refresh = { companyId, full: full || !!running?.full, stop: new AbortController() };
 	stopRefresh();
 	running = { ...refresh, done: download(refresh) };
@@ -123,7 +124,7 @@ export async function followSettings(earlier: RefreshOutcome | null): Promise<vo
 	const info = catalogue.info();
 	const announced = useAccount.getState().settings?.company.catalogueVersion ?? 0;
 	const isOther = info && (isSinceSettings ? announced > info.version : announced !== info.version);
-	if (!info || info.damaged || info.isDisowned || isOther) {
+	if (!info || info.damaged || info.needsFullDownload || isOther) {
 		if (clock() >= automaticAfter) await refreshCatalogue();
 	} else if (hasFailed) useCatalogue.setState({ outcome: null });
 }

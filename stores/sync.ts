@@ -87,8 +87,9 @@ async function pull(isWhole: boolean): Promise<void> {
 		);
 		if (latest && isSameSignIn()) {
 			const { id, catalogueVersion } = latest.company;
-			if (id === company?.id && catalogueVersion < company.catalogueVersion)
-				catalogue.disown(catalogueVersion);
+			const hasFallen = id === company?.id && catalogueVersion < company.catalogueVersion;
+			if (hasFallen && catalogueVersion !== catalogue.info()?.version)
+				catalogue.requireFullDownload();
 			await updateAccount({ settings: latest });
 		}
 		note(null);

@@ -110,9 +110,9 @@ export class Catalogue {
 		return this.read((layers) => this.searchIndex.buildMissing(layers));
 	}
 
-	/** For a server that has fallen to this version: every refresh is a full one, until one has succeeded. */
-	disown(serverVersion: number): void {
-		if (this.info()?.version !== serverVersion) this.mark("isDisowned");
+	/** Every refresh downloads everything, until one has succeeded. */
+	requireFullDownload(): void {
+		this.mark("needsFullDownload");
 	}
 
 	/** Forgets the catalogue at once, and cuts short any change that is under way. */
@@ -139,7 +139,7 @@ export class Catalogue {
 	}
 
 	/** Tells whether the mark is new. */
-	private mark(flag: "damaged" | "isDisowned"): boolean {
+	private mark(flag: "damaged" | "needsFullDownload"): boolean {
 		const { store } = this;
 		if (!store.manifest || store.manifest[flag]) return false;
 		store.manifest[flag] = true;

@@ -51,7 +51,7 @@ export function refreshStatus(facts: RefreshFacts): RefreshStatus | null {
 	const failure = check?.error && `Settings not refreshed: ${messageOf(check.error)}`;
 	const text = [changes, flaws, behind, failure].filter(Boolean).join(". ");
 	if (text) return { text, kind: failure ? "failure" : flaws || behind ? "warning" : "good" };
-	if (!result || info?.damaged || info?.isDisowned) return null;
+	if (!result || info?.damaged || info?.needsFullDownload) return null;
 	if (!check) return { text: "Checking the settings", kind: "warning" };
 	return Math.abs(now - check.askedAt) < CONFIRMED_FOR_MS
 		? { text: "Up to date", kind: "good" }

@@ -17,8 +17,8 @@ export interface CatalogueInfo {
 	refreshedAt: number;
 	/** A stored file failed its check, so the next refresh downloads everything. */
 	damaged: boolean;
-	/** The server has gone back to an earlier version, so the next refresh downloads everything. */
-	isDisowned?: boolean;
+	/** The server has gone back to an earlier version, or a supervisor has asked for it. */
+	needsFullDownload?: boolean;
 }
 
 /** Fetches the body of one catalogue page, from the version `at` if the server can. */
@@ -33,8 +33,6 @@ export interface RefreshProgress {
 }
 
 export interface RefreshOptions {
-	/** Download everything, whatever the device holds. */
-	full?: boolean;
 	/** Ends the waits between tries. The source has to give up by itself. */
 	signal?: AbortSignal;
 	onProgress?(progress: RefreshProgress): void;

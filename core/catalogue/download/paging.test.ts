@@ -225,14 +225,16 @@ describe("a backend that is restored from version 9 to 7", () => {
 		await expect(catalogue.refresh("acme", failingFrom(2, backend(7)))).rejects.toThrow();
 		catalogue = await Catalogue.open(ports);
 		await catalogue.refresh("acme", backend(10));
-		expect([await descriptions(catalogue, "C0"), catalogue.info().isDisowned]).toEqual([
+		expect([await descriptions(catalogue, "C0"), catalogue.info().needsFullDownload]).toEqual([
 			["v10"],
 			undefined,
 		]);
 	});
 
 	test("unnoticed, is mended by asking for everything", async () => {
-		await catalogue.refresh("acme", backend(10), { full: true });
+		catalogue.requireFullDownload();
+		await expect(catalogue.refresh("acme", failingFrom(2, backend(10)))).rejects.toThrow();
+		await catalogue.refresh("acme", backend(10));
 		expect(await descriptions(catalogue, "C0")).toEqual(["v10"]);
 	});
 });

@@ -31,7 +31,7 @@ async function commitDraft(store: SegmentStore, draft: Draft): Promise<void> {
 		version,
 		refreshedAt: startedAt,
 		damaged: base?.damaged ?? false,
-		isDisowned: base?.isDisowned,
+		needsFullDownload: base?.needsFullDownload,
 		segments: [...(base?.segments ?? []), ...segments],
 	});
 }
@@ -45,7 +45,7 @@ export async function refresh(
 	for (let restarts = 0; ; restarts++) {
 		const held = store.manifest;
 		const canAmend =
-			held?.companyId === request.companyId && !(request.full || held.damaged || held.isDisowned);
+			held?.companyId === request.companyId && !(held.damaged || held.needsFullDownload);
 		const download = new Download(ports, store, { ...request, since: canAmend ? held.version : 0 });
 		let draft: Draft;
 		try {
@@ -56,12 +56,12 @@ export async function refresh(
 			const isDamaged = error instanceof CatalogueDamagedError;
 			if (isDamaged) await store.commit({ ...held!, damaged: true });
 			else if (error instanceof VersionFellError)
-				await store.commit({ ...held!, isDisowned: true });
+				await store.commit({ ...held!, needsFullDownload: true });
 			else if (!(error instanceof CatalogueMovedError) || restarts >= MAX_RESTARTS) throw error;
 			continue;
 		}
 		await commitDraft(store, draft);
 		if (!download.isBehind) return draft;
-		return sumResults(draft, await refresh(ports, store, { ...request, full: false }));
+		return sumResults(draft, await refresh(ports, store, request));
 	}
 }

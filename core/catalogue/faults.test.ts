@@ -127,6 +127,17 @@ test("a damaged byte, a cut or a lost file gives the right answer or says so", a
 	}
 });
 
+test("a digit that changes on the disk while the app runs is noticed", async () => {
+	let now = 0;
+	const ports = { ...cataloguePorts(), clock: () => now };
+	const catalogue = await catalogueWith(itemsCalled("Tea", 3), ports);
+	await catalogue.lookUp("A0");
+	const rows = ports.files.contents.get("catalogue/1/0.json");
+	rows[rows.indexOf("1".charCodeAt(0))]++;
+	now += 5000;
+	await expect(catalogue.lookUp("A0")).rejects.toThrow("damaged");
+});
+
 test("after damage the next refresh downloads everything, over a restart too", async () => {
 	const ports = cataloguePorts();
 	const items = itemsCalled("Tea", 3);

@@ -20,9 +20,10 @@ export async function isReplaced(
 ): Promise<boolean> {
 	const hash = codeHash(code);
 	for (let newer = layers.length - 1; newer >= layer; newer--) {
-		for (const entry of await layers[newer].entriesWithHash(hash)) {
-			const other = entry & ROW_MASK;
-			if (newer === layer && other <= number) continue;
+		const entries = await layers[newer].entriesWithHash(hash);
+		for (let at = entries.length - 1; at >= 0; at--) {
+			const other = entries[at] & ROW_MASK;
+			if (newer === layer && other <= number) break;
 			if ((await layers[newer].row(other))[0] === code) return true;
 		}
 	}

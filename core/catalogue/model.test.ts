@@ -112,6 +112,14 @@ test("agrees with a plain Map and a plain sort through loads, deltas, removals, 
 test("2,000 items on one code are all found", async () => {
 	const catalogue = await catalogueWith(numbered(2000, { altCodes: ["0"] }));
 	expect(await catalogue.lookUp("0")).toHaveLength(2000);
+	expect(await catalogue.lookUp("0")).toHaveLength(2000);
+});
+
+test("of 5,000 items with one primary code, search finds only the last", async () => {
+	const catalogue = await catalogueWith(numbered(5000, { code: "-" }));
+	expect(await catalogue.search({ query: "item", limit: 50 })).toMatchObject([
+		{ description: "Item C4999" },
+	]);
 });
 
 (hasTestData ? test : test.skip)("each real product is found by its own code", async () => {

@@ -5,7 +5,7 @@ import { sortTexts } from "./sortTexts";
 import { BAND_COUNT, bandSize, type Lists, type WordIndex } from "./wordIndex";
 import { foldCodes, foldToWords, spellingsOf } from "./words";
 
-const STEP = 1024;
+const STEP = 256;
 const NAME_BREAK = "\n";
 
 export interface BuiltPart {

@@ -1,5 +1,5 @@
 import type { Pause } from "@/core/ports";
-import type { Query, Tier } from "./ranking";
+import { mayRunOn, type Query, type Tier } from "./ranking";
 import type { SearchPart } from "./searchPart";
 import { Sieve } from "./sieve";
 import {
@@ -24,6 +24,7 @@ function listsOfNameStart(index: WordIndex, { text }: Query): Uint16Array[] {
 
 /** The names whose words can be put together to `word`, in whatever order they stand. */
 function ranksRunningOn(index: WordIndex, word: string): Uint16Array[] {
+	if (!mayRunOn(word)) return [];
 	const { byAnyWord, rows } = index;
 	const found: Uint16Array[] = [];
 	/** By length: the names whose words spell so much of it. */

@@ -4,6 +4,9 @@ import { foldToWords, withoutApostrophes } from "./words";
 export const TIERS = ["nameStart", "wordStarts", "anywhere"] as const;
 export type Tier = (typeof TIERS)[number];
 
+/** The work of finding a word that runs over several grows with the square of its length. */
+export const mayRunOn = (word: string): boolean => word.length <= 32;
+
 export interface Query {
 	text: string;
 	/** Each once, the longest first. */
@@ -37,7 +40,9 @@ export function tierOf({ text, words }: Query, name: string, codes: () => string
 	if (words.every((word) => startsWord(name, word, "'"))) return "wordStarts";
 	// Inside a word or a code, or running over several words, as `500g` does over `500 g`.
 	const isAnywhere = (word: string): boolean =>
-		plain.includes(word) || startsWord(name, word, "' ") || codes().includes(word);
+		plain.includes(word) ||
+		(mayRunOn(word) && startsWord(name, word, "' ")) ||
+		codes().includes(word);
 	return words.every(isAnywhere) ? "anywhere" : null;
 }
 

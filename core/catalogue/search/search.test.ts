@@ -122,6 +122,16 @@ test("a catalogue of several index parts agrees with a plain sort, before its in
 	expect(write).not.toHaveBeenCalled();
 });
 
+test("long descriptions are indexed in smaller parts, and none is missed", async () => {
+	const ports = cataloguePorts();
+	const names = Array.from({ length: 9000 }, (_, at) => `${"x".repeat(990)} n${at}`);
+	const catalogue = await catalogueWith(named(names), ports);
+	expect(await namesFound(catalogue, "n", 10_000)).toEqual(names);
+	expect([...ports.files.contents.keys()].filter((path) => path.endsWith(".words"))).toHaveLength(
+		2,
+	);
+});
+
 test("a full disk stops no search, and the index is built only once", async () => {
 	const ports = cataloguePorts();
 	const catalogue = await catalogueWith(named(["Tea", "Steam"]), ports);

@@ -1,8 +1,7 @@
 import type { Layers } from "@/core/catalogue/lookup";
 import type { SegmentReader } from "@/core/catalogue/segment/reader";
 import type { CataloguePorts } from "@/core/catalogue/types";
-import { SearchPart } from "./searchPart";
-import { ROWS_PER_PART } from "./wordIndex";
+import { rowsPerPart, SearchPart } from "./searchPart";
 
 /** A smaller segment is soon merged away, and is indexed within a frame or two if a search comes first. */
 const MIN_ROWS_INDEXED_AHEAD = 8192;
@@ -16,7 +15,7 @@ export class SearchIndex {
 	partsOf(layers: Layers): SearchPart[] {
 		return layers.flatMap((reader) => {
 			if (!this.parts.has(reader)) {
-				const length = Math.ceil(reader.segment.rowCount / ROWS_PER_PART);
+				const length = Math.ceil(reader.segment.rowCount / rowsPerPart(reader.segment));
 				const parts = Array.from({ length }, (_, at) => new SearchPart(this.ports, reader, at));
 				this.parts.set(reader, parts);
 			}

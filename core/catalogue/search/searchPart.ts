@@ -1,12 +1,22 @@
 import { createPacer } from "@/core/catalogue/pacer";
+import { ROWS_PER_RUN, type Segment } from "@/core/catalogue/segment/format";
 import type { SegmentReader } from "@/core/catalogue/segment/reader";
 import type { CataloguePorts } from "@/core/catalogue/types";
 import { type BuiltPart, buildPart } from "./buildPart";
 import { PartFiles } from "./partFiles";
-import { ROWS_PER_PART, type WordIndex } from "./wordIndex";
+import type { WordIndex } from "./wordIndex";
 
 /** Each key press is a new search, so the codes of this many parts of a segment stay in memory. */
 const PARTS_WITH_CODES_KEPT = 4;
+/** A rank has 16 bits. */
+const MAX_ROWS_PER_PART = 65_536;
+/** A part is built in memory, so long descriptions make for smaller ones. */
+const MAX_BYTES_PER_PART = 8e6;
+
+export function rowsPerPart({ rowCount, byteCount = 0 }: Segment): number {
+	const runs = Math.ceil((MAX_BYTES_PER_PART * rowCount) / byteCount / ROWS_PER_RUN);
+	return Math.min(MAX_ROWS_PER_PART, runs * ROWS_PER_RUN);
+}
 
 /**
  * The search index of some of a segment's rows. Its files are only a cache: where they are missing,
@@ -26,7 +36,7 @@ export class SearchPart {
 		readonly reader: SegmentReader,
 		private readonly number: number,
 	) {
-		this.firstRow = number * ROWS_PER_PART;
+		this.firstRow = number * rowsPerPart(reader.segment);
 		this.files = new PartFiles(ports, reader.segment, number);
 	}
 
@@ -68,7 +78,7 @@ export class SearchPart {
 		const pace = createPacer(this.ports.pause, () => {
 			if (this.reader.isRetired) throw new Error("The segment is no longer in use");
 		});
-		const runs = this.reader.runs(pace, this.firstRow, ROWS_PER_PART);
+		const runs = this.reader.runs(pace, this.firstRow, rowsPerPart(this.reader.segment));
 		const built = await buildPart(runs, pace);
 		// A full disk must not stop a search.
 		this.isStored = await this.files.write(built, pace).then(

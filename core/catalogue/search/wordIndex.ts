@@ -1,5 +1,3 @@
-/** So that a rank fits 16 bits, and building one part takes little memory. */
-export const ROWS_PER_PART = 65_536;
 /** So many words are passed over at a time on the way to a match. */
 const LEAP = 64;
 

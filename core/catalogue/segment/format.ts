@@ -16,6 +16,8 @@ export interface Segment {
 	id: number;
 	rowCount: number;
 	shardBits: number;
+	/** The size of its rows. */
+	byteCount?: number;
 	/** Of the table of contents, and so of all the rest. Format 1 has none; see format1.ts. */
 	digest?: number;
 }

@@ -14,11 +14,14 @@ import { openFormat1 } from "./format1";
 
 /** A scan waits for these, so they are short. */
 const WAITS_BEFORE_REREAD_MS = [0, 100];
+/** Some backends give thousands of items a placeholder for a code. The entries of such a hash are kept. */
+const CROWD = 32;
 
 /** Reads a segment's files as they are needed, tries a failed read again, and keeps the index's shards. */
 export class SegmentReader {
 	/** The catalogue no longer has this segment, and its files are about to go. */
 	isRetired = false;
+	private readonly crowds = new Map<number, number[]>();
 	private files: SegmentFiles;
 	private readonly shards: (Int32Array | undefined)[];
 
@@ -37,7 +40,9 @@ export class SegmentReader {
 		if (!pairs) return this.loadShard(shard).then(() => this.entriesWithHash(hash));
 		const entries: number[] = [];
 		for (let at = pairs.indexOf(hash); at >= 0; at = pairs.indexOf(hash, at + 1)) {
-			if (at % 2 === 0) entries.push(pairs[at + 1]);
+			if (at % 2 === 1 || entries.push(pairs[at + 1]) !== CROWD) continue;
+			if (this.crowds.has(hash)) return this.crowds.get(hash)!;
+			this.crowds.set(hash, entries);
 		}
 		return entries;
 	}

@@ -17,6 +17,7 @@ const encoder = new TextEncoder();
 export class SegmentWriter {
 	private waiting: Row[] = [];
 	private rowCount = 0;
+	private byteCount = 0;
 	private readonly runPairs: Int32Array[] = [];
 	private readonly runSpans: number[] = [];
 	/** The runs of the file that is being filled. Each has a bracket or a comma before it there. */
@@ -38,7 +39,7 @@ export class SegmentWriter {
 	async finish(): Promise<Segment[]> {
 		if (this.waiting.length > 0) await this.addRun();
 		if (this.fileRuns.length > 0) await this.writeFile();
-		const { id, rowCount, ports } = this;
+		const { id, rowCount, byteCount, ports } = this;
 		if (rowCount === 0) return [];
 		const { bytes, ...index } = await buildIndex(
 			this.runPairs,
@@ -47,7 +48,7 @@ export class SegmentWriter {
 			this.pace,
 		);
 		await ports.files.write(indexPath(id), bytes);
-		return [{ id, rowCount, ...index }];
+		return [{ id, rowCount, byteCount, ...index }];
 	}
 
 	private async addRun(): Promise<void> {
@@ -59,6 +60,7 @@ export class SegmentWriter {
 		this.fileLength = start + bytes.length;
 		this.runPairs.push(pairsOf(rows, this.rowCount));
 		this.runSpans.push(start, this.fileLength, await digestOf(this.ports.sha256, bytes));
+		this.byteCount += bytes.length;
 		this.rowCount += rows.length;
 		if (this.rowCount > ROW_MASK)
 			throw new Error("The catalogue has too many items for this device");

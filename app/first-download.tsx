@@ -5,21 +5,22 @@ import { Column } from "@/components/Column";
 import { RefreshStatus } from "@/components/RefreshStatus";
 import { Screen } from "@/components/Screen";
 import { WordButton } from "@/components/WordButton";
-import { WAITING_FOR_SETTINGS } from "@/core/account/standing";
 import { useRefreshStatus } from "@/hooks/useRefreshStatus";
 import { signOut, useAccount } from "@/stores/account";
 import { useCatalogue } from "@/stores/catalogue";
+import { useCaptureBlock } from "@/stores/standing";
 import { refreshAll } from "@/stores/sync";
 
 export default function FirstDownloadScreen(): ReactElement {
 	const company = useAccount(({ settings }) => settings?.company);
 	const hasFailed = useRefreshStatus()?.kind === "failure";
 	const isStuck = useCatalogue(({ progress, isStalled }) => (progress ? isStalled : hasFailed));
+	const awaited = useCaptureBlock();
 	return (
 		<Screen title={company?.name || "Signed in"}>
 			<Column>
 				<AppText size="input">Getting this device ready to work offline</AppText>
-				{company || hasFailed ? <RefreshStatus /> : <AppText>{WAITING_FOR_SETTINGS}</AppText>}
+				{company || hasFailed ? <RefreshStatus /> : <AppText>{awaited}</AppText>}
 			</Column>
 			{isStuck && (
 				<Actions>

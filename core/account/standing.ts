@@ -14,7 +14,6 @@ export interface Standing {
 	now: number;
 }
 
-export const WAITING_FOR_SETTINGS = "Waiting for this device's settings";
 export const UPDATE_NEEDED = "This version of the app is too old. Update it to go on";
 
 /** Why nothing may be captured just now. */
@@ -26,7 +25,7 @@ export function captureBlockedBecause({
 	now,
 }: Standing): string | null {
 	if (version === "blocked") return UPDATE_NEEDED;
-	if (!settings) return WAITING_FOR_SETTINGS;
+	if (!settings) return "Waiting for this device's settings";
 	if (companyId && companyId !== settings.company.id) {
 		return `This device now works for ${settings.company.name}. These lines are kept under Sessions`;
 	}

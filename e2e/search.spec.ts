@@ -43,6 +43,17 @@ test("the item of that very name comes first, and the list goes on to its end", 
 	await expect(app.all("item-row").first()).toHaveText(/^Quince/);
 });
 
+test("an item's UPC-E finds it ahead of codes that only contain those digits", async ({
+	app,
+	server,
+}) => {
+	await server.catalogue({ items: [wireItem("9042526149"), wireItem("042100005264")] });
+	await app.signIn();
+	await app.by("open-search").click();
+	await app.by("search-query").fill("04252614");
+	await expect(app.all("item-row")).toHaveText([/042100005264/, /9042526149/]);
+});
+
 test("2,000 items on one code are a list to narrow, and a scan over it loses nothing", async ({
 	app,
 	server,

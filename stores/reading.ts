@@ -31,8 +31,11 @@ export async function itemsWithCode(text: string): Promise<Item[]> {
 	return namesCatalogueItem(read) ? read.matches.map(({ item }) => item) : [];
 }
 
-/** A whole code finds what a read of it would, so a scale or GS1 label can be looked up too. */
+/** What a read of the query would count comes first, so any form of a code or label can be looked up. */
 export async function findItems(request: SearchRequest): Promise<Item[]> {
 	const found = await catalogue.search(request);
-	return found.length > 0 ? found : itemsWithCode(request.query);
+	const read = await itemsWithCode(request.query);
+	const codes = new Set(read.map(({ code }) => code));
+	if (codes.has(found[0]?.code)) return found;
+	return [...read, ...found.filter(({ code }) => !codes.has(code))].slice(0, request.limit);
 }

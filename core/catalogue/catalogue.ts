@@ -1,6 +1,7 @@
 import type { Item } from "@/contract/item";
 import { ignore } from "@/core/errors";
 import type { Pause } from "@/core/ports";
+import { createSerial } from "@/core/serial";
 import { firstToMerge, mergeLayers } from "./compaction";
 import { refresh } from "./download/refresh";
 import { type Layers, lookUp } from "./lookup";
@@ -8,6 +9,7 @@ import { createPacer } from "./pacer";
 import { search, type SearchRequest } from "./search/search";
 import { SearchIndex } from "./search/searchIndex";
 import type { SearchPart } from "./search/searchPart";
+import { SegmentReader } from "./segment/reader";
 import { SegmentStore } from "./segment/store";
 import {
 	CatalogueDamagedError,
@@ -23,6 +25,7 @@ export class Catalogue {
 	onDamage: () => void = () => undefined;
 	private readonly searchIndex: SearchIndex;
 	private readonly paceLookups: Pause;
+	private readonly compactInTurn = createSerial();
 
 	private constructor(
 		private readonly ports: CataloguePorts,
@@ -90,18 +93,28 @@ export class Catalogue {
 		return store.change((pace) => refresh(ports, store, { ...options, companyId, source, pace }));
 	}
 
-	/** Folds deltas together once they are out of proportion, and removes leftover files. */
+	/**
+	 * Folds deltas together once they are out of proportion, and removes leftover files. No refresh waits
+	 * for it, and no search: the old segments serve until the new one has its search index.
+	 */
 	compact(): Promise<void> {
-		return this.store.change(async (pace) => {
-			const { manifest, layers } = this.store;
+		const { ports, store } = this;
+		return this.compactInTurn(async () => {
+			await store.sweep();
+			const { manifest, layers } = store;
 			const first = manifest && !manifest.damaged ? firstToMerge(manifest.segments) : null;
-			if (!manifest || first === null) return;
-			const writer = this.store.newWriter(pace);
-			await mergeLayers(layers.slice(first), first > 0, writer, pace).catch((error) =>
-				this.noteFailure(error),
-			);
-			const segments = [...manifest.segments.slice(0, first), ...(await writer.finish())];
-			await this.store.commit({ ...manifest, segments });
+			if (first === null) return;
+			const merged = layers.slice(first);
+			await store.rewrite(merged, async (writer, pace) => {
+				await mergeLayers(merged, first > 0, writer, pace).catch((error) => {
+					merged[0].checkInUse();
+					this.noteFailure(error);
+				});
+				const segments = await writer.finish();
+				const readers = segments.map((segment) => new SegmentReader(ports, segment));
+				await this.searchIndex.buildMissing(readers, pace);
+				return segments;
+			});
 		});
 	}
 

@@ -61,7 +61,7 @@ const step = fc.record({
 	full: fc.constantFrom(false, false, false, true),
 	items: fc.array(item, { maxLength: 20 }),
 	removed: fc.array(code, { maxLength: 3 }),
-	compact: fc.boolean(),
+	compact: fc.constantFrom("no", "awaited", "beside the reads", "beside the next refresh"),
 	reopen: fc.boolean(),
 	queries: fc.array(query, { minLength: 6, maxLength: 6 }),
 	limit: fc.constantFrom(2, 50),
@@ -69,6 +69,7 @@ const step = fc.record({
 
 const stored = (items) => items.map(({ code, stock }) => `${code} ${stock / 1000}`);
 const modelled = (items) => items.map(({ code, stock }) => `${code} ${stock}`);
+const expectOvertaken = (error) => expect(error.message).toMatch("no longer in use");
 
 test("agrees with a plain Map and a plain sort through loads, deltas, removals, compactions and reopenings", async () => {
 	const property = fc.asyncProperty(
@@ -77,6 +78,7 @@ test("agrees with a plain Map and a plain sort through loads, deltas, removals, 
 			const ports = cataloguePorts();
 			let catalogue = await catalogueWith([], ports);
 			const model = new Map();
+			let compaction;
 			for (const [
 				at,
 				{ full, items, removed, compact, reopen, queries, limit },
@@ -89,8 +91,10 @@ test("agrees with a plain Map and a plain sort through loads, deltas, removals, 
 				expect(result.changed).toBe(items.filter((wire) => model.has(wire.code)).length);
 				for (const gone of removed) model.delete(gone);
 				for (const wire of items) model.set(wire.code, wire);
-				if (compact) await catalogue.compact();
+				if (compact !== "no") compaction = catalogue.compact().catch(expectOvertaken);
+				if (compact === "awaited" || reopen) await compaction;
 				if (reopen) catalogue = await Catalogue.open(ports);
+				if (compact === "beside the next refresh") continue;
 
 				const all = [...model.values()];
 				for (const asked of CODES) {
@@ -106,7 +110,7 @@ test("agrees with a plain Map and a plain sort through loads, deltas, removals, 
 			}
 		},
 	);
-	await fc.assert(property, { seed: 3, numRuns: 150 });
+	await fc.assert(property, { seed: 3, numRuns: 200 });
 });
 
 test("2,000 items on one code are all found", async () => {

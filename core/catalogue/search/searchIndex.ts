@@ -1,6 +1,7 @@
 import type { Layers } from "@/core/catalogue/lookup";
 import type { SegmentReader } from "@/core/catalogue/segment/reader";
 import type { CataloguePorts } from "@/core/catalogue/types";
+import type { Pause } from "@/core/ports";
 import { rowsPerPart, SearchPart } from "./searchPart";
 
 /** A smaller segment is soon merged away, and is indexed within a frame or two if a search comes first. */
@@ -23,8 +24,8 @@ export class SearchIndex {
 		});
 	}
 
-	async buildMissing(layers: Layers): Promise<void> {
+	async buildMissing(layers: Layers, betweenParts?: Pause): Promise<void> {
 		const large = layers.filter(({ segment }) => segment.rowCount >= MIN_ROWS_INDEXED_AHEAD);
-		for (const part of this.partsOf(large)) await part.buildIfMissing();
+		for (const part of this.partsOf(large)) await part.buildIfMissing().then(betweenParts);
 	}
 }

@@ -75,9 +75,7 @@ export class SearchPart {
 	}
 
 	private async buildAndStore(): Promise<BuiltPart> {
-		const pace = createPacer(this.ports.pause, () => {
-			if (this.reader.isRetired) throw new Error("The segment is no longer in use");
-		});
+		const pace = createPacer(this.ports.pause, () => this.reader.checkInUse());
 		const runs = this.reader.runs(pace, this.firstRow, rowsPerPart(this.reader.segment));
 		const built = await buildPart(runs, pace);
 		// A full disk must not stop a search.

@@ -33,6 +33,10 @@ export class SegmentReader {
 		this.shards = new Array(1 << segment.shardBits);
 	}
 
+	checkInUse(): void {
+		if (this.isRetired) throw new Error("The segment is no longer in use");
+	}
+
 	/** The entries of the rows that have a code with this hash, in row order; at once if their shard is in memory. */
 	entriesWithHash(hash: number): number[] | Promise<number[]> {
 		const shard = hash >>> (32 - this.segment.shardBits);

@@ -33,6 +33,7 @@ export class SegmentStore {
 	draft: Draft | null = null;
 	/** The names in the catalogue's folder. They and the draft are loaded by the first change. */
 	private folders: Set<string> | null = null;
+	private rewriter: SegmentWriter | null = null;
 	private wipesDue = 0;
 	private readonly inTurn = createSerial();
 
@@ -56,6 +57,34 @@ export class SegmentStore {
 				this.removeLeftovers().catch(ignore),
 			);
 		});
+	}
+
+	sweep(): Promise<void> {
+		return this.change(async () => undefined);
+	}
+
+	/**
+	 * Swaps the `old` layers for what `write` makes of them; one call at a time. Changes go on meanwhile, and
+	 * one that drops those layers makes `pace` reject.
+	 */
+	async rewrite(
+		old: Layers,
+		write: (writer: SegmentWriter, pace: Pause) => Promise<Segment[]>,
+	): Promise<void> {
+		const pace = createPacer(this.ports.pause, () => old[0].checkInUse());
+		const writer = await this.change(async () => (this.rewriter = this.newWriter(pace)));
+		try {
+			const written = await write(writer, pace);
+			await this.change(async () => {
+				old[0].checkInUse();
+				const segments = [...this.manifest!.segments];
+				segments.splice(this.layers.indexOf(old[0]), old.length, ...written);
+				await this.commit({ ...this.manifest!, segments });
+			});
+		} finally {
+			this.rewriter = null;
+			await this.sweep();
+		}
 	}
 
 	/** From this call on there is no catalogue, though its files go only in their turn. */
@@ -104,9 +133,8 @@ export class SegmentStore {
 	}
 
 	private namesInUse(): string[] {
-		return [this.manifest, this.draft].flatMap(
-			(each) => each?.segments.map(({ id }) => String(id)) ?? [],
-		);
+		const inUse = [this.manifest?.segments, this.draft?.segments, this.rewriter];
+		return inUse.flat().flatMap((each) => (each ? String(each.id) : []));
 	}
 
 	private async removeLeftovers(): Promise<void> {

@@ -26,7 +26,7 @@ export class SegmentWriter {
 
 	constructor(
 		private readonly ports: Pick<CataloguePorts, "files" | "sha256">,
-		private readonly id: number,
+		readonly id: number,
 		private readonly pace: Pause,
 	) {}
 

@@ -185,6 +185,6 @@ test.describe(() => {
 		expect(await app.sendRows("code", "qty")).toEqual(
 			[...counts].map(([code, count]) => [code, `${count}.000`]),
 		);
-		await expect(app.by("refresh-result")).toHaveText("30,000 added");
+		await expect(app.by("refresh-result")).toHaveText("30,000 changed");
 	});
 });

@@ -96,9 +96,10 @@ export async function sendRows(...columns: string[]) {
 beforeEach(async () => {
 	// The app works by itself here, against a real server, so most of its updates follow no act().
 	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+	server = await startDemo();
+	// Not sooner: the last test's app stores the failure of any call that its server's end cut off.
 	disk.reset();
 	phone.reset();
-	server = await startDemo();
 	AppState.currentState = "active";
 	AppState.addEventListener = (_name, listener) => {
 		appStateListeners.add(listener);

@@ -8,7 +8,7 @@ import { WordButton } from "@/components/WordButton";
 import { useRefreshStatus } from "@/hooks/useRefreshStatus";
 import { signOut, useAccount } from "@/stores/account";
 import { useCatalogue } from "@/stores/catalogue";
-import { useCaptureBlock } from "@/stores/standing";
+import { useCaptureBlock } from "@/stores/gates";
 import { refreshAll } from "@/stores/sync";
 
 export default function FirstDownloadScreen(): ReactElement {

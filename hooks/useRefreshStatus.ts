@@ -2,7 +2,7 @@ import { useShallow } from "zustand/react/shallow";
 import { type RefreshStatus, refreshStatus } from "@/core/catalogue/status";
 import { useAccount } from "@/stores/account";
 import { useCatalogue } from "@/stores/catalogue";
-import { useNow } from "@/stores/standing";
+import { useNow } from "@/stores/gates";
 import { useSync } from "@/stores/sync";
 
 export function useRefreshStatus(): RefreshStatus | null {

@@ -9,7 +9,7 @@ import { useAccount } from "./account";
 import { signal } from "./preferences";
 import { lookUp, readingRules } from "./reading";
 import { sessions } from "./sessions";
-import { captureBlock } from "./standing";
+import { captureBlock } from "./gates";
 
 /** A session's capture. Its Capture and Summary screens share it, and so share one Undo. */
 export interface Capture {

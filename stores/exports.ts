@@ -1,9 +1,9 @@
-import { uploadHeldBecause } from "@/core/account/standing";
+import { uploadHeldBecause } from "@/core/account/gates";
 import { ignore } from "@/core/errors";
 import { companyFolder } from "@/core/exports/fileName";
 import { ExportQueue } from "@/core/exports/queue";
 import { type ExportedSession, isExported, type Session } from "@/core/sessions/session";
-import { cableAccess, chooseFolder, handOver } from "@/device/cable";
+import { computerAccess, chooseFolder, handOver } from "@/device/sharedFolder";
 import { documents, privateFiles } from "@/device/files";
 import { clock, sha256 } from "@/device/system";
 import { api, useAccount } from "./account";
@@ -36,7 +36,7 @@ export async function openQueue(): Promise<void> {
 		heldBecause: (session) => uploadHeldBecause(session, useAccount.getState().settings),
 		onCopied(session, bytes) {
 			// The app's own two copies are whole, so trouble with the chosen folder holds nothing up.
-			if (cableAccess === "chosenFolder") handOverBytes(session, bytes).catch(ignore);
+			if (computerAccess === "chosenFolder") handOverBytes(session, bytes).catch(ignore);
 		},
 	});
 	// A full disk must not keep the app from starting; a run takes a file in any state.
@@ -73,7 +73,7 @@ export async function handOverFile(session: ExportedSession): Promise<void> {
 	await handOverBytes(session, bytes);
 }
 
-export async function chooseCableFolder(): Promise<void> {
+export async function chooseSharedFolder(): Promise<void> {
 	const cableFolder = await chooseFolder();
 	if (!cableFolder) return;
 	await setPreferences({ cableFolder });

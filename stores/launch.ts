@@ -11,7 +11,7 @@ import { openCatalogue, tidyCatalogue } from "./catalogue";
 import { closeQueue, openQueue, runQueue } from "./exports";
 import { loadPreferences } from "./preferences";
 import { openSessions } from "./sessions";
-import { useNow } from "./standing";
+import { useNow } from "./gates";
 import { applySettings, forgetAnswers, noteConnection, pullSettings, useSync } from "./sync";
 
 const POLL_MS = 60_000;

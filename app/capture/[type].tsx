@@ -16,7 +16,7 @@ import { useCapture } from "@/hooks/useCapture";
 import { useView } from "@/hooks/useSessionScreen";
 import { useAccount } from "@/stores/account";
 import { type Capture, openCapture } from "@/stores/capture";
-import { useCaptureBlock } from "@/stores/standing";
+import { useCaptureBlock } from "@/stores/gates";
 
 interface CaptureScreenProps {
 	capture: Capture;

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Notice } from "@/components/Notice";
 import { formatExpiry, hasExpired, parseExpiry } from "@/core/capture/fields/expiry";
 import { monthFirst } from "@/device/system";
-import { useNow } from "@/stores/standing";
+import { useNow } from "@/stores/gates";
 
 interface ExpiryEchoProps {
 	text: string;

@@ -7,7 +7,7 @@ import { pluralise } from "@/contract/wording";
 import { formatCatalogueAge } from "@/core/catalogue/report";
 import type { Session } from "@/core/sessions/session";
 import { useCatalogue } from "@/stores/catalogue";
-import { useCaptureBlock, useNow } from "@/stores/standing";
+import { useCaptureBlock, useNow } from "@/stores/gates";
 import { UpdateBanner } from "./UpdateBanner";
 
 interface HomeStatusProps {

@@ -4,12 +4,12 @@ import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { useAccount } from "@/stores/account";
 import { setPreferences, usePreferences } from "@/stores/preferences";
-import { useVersionStanding } from "@/stores/standing";
+import { useVersionStatus } from "@/stores/gates";
 
 export function UpdateBanner(): ReactElement | null {
 	const latest = useAccount(({ appInfo }) => appInfo?.latestVersion);
 	const isDismissed = usePreferences(({ dismissedVersion }) => dismissedVersion === latest);
-	if (useVersionStanding() !== "outdated" || isDismissed) return null;
+	if (useVersionStatus() !== "outdated" || isDismissed) return null;
 	return (
 		<View style={styles.row}>
 			<Notice tone="ink" style={styles.words}>{`Version ${latest} is available`}</Notice>

@@ -6,7 +6,7 @@ import { Notice } from "@/components/Notice";
 import { WordButton } from "@/components/WordButton";
 import { pluralise } from "@/contract/wording";
 import type { ExportedSession } from "@/core/sessions/session";
-import { cableAccess } from "@/device/cable";
+import { computerAccess } from "@/device/sharedFolder";
 import { handOverFile, runQueue } from "@/stores/exports";
 
 const STATUS_WORDS = {
@@ -43,7 +43,7 @@ export function FileRow({ session }: FileRowProps): ReactElement {
 						onPress={() => runQueue(({ id }) => id === session.id)}
 					/>
 				)}
-				{cableAccess === "download" && (
+				{computerAccess === "download" && (
 					<WordButton word="Download" size="title" onPress={() => handOverFile(session)} />
 				)}
 			</View>

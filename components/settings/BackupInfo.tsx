@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { WordButton } from "@/components/WordButton";
 import { BACKUP_FOLDER, LOCAL_FOLDER } from "@/core/exports/copies";
-import { cableAccess } from "@/device/cable";
-import { chooseCableFolder } from "@/stores/exports";
+import { computerAccess } from "@/device/sharedFolder";
+import { chooseSharedFolder } from "@/stores/exports";
 import { usePreferences } from "@/stores/preferences";
 
 export function BackupInfo(): ReactElement {
@@ -23,14 +23,14 @@ export function BackupInfo(): ReactElement {
 			</AppText>
 			<AppText>
 				Each file is kept in the folders “{LOCAL_FOLDER}” and “{BACKUP_FOLDER}”.{" "}
-				{howToFetch[cableAccess]}
+				{howToFetch[computerAccess]}
 			</AppText>
-			{cableAccess === "chosenFolder" && (
+			{computerAccess === "chosenFolder" && (
 				<WordButton
 					testID="choose-folder"
 					word="Choose folder"
 					size="input"
-					onPress={chooseCableFolder}
+					onPress={chooseSharedFolder}
 				/>
 			)}
 		</View>

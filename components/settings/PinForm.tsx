@@ -5,7 +5,7 @@ import { TextField } from "@/components/scanner/TextField";
 import { WordButton } from "@/components/WordButton";
 import { attempt } from "@/hooks/attempt";
 import { pinGate } from "@/stores/account";
-import { useNow } from "@/stores/standing";
+import { useNow } from "@/stores/gates";
 
 interface PinFormProps {
 	pinHash: string;

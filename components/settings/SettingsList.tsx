@@ -10,7 +10,7 @@ import { formatLicence } from "@/core/account/licence";
 import { appVersion } from "@/device/system";
 import { showRemark } from "@/hooks/attempt";
 import { setPreferences, usePreferences } from "@/stores/preferences";
-import { useNow } from "@/stores/standing";
+import { useNow } from "@/stores/gates";
 import { refreshAll, refreshSettings } from "@/stores/sync";
 import { AffixField } from "./AffixField";
 import { BackupInfo } from "./BackupInfo";

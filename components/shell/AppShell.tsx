@@ -9,10 +9,10 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Overlay } from "@/components/Overlay";
 import { ScannerInput } from "@/components/scanner/ScannerInput";
 import { FONT, NORMAL } from "@/components/theme";
-import { UPDATE_NEEDED } from "@/core/account/standing";
+import { UPDATE_NEEDED } from "@/core/account/gates";
 import { usePalette } from "@/hooks/usePalette";
 import { launch, useLaunch } from "@/stores/launch";
-import { useVersionStanding } from "@/stores/standing";
+import { useVersionStatus } from "@/stores/gates";
 import { Barrier } from "./Barrier";
 import { Toasts } from "./Toasts";
 
@@ -24,7 +24,7 @@ interface AppShellProps {
 export function AppShell({ children }: AppShellProps): ReactElement {
 	const [hasFonts, fontError] = useFonts({ [FONT]: PublicSans_400Regular, ...MaterialIcons.font });
 	const { isReady, notice } = useLaunch();
-	const isTooOld = useVersionStanding() === "blocked";
+	const isTooOld = useVersionStatus() === "blocked";
 	const palette = usePalette();
 	useEffect(() => {
 		const launched = launch();

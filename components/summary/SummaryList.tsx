@@ -7,7 +7,7 @@ import type { ListEntry } from "@/core/sessions/listEntry";
 import { useView } from "@/hooks/useSessionScreen";
 import type { Summary } from "@/hooks/useSummary";
 import { sessions, useCanResume } from "@/stores/sessions";
-import { useCaptureBlock } from "@/stores/standing";
+import { useCaptureBlock } from "@/stores/gates";
 import { LineRow } from "./LineRow";
 
 interface SummaryListProps {

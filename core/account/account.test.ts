@@ -1,7 +1,7 @@
 import { hashSync } from "bcryptjs";
 import { memoryKeyValues } from "@/testing/memoryStores";
 import { PinGate } from "./pin";
-import { versionStanding } from "./version";
+import { versionStatus } from "./version";
 
 test.each([
 	["1.10.0", "1.9.0", "1.0.0", "current"],
@@ -9,8 +9,8 @@ test.each([
 	["1.9.0", "v2.0.0", "1.9.1", "blocked"],
 ])(
 	"version %s with latest %s and least %s is %s",
-	(installed, latestVersion, minVersion, standing) => {
-		expect(versionStanding(installed, { latestVersion, minVersion })).toBe(standing);
+	(installed, latestVersion, minVersion, status) => {
+		expect(versionStatus(installed, { latestVersion, minVersion })).toBe(status);
 	},
 );
 

@@ -1,4 +1,4 @@
-export type VersionStanding = "current" | "outdated" | "blocked";
+export type VersionStatus = "current" | "outdated" | "blocked";
 
 function isBelow(version: string, other: string): boolean {
 	const [mine, theirs] = [version, other].map((text) =>
@@ -10,10 +10,10 @@ function isBelow(version: string, other: string): boolean {
 	return false;
 }
 
-export function versionStanding(
+export function versionStatus(
 	installed: string,
 	info: { latestVersion: string; minVersion: string } | null,
-): VersionStanding {
+): VersionStatus {
 	if (info && isBelow(installed, info.minVersion)) return "blocked";
 	return info && isBelow(installed, info.latestVersion) ? "outdated" : "current";
 }

@@ -111,7 +111,7 @@ export class CaptureFlow {
 			if (name === "qty") await this.lookups.checkQuantity(text);
 			if (isCardInput(name))
 				await this.apply({ kind: "edit", edit: edit as Edit & { name: typeof name }, at });
-			this.inputs.land(edit);
+			this.inputs.applyEdit(edit);
 		});
 		return edit;
 	}

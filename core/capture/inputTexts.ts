@@ -18,7 +18,7 @@ export class InputTexts {
 		this.queued.set(edit.name, edit);
 	}
 
-	land(edit: Edit): void {
+	applyEdit(edit: Edit): void {
 		if (this.queued.get(edit.name) === edit) this.queued.delete(edit.name);
 		if (isCardInput(edit.name)) return;
 		this.replaced.set(edit, this.side[edit.name]);

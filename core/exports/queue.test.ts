@@ -1,5 +1,5 @@
 import axios from "axios";
-import { uploadHeldBecause } from "@/core/account/standing";
+import { uploadHeldBecause } from "@/core/account/gates";
 import { remarkEntry } from "@/core/sessions/listEntry";
 import { tidyReference } from "@/core/sessions/session";
 import { captureType, NOW, openSessions, OWNER } from "@/testing/captureRig";

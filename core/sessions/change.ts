@@ -91,7 +91,7 @@ export function decodeChange(stored: StoredChange): Change {
 			const { id, what, why, waiting } = stored.miss;
 			const entry = { ...remarkEntry(id, what, why), isOnCard: waiting };
 			const value: ListEntry = why.startsWith("A change was not applied")
-				? { ...entry, kind: "unapplied", seq: null, share: null }
+				? { ...entry, kind: "unapplied", seq: null, contribution: null }
 				: entry;
 			return { kind: "entry", key: id, value };
 		}

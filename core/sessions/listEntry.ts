@@ -26,7 +26,7 @@ export interface UnappliedEdit extends Entry {
 	kind: "unapplied";
 	seq: number | null;
 	/** The part of the line that it was typed for; null for the whole line. */
-	share: { qty: Thousandths; values: FieldValues } | null;
+	contribution: { qty: Thousandths; values: FieldValues } | null;
 }
 
 /** What the operator has to check before sending. */

@@ -50,7 +50,7 @@ export interface Verdict {
 export const NO_TEXTS: FieldTexts = {};
 const NO_FAULTS: readonly FieldFault[] = [];
 
-export const isDoubt = ({ readings, split }: FieldFault): boolean => Boolean(readings ?? split);
+export const isAmbiguous = ({ readings, split }: FieldFault): boolean => Boolean(readings ?? split);
 
 export const splitOf = ({ faults }: Verdict): FieldFault["split"] => faults[0]?.split;
 

@@ -15,10 +15,10 @@ export interface Typed {
 	/** From a label that named no item. Which of the two counts depends on the item's unit. */
 	labelled: LabelledAmount | null;
 	/** It may have been meant for another item than the next. */
-	isDoubted: boolean;
+	needsConfirming: boolean;
 }
 
-export const NOTHING_TYPED: Typed = { code: "", texts: {}, labelled: null, isDoubted: false };
+export const NOTHING_TYPED: Typed = { code: "", texts: {}, labelled: null, needsConfirming: false };
 
 export function typedFields({ texts, labelled }: Typed): FieldName[] {
 	return FIELD_NAMES.filter((name) => name in texts || (name === "qty" && labelled));

@@ -48,7 +48,7 @@ export class CardKeys {
 			now: clock(),
 		});
 		const typedCode = textIn(state(), "code", rules().type);
-		const { takenBack, keypad, unfinished, scan, lot, doubt, isCodeEntered } = settleRun(
+		const { takenBack, keypad, unfinished, scan, lot, unclearBurst, isCodeEntered } = settleRun(
 			run,
 			readings,
 			{ typedCode, canAsk: counts },
@@ -57,7 +57,7 @@ export class CardKeys {
 		const touchedCard = await this.takeBack(takenBack);
 		if (counts && keypad.length > 0) await this.typeKeypad(keypad);
 		if (counts && unfinished.length > 0) await this.refuseUnfinished(unfinished);
-		if (doubt) await apply(doubt);
+		if (unclearBurst) await apply(unclearBurst);
 		else if (lot !== undefined) await apply({ kind: "scannedLot", lot });
 		else if (isCodeEntered) await enterIn("code");
 		else if (!scan) await this.enterByHand(run);

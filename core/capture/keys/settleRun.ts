@@ -18,7 +18,7 @@ export interface Settlement {
 	lot?: string;
 	/** The code field holds a whole code, by whoever typed it. */
 	isCodeEntered?: boolean;
-	doubt?: Extract<CaptureEvent, { kind: "doubt" }>;
+	unclearBurst?: Extract<CaptureEvent, { kind: "unclearBurst" }>;
 }
 
 export interface Setting {
@@ -83,7 +83,7 @@ function ask({ keys }: KeyRun, readings: Reading[]): Settlement {
 	return {
 		...loose,
 		takenBack: [...loose.unfinished, ...keys.slice(from)],
-		doubt: { kind: "doubt", readings: choices },
+		unclearBurst: { kind: "unclearBurst", readings: choices },
 	};
 }
 

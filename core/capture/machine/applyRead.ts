@@ -2,7 +2,7 @@ import { retyped } from "@/core/capture/fields/typed";
 import { clearCard } from "./clearCard";
 import type { ReadEvent } from "./events";
 import { readLabel } from "./labels";
-import { doubtNext } from "./nextItem";
+import { markNextUnconfirmed } from "./nextItem";
 import { beginRead, refuseRead, takeAhead } from "./reads";
 import { isWhole } from "./state";
 import { nameOnCard, type Turn } from "./turn";
@@ -23,5 +23,5 @@ export function applyRead(turn: Turn, { raw, resolution, submittedBy }: ReadEven
 	if (justTypedCode) turn.record = { ...turn.record, startsAction: false };
 	if (submittedBy !== "saveLine") return;
 	if (isWhole(turn.card)) clearCard(turn);
-	else if (resolution.kind === "refused") doubtNext(turn);
+	else if (resolution.kind === "refused") markNextUnconfirmed(turn);
 }

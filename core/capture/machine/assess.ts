@@ -108,7 +108,7 @@ function offerHold({ reason, isCase }: Likely, { item }: Match, asksPieces: bool
 		: { why: `Is this ${isCase ? "a case of " : ""}${name}? ${reason}`, needs: "yes" };
 }
 
-function quantityDoubt(
+function quantityHoldReason(
 	labelled: Labelled,
 	isUsable: boolean,
 	needsWeight: boolean,
@@ -151,7 +151,7 @@ export function assess(
 			why: "The label's fields seem to have run together. Check them",
 			needs: "saveLine",
 		});
-	const why = quantityDoubt(labelled, isUsable, unit === "kg" && !pack && type.fields.qty);
+	const why = quantityHoldReason(labelled, isUsable, unit === "kg" && !pack && type.fields.qty);
 	if (gs1?.lostCount) holds.push({ why: "The label's count can't be read", needs: "quantity" });
 	else if (why && !asksPieces)
 		holds.push({ why, needs: type.fields.qty ? "quantity" : "saveLine" });

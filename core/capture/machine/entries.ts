@@ -40,25 +40,26 @@ function putBackRead(
 }
 
 /** As the read's own share of its line, so that a quantity leaves alone what was counted before. */
-function putBackShare(
+function putBackContribution(
 	turn: Turn,
-	{ id, seq, share, read, typed }: UnappliedEdit,
+	{ id, seq, contribution, read, typed }: UnappliedEdit,
 	resolution: Resolution | null,
 ): boolean {
 	const line = turn.lines.line(seq!)!;
-	if (!share || !read || resolution?.kind !== "item" || share.qty > line.qty) return false;
+	if (!contribution || !read || resolution?.kind !== "item" || contribution.qty > line.qty)
+		return false;
 	const match = resolution.matches.find(({ item }) => item.code === line.code) ?? null;
 	if (!match && resolution.code !== line.code) return false;
 	identify(turn, { raw: read, resolution, match, at: line.scannedAt, ahead: NOTHING_TYPED }, id);
 	const card = turn.card as WaitingRead;
-	const before = share.qty < line.qty ? { ...line, qty: line.qty - share.qty } : null;
+	const before = contribution.qty < line.qty ? { ...line, qty: line.qty - contribution.qty } : null;
 	const values = {
-		qty: share.values.qty,
+		qty: contribution.values.qty,
 		lot: line.lot,
 		expiry: line.expiry,
 		note: before ? null : line.note,
 	};
-	if (contributedQty(card.read, values) !== share.qty) return false;
+	if (contributedQty(card.read, values) !== contribution.qty) return false;
 	turn.card = {
 		kind: "counted",
 		id: card.id,
@@ -80,10 +81,10 @@ function putBackEdit(
 ): void {
 	const line = entry.seq === null ? null : turn.lines.line(entry.seq);
 	if (!line) return turn.reportProblem("Its line is no longer there. Scan the item again.");
-	if (!putBackShare(turn, entry, resolution)) {
+	if (!putBackContribution(turn, entry, resolution)) {
 		// A quantity that was typed for one read is not the whole line's.
 		const { qty, ...others } = entry.typed.texts;
-		const staysListed = entry.share !== null && qty !== undefined;
+		const staysListed = entry.contribution !== null && qty !== undefined;
 		showLine(
 			turn,
 			{ line, purpose: "recall", item },

@@ -31,7 +31,7 @@ export interface ReadEvent {
 }
 
 /** One way to split a run of keys. */
-export interface DoubtedReading {
+export interface BurstCandidate {
 	typed: readonly Key[];
 	scan: Scan | null;
 }
@@ -43,7 +43,7 @@ export type CaptureEvent =
 	| { kind: "edit"; edit: Edit & { name: CardInput }; at: number }
 	/** These were a scanner's keys. */
 	| { kind: "takeBack"; causes: readonly Cause[] }
-	| { kind: "doubt"; readings: readonly DoubtedReading[] }
+	| { kind: "unclearBurst"; readings: readonly BurstCandidate[] }
 	/** A key that was typed with no field tapped. */
 	| { kind: "keypadKey"; key: Key }
 	| { kind: "padKey"; key: string; at: number }

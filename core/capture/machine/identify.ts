@@ -56,7 +56,7 @@ function holdsAboutAhead(
 	const holds: HoldReason[] = [];
 	// A number that was typed before an unlisted case was read may have meant cases.
 	const mayCountCases = resolution.likely?.isCase && typedFields(ahead).includes("qty");
-	if ((ahead.isDoubted || mayCountCases) && typedFields(ahead).length > 0)
+	if ((ahead.needsConfirming || mayCountCases) && typedFields(ahead).length > 0)
 		holds.push({ why: `Use ${formatTyped(ahead, id)} for ${nameOfRead(read)}?`, needs: "owner" });
 	const hasOwnAmount = resolution.scale !== undefined || amountOn(resolution.gs1) !== null;
 	const said = { ...labelled, qty: assessment.labelledQty };

@@ -21,7 +21,7 @@ function uncountedEntry(id: number, { read, draft, verdict, holds }: WaitingRead
 	const typed = retyped(NOTHING_TYPED, {
 		texts: { ...textsOf(draft.values), ...own },
 		labelled: read.ahead.labelled,
-		isDoubted: holds.some(({ needs }) => needs === "owner"),
+		needsConfirming: holds.some(({ needs }) => needs === "owner"),
 	});
 	return {
 		kind: "uncounted",
@@ -48,7 +48,7 @@ function unappliedEntry(turn: Turn, id: number, card: CountedRead | RecalledLine
 		read: card.kind === "line" ? null : card.read.raw,
 		isOnCard: true,
 		seq: line.seq,
-		share: card.kind === "line" ? null : { qty: contributedQty(card.read, values), values },
+		contribution: card.kind === "line" ? null : { qty: contributedQty(card.read, values), values },
 	};
 }
 

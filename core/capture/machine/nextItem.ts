@@ -15,7 +15,7 @@ export function verdictOf(state: CaptureState, session: SessionContext): Verdict
 export function carriedFrom(verdict: Verdict): Partial<Typed> | null {
 	if (verdict.times !== null) return { texts: { qty: verdict.times } };
 	const split = splitOf(verdict);
-	return split ? { texts: { qty: split[1] }, isDoubted: true } : null;
+	return split ? { texts: { qty: split[1] }, needsConfirming: true } : null;
 }
 
 /** Adds to what waits for the next item. What that pushes out is listed, since it reached no item. */
@@ -29,7 +29,10 @@ export function holdForNext(turn: Turn, change: Partial<Typed>): void {
 				JSON.stringify([added.texts[name], name === "qty" && added.labelled]),
 	);
 	if (clashes) abandonNext(turn);
-	turn.next = retyped(turn.next, { ...change, isDoubted: turn.next.isDoubted || added.isDoubted });
+	turn.next = retyped(turn.next, {
+		...change,
+		needsConfirming: turn.next.needsConfirming || added.needsConfirming,
+	});
 }
 
 export function abandonNext(turn: Turn): void {
@@ -44,8 +47,8 @@ export function abandonNext(turn: Turn): void {
 	turn.reportProblem(`Not counted: ${title}`);
 }
 
-export function doubtNext(turn: Turn): void {
-	if (turn.next !== NOTHING_TYPED) turn.next = { ...turn.next, isDoubted: true };
+export function markNextUnconfirmed(turn: Turn): void {
+	if (turn.next !== NOTHING_TYPED) turn.next = { ...turn.next, needsConfirming: true };
 }
 
 /** Stores what waits for the next item, so that neither a kill nor Send can pass it by. */

@@ -1,4 +1,4 @@
-import { isDoubt } from "@/core/capture/fields/draft";
+import { isAmbiguous } from "@/core/capture/fields/draft";
 import { NOTHING_TYPED, retyped, type Typed } from "@/core/capture/fields/typed";
 import type { ItemResolution } from "@/core/capture/resolution";
 import { MAX_READ_LENGTH, type RawRead } from "@/core/codes/rawRead";
@@ -18,7 +18,8 @@ export function signalCard(turn: Turn, isProblem = false): void {
 	const needsQuantity = holds.some(({ needs }) => needs === "quantity");
 	const mending = faults[0]?.name ?? (needsQuantity ? "qty" : null);
 	if (mending) turn.typing = { ...pinnedAt(mending), pauseAt: turn.typing.pauseAt };
-	if (isProblem || !faults.every(isDoubt) || holds[0]?.needs === "retry") turn.reportProblem(null);
+	if (isProblem || !faults.every(isAmbiguous) || holds[0]?.needs === "retry")
+		turn.reportProblem(null);
 	else
 		turn.signals.push(
 			card.kind === "next" || faults.length + holds.length > 0 ? "waiting" : "saved",

@@ -4,7 +4,7 @@ import type { FieldTexts } from "@/core/capture/fields/fields";
 import { nameOf } from "@/core/sessions/line";
 import { clearCard } from "./clearCard";
 import { cancelEdit } from "./history";
-import { abandonNext, doubtNext } from "./nextItem";
+import { abandonNext, markNextUnconfirmed } from "./nextItem";
 import type { RecalledLine } from "./state";
 import { storeUnstoredKeys } from "./storeCard";
 import type { Turn } from "./turn";
@@ -14,7 +14,7 @@ const UNDO_WORDS = { recall: "bringing back", recount: "the recount of", edit: "
 /** Something else takes the card. A typed code can't wait unseen, since it would claim what is typed next. */
 export function setNextAside(turn: Turn): void {
 	if (turn.next.code !== "") abandonNext(turn);
-	doubtNext(turn);
+	markNextUnconfirmed(turn);
 }
 
 export function showLine(

@@ -2,7 +2,7 @@ import { FIELD_NAMES } from "@/core/capture/fields/fields";
 import { NOTHING_TYPED } from "@/core/capture/fields/typed";
 import { clearCard } from "./clearCard";
 import { cancelEdit } from "./history";
-import { doubtNext, verdictOf } from "./nextItem";
+import { markNextUnconfirmed, verdictOf } from "./nextItem";
 import { signalCard } from "./reads";
 import { isEditor, isWhole, type RecalledLine } from "./state";
 import { storeCard } from "./storeCard";
@@ -21,7 +21,7 @@ function saveWithoutItem(turn: Turn): void {
 		turn.remark = turn.lines.stored.lineCount > 0 ? "Nothing new to save." : "Scan an item first.";
 		return;
 	}
-	doubtNext(turn);
+	markNextUnconfirmed(turn);
 	turn.reportProblem(null);
 }
 

@@ -11,7 +11,7 @@ import type { RawRead } from "@/core/codes/rawRead";
 import type { Change } from "@/core/sessions/change";
 import type { Line } from "@/core/sessions/line";
 import type { Assessment, HoldReason } from "./assess";
-import type { DoubtedReading } from "./events";
+import type { BurstCandidate } from "./events";
 import type { Placement } from "./placement";
 
 /** The three sounds, each with its vibration. */
@@ -108,17 +108,17 @@ export interface UndoEntry {
 }
 
 /** Keys that could be split into typing and a scan in more than one way. */
-export interface ScanDoubt {
+export interface UnclearBurst {
 	entryId: number;
 	/** Whose fields were being typed into. */
 	owner: string;
-	readings: readonly (DoubtedReading & { typedWords: string; scanWords: string })[];
+	readings: readonly (BurstCandidate & { typedWords: string; scanWords: string })[];
 }
 
 export interface CaptureState {
 	card: Card;
 	/** It stands on "Next item" until the operator does anything else. */
-	doubt: ScanDoubt | null;
+	unclearBurst: UnclearBurst | null;
 	/** What is typed while the card says "Next item". It is only set aside while a line is back. */
 	next: Typed;
 	typing: Typing;
@@ -146,8 +146,8 @@ export const NOT_TYPING: Typing = {
 export function openingState(storedNext: Typed): CaptureState {
 	return {
 		card: NEXT_ITEM,
-		doubt: null,
-		next: retyped(storedNext, { isDoubted: true }),
+		unclearBurst: null,
+		next: retyped(storedNext, { needsConfirming: true }),
 		typing: NOT_TYPING,
 		problem: null,
 		remark: null,
@@ -163,8 +163,8 @@ export function isEditor(card: Card): card is RecalledLine & { purpose: "edit" }
 export const idOf = (card: Card): number => (card.kind === "next" ? 0 : card.id);
 
 /** The entry of what the operator is still deciding on. */
-export const openEntryId = ({ card, doubt }: CaptureState): number | null =>
-	card.kind === "next" ? (doubt?.entryId ?? null) : card.entryId;
+export const openEntryId = ({ card, unclearBurst }: CaptureState): number | null =>
+	card.kind === "next" ? (unclearBurst?.entryId ?? null) : card.entryId;
 
 /** All that the card shows is in a line. */
 export function isWhole(card: Card): boolean {

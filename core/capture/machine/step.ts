@@ -5,11 +5,11 @@ import { dismiss, putBack } from "./entries";
 import type { CaptureEvent } from "./events";
 import { cancelEdit, takeBack, undo } from "./history";
 import { leaveBehind } from "./listing";
-import { doubtNext, storeNext } from "./nextItem";
+import { markNextUnconfirmed, storeNext } from "./nextItem";
 import { moveFocus, pressKey, pressKeypadKey } from "./pad";
 import { deleteLine, recallLine } from "./recall";
 import { enter, saveLine } from "./saveLine";
-import { abandonDoubt, answerDoubt, doubtScan } from "./scanDoubt";
+import { abandonBurst, chooseBurstCandidate, askAboutBurst } from "./unclearBurst";
 import { type CaptureState, idOf, openEntryId } from "./state";
 import { type Outcome, type SessionContext, Turn } from "./turn";
 import { applyEdit, goIdle, textIn } from "./typing";
@@ -26,7 +26,7 @@ const QUIET = new Set<CaptureEvent["kind"]>([
 /** These mean nothing unless they are stored. The others end on the list if storage refuses them. */
 const ALL_OR_NOTHING = new Set<CaptureEvent["kind"]>(["undo", "takeBack", "delete", "dismiss"]);
 
-const KEEPS_DOUBT = new Set<CaptureEvent["kind"]>(["focus", "idle", "undo", "answer"]);
+const KEEPS_BURST = new Set<CaptureEvent["kind"]>(["focus", "idle", "undo", "answer"]);
 
 function reportLeftByKill(turn: Turn): void {
 	const ownId = openEntryId(turn);
@@ -49,8 +49,8 @@ function handle(turn: Turn, event: CaptureEvent): void {
 		}
 		case "takeBack":
 			return takeBack(turn, event.causes);
-		case "doubt":
-			return doubtScan(turn, event.readings);
+		case "unclearBurst":
+			return askAboutBurst(turn, event.readings);
 		case "keypadKey":
 			pressKeypadKey(turn, event.key);
 			return void (turn.record = { ...turn.record, cause: event.key });
@@ -66,7 +66,7 @@ function handle(turn: Turn, event: CaptureEvent): void {
 			return saveLine(turn);
 		case "answer":
 			if (event.answer.kind === "reading")
-				answerDoubt(turn, event.answer.entryId, event.answer.choice);
+				chooseBurstCandidate(turn, event.answer.entryId, event.answer.choice);
 			else if (event.cardId === idOf(turn.card)) answer(turn, event.answer);
 			return;
 		case "recall":
@@ -89,7 +89,7 @@ function handle(turn: Turn, event: CaptureEvent): void {
 		case "leave":
 			cancelEdit(turn);
 			clearCard(turn);
-			return doubtNext(turn);
+			return markNextUnconfirmed(turn);
 	}
 }
 
@@ -98,10 +98,11 @@ export function step(state: CaptureState, event: CaptureEvent, session: SessionC
 	const turn = new Turn(state, session);
 	const isQuiet = QUIET.has(event.kind) || (event.kind === "read" && event.keepsMessages);
 	if (!isQuiet) turn.problem = turn.remark = null;
-	const goesBack = ALL_OR_NOTHING.has(event.kind) || (event.kind === "answer" && state.doubt);
+	const goesBack =
+		ALL_OR_NOTHING.has(event.kind) || (event.kind === "answer" && state.unclearBurst);
 	if (session.failure && goesBack) turn.reportProblem(session.failure);
 	else {
-		if (!KEEPS_DOUBT.has(event.kind)) abandonDoubt(turn);
+		if (!KEEPS_BURST.has(event.kind)) abandonBurst(turn);
 		handle(turn, event);
 		if (turn.typing.phase !== "unstored") storeNext(turn);
 	}

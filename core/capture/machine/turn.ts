@@ -11,7 +11,7 @@ import {
 	type Card,
 	isEditor,
 	type Read,
-	type ScanDoubt,
+	type UnclearBurst,
 	type Signal,
 	type Typing,
 	type UndoEntry,
@@ -38,7 +38,7 @@ export interface Outcome {
 /** The working copy on which one step makes the next state. */
 export class Turn implements CaptureState {
 	card: Card;
-	doubt: ScanDoubt | null;
+	unclearBurst: UnclearBurst | null;
 	next: Typed;
 	typing: Typing;
 	problem: string | null;
@@ -55,7 +55,7 @@ export class Turn implements CaptureState {
 		readonly session: SessionContext,
 	) {
 		this.card = before.card;
-		this.doubt = before.doubt;
+		this.unclearBurst = before.unclearBurst;
 		this.next = before.next;
 		this.typing = before.typing;
 		this.problem = before.problem;
@@ -84,13 +84,13 @@ export class Turn implements CaptureState {
 	/** Goes back to how things stood before a step, which stays in the history. The later ones go first. */
 	revert({ inverse, before }: UndoEntry): void {
 		for (const change of inverse) this.lines.put(change);
-		const { card, doubt, next, typing } = before;
-		Object.assign(this, { card, doubt, next, typing });
+		const { card, unclearBurst, next, typing } = before;
+		Object.assign(this, { card, unclearBurst, next, typing });
 	}
 
 	finish(): Outcome {
 		const { changes, inverse } = this.lines.outcome();
-		const { card, doubt, next, typing, problem, remark, cardCount, record, signals } = this;
+		const { card, unclearBurst, next, typing, problem, remark, cardCount, record, signals } = this;
 		let { lastStep } = this;
 		const label = record && (lastStep || record.startsAction) && (record.label ?? lastStep!.label);
 		if (label) {
@@ -98,7 +98,7 @@ export class Turn implements CaptureState {
 			lastStep = { before: this.before, inverse, startsAction, label, isReview, cause };
 		}
 		return {
-			state: { card, doubt, next, typing, problem, remark, cardCount, lastStep },
+			state: { card, unclearBurst, next, typing, problem, remark, cardCount, lastStep },
 			changes,
 			signals,
 		};

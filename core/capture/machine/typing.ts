@@ -1,6 +1,6 @@
 import type { CaptureType } from "@/contract/settings";
 import { truncate } from "@/contract/wording";
-import { isDoubt, settleDraft, splitOf } from "@/core/capture/fields/draft";
+import { isAmbiguous, settleDraft, splitOf } from "@/core/capture/fields/draft";
 import {
 	type FieldTexts,
 	fieldWord,
@@ -39,7 +39,8 @@ export function setTexts(turn: Turn, texts: FieldTexts): void {
 	turn.next = retyped(next, {
 		texts,
 		labelled: texts.qty ? null : next.labelled,
-		isDoubted: (next.isDoubted && !isAllNew) || (turn.typing.followsRefusal && namesNoItem),
+		needsConfirming:
+			(next.needsConfirming && !isAllNew) || (turn.typing.followsRefusal && namesNoItem),
 	});
 }
 
@@ -115,7 +116,7 @@ export function goIdle(turn: Turn): void {
 	if (turn.typing.phase === "idle") return void (turn.record = null);
 	if (turn.typing.phase === "unstored") storeTyping(turn);
 	turn.typing = { ...turn.typing, phase: "idle" };
-	if (verdictOf(turn, turn.session).faults.some(isDoubt)) turn.signals.push("waiting");
+	if (verdictOf(turn, turn.session).faults.some(isAmbiguous)) turn.signals.push("waiting");
 	turn.record = { cause: "idle" };
 }
 

@@ -20,7 +20,7 @@ function purposeOf(type: CaptureType): string {
 
 function promptForNext(next: Typed, { rules, lines }: SessionContext): Prompt {
 	if (next.code) return { text: "Save line reads this code." };
-	if (next.isDoubted)
+	if (next.needsConfirming)
 		return {
 			text: "Which item is this for? Scan it, type its code, or tap its line.",
 			isUrgent: true,

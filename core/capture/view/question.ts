@@ -1,7 +1,7 @@
 import type { CaptureType } from "@/contract/settings";
 import { truncate } from "@/contract/wording";
 import { takesPrice } from "@/core/capture/captureTypes";
-import { type FieldFault, isDoubt } from "@/core/capture/fields/draft";
+import { type FieldFault, isAmbiguous } from "@/core/capture/fields/draft";
 import { formatField } from "@/core/capture/fields/fields";
 import { formatTyped, NOTHING_TYPED } from "@/core/capture/fields/typed";
 import type { HoldReason } from "@/core/capture/machine/assess";
@@ -9,7 +9,7 @@ import type { Answer } from "@/core/capture/machine/events";
 import {
 	type CaptureState,
 	isEditor,
-	type ScanDoubt,
+	type UnclearBurst,
 	type WaitingRead,
 } from "@/core/capture/machine/state";
 import { nameOnCard } from "@/core/capture/machine/turn";
@@ -81,7 +81,7 @@ function aboutHolds({ holds, read }: WaitingRead, type: CaptureType): Question {
 	return { text, wayOut: wayOut(first, type), choices: [] };
 }
 
-function aboutScan({ entryId, owner, readings }: ScanDoubt): Question {
+function aboutScan({ entryId, owner, readings }: UnclearBurst): Question {
 	const choices = readings.map(({ typedWords, scanWords }, choice): Choice => ({
 		label: typedWords[0].toUpperCase() + typedWords.slice(1),
 		detail: `and ${scanWords}`,
@@ -94,7 +94,7 @@ function aboutScan({ entryId, owner, readings }: ScanDoubt): Question {
 	};
 }
 
-function aboutDoubt(
+function aboutAmbiguity(
 	{ name, why, readings = [], asCode, split }: FieldFault,
 	{ card }: CaptureState,
 ): Question {
@@ -120,10 +120,10 @@ export function questionOf(
 	type: CaptureType,
 ): Question | null {
 	const { card, next } = state;
-	if (state.doubt) return aboutScan(state.doubt);
-	const doubt = faults.find(isDoubt);
+	if (state.unclearBurst) return aboutScan(state.unclearBurst);
+	const ambiguity = faults.find(isAmbiguous);
 	const holds = card.kind === "waiting" ? card.holds : [];
-	if (doubt && holds[0]?.needs !== "choice") return aboutDoubt(doubt, state);
+	if (ambiguity && holds[0]?.needs !== "choice") return aboutAmbiguity(ambiguity, state);
 	if (card.kind === "waiting" && holds.length > 0) return aboutHolds(card, type);
 	if (card.kind !== "line" || isEditor(card) || next === NOTHING_TYPED || next.labelled)
 		return null;

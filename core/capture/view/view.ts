@@ -1,7 +1,7 @@
 import { ONE } from "@/contract/decimal";
 import { CAPTURE_TYPE_NAMES, type CaptureType } from "@/contract/settings";
 import { noteIsPrice } from "@/core/capture/captureTypes";
-import { isDoubt, textsOf } from "@/core/capture/fields/draft";
+import { isAmbiguous, textsOf } from "@/core/capture/fields/draft";
 import {
 	FIELD_NAMES,
 	type FieldName,
@@ -123,7 +123,7 @@ export function viewOf(state: CaptureState, session: SessionContext): CaptureVie
 		prompt: promptOf(state, verdict, session),
 		question: questionOf(state, faults, type),
 		errors: Object.fromEntries(
-			faults.filter((fault) => !isDoubt(fault)).map(({ name, why }) => [name, why]),
+			faults.filter((fault) => !isAmbiguous(fault)).map(({ name, why }) => [name, why]),
 		),
 		problem: state.problem,
 		remark: state.remark,

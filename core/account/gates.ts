@@ -3,14 +3,14 @@ import type { Settings } from "@/contract/settings";
 import type { CatalogueInfo } from "@/core/catalogue/types";
 import type { Session } from "@/core/sessions/session";
 import { formatLicence } from "./licence";
-import type { VersionStanding } from "./version";
+import type { VersionStatus } from "./version";
 
-export interface Standing {
+export interface GateFacts {
 	settings: Settings | null;
 	/** The company that the capture is for; the present one if left out. */
 	companyId?: string;
 	catalogue: CatalogueInfo | null;
-	version: VersionStanding;
+	version: VersionStatus;
 	now: number;
 }
 
@@ -23,7 +23,7 @@ export function captureBlockedBecause({
 	catalogue,
 	version,
 	now,
-}: Standing): string | null {
+}: GateFacts): string | null {
 	if (version === "blocked") return UPDATE_NEEDED;
 	if (!settings) return "Waiting for this device's settings";
 	if (companyId && companyId !== settings.company.id) {

@@ -1,6 +1,6 @@
 import { create } from "zustand";
-import { captureBlockedBecause } from "@/core/account/standing";
-import { type VersionStanding, versionStanding } from "@/core/account/version";
+import { captureBlockedBecause } from "@/core/account/gates";
+import { type VersionStatus, versionStatus } from "@/core/account/version";
 import { appVersion, clock } from "@/device/system";
 import { useAccount } from "./account";
 import { useCatalogue } from "./catalogue";
@@ -8,13 +8,13 @@ import { useCatalogue } from "./catalogue";
 /** The time, as of the last few seconds, for what ages on screen. */
 export const useNow = create<number>(() => clock());
 
-export function useVersionStanding(): VersionStanding {
-	return useAccount(({ appInfo }) => versionStanding(appVersion, appInfo));
+export function useVersionStatus(): VersionStatus {
+	return useAccount(({ appInfo }) => versionStatus(appVersion, appInfo));
 }
 
 export function captureBlock(companyId?: string): string | null {
 	const { settings, appInfo } = useAccount.getState();
-	const version = versionStanding(appVersion, appInfo);
+	const version = versionStatus(appVersion, appInfo);
 	return captureBlockedBecause({
 		settings,
 		companyId,

@@ -6,7 +6,7 @@ import type { Scan } from "@/core/capture/keys/judgeRun";
 import { type Key, textOf } from "@/core/capture/keys/key";
 import { applyRead } from "./applyRead";
 import { clearCard } from "./clearCard";
-import type { DoubtedReading } from "./events";
+import type { BurstCandidate } from "./events";
 import { leaveBehind } from "./listing";
 import { padTarget, pressKeypadKey } from "./pad";
 import { enter } from "./saveLine";
@@ -31,7 +31,7 @@ function describeScan({ resolution }: Scan): string {
 }
 
 /** None of the readings is applied. The card is cleared, so that what is typed next lands on no wrong item. */
-export function doubtScan(turn: Turn, readings: readonly DoubtedReading[]): void {
+export function askAboutBurst(turn: Turn, readings: readonly BurstCandidate[]): void {
 	const described = readings.map((reading) => ({
 		...reading,
 		typedWords: describeTyped(turn, reading.typed),
@@ -52,22 +52,23 @@ export function doubtScan(turn: Turn, readings: readonly DoubtedReading[]): void
 		read: { text: scan.text, source: "scanner" },
 		isOnCard: true,
 	});
-	turn.doubt = { entryId: id, owner, readings: described };
+	turn.unclearBurst = { entryId: id, owner, readings: described };
 	turn.typing = { ...NOT_TYPING, followsRefusal: turn.next === NOTHING_TYPED };
 	turn.signals.push("waiting");
 	turn.startAction(title);
 }
 
-export function abandonDoubt(turn: Turn): void {
-	if (turn.doubt) leaveBehind(turn, turn.lines.entry(turn.doubt.entryId)!);
-	turn.doubt = null;
+export function abandonBurst(turn: Turn): void {
+	if (turn.unclearBurst) leaveBehind(turn, turn.lines.entry(turn.unclearBurst.entryId)!);
+	turn.unclearBurst = null;
 }
 
 /** Goes back to before the question, and plays the chosen reading. */
-export function answerDoubt(turn: Turn, entryId: number, choice: number): void {
-	if (turn.doubt?.entryId !== entryId) return;
-	const { typed, scan, typedWords } = turn.doubt.readings[choice];
-	for (let step = turn.lastStep!; turn.doubt; step = step.before.lastStep!) turn.revert(step);
+export function chooseBurstCandidate(turn: Turn, entryId: number, choice: number): void {
+	if (turn.unclearBurst?.entryId !== entryId) return;
+	const { typed, scan, typedWords } = turn.unclearBurst.readings[choice];
+	for (let step = turn.lastStep!; turn.unclearBurst; step = step.before.lastStep!)
+		turn.revert(step);
 	for (const key of typed) {
 		const { edit, at } = key;
 		if (!edit) pressKeypadKey(turn, key);

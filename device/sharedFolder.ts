@@ -2,7 +2,7 @@ import { Directory, type File } from "expo-file-system";
 import { Platform } from "react-native";
 
 /** How a computer gets at the copies: Android hides an app's own folders, so they go to a chosen one too. */
-export const cableAccess: "fileSharing" | "chosenFolder" | "download" =
+export const computerAccess: "fileSharing" | "chosenFolder" | "download" =
 	Platform.OS === "ios" ? "fileSharing" : "chosenFolder";
 
 export interface OutgoingFile {

@@ -1,6 +1,6 @@
-import type { OutgoingFile } from "./cable";
+import type { OutgoingFile } from "./sharedFolder";
 
-export const cableAccess = "download";
+export const computerAccess = "download";
 
 export async function chooseFolder(): Promise<null> {
 	return null;

@@ -23,6 +23,7 @@ import {
 } from "@/contract/paths";
 import { refusalSchema, RefusedError } from "@/contract/refusal";
 import { type Settings, settingsSchema } from "@/contract/settings";
+import { singleFlight } from "@/contract/singleFlight";
 import { NOT_FROM_THE_SERVER, UnreachableError } from "@/core/errors";
 import type { ExportedSession } from "@/core/sessions/session";
 
@@ -83,7 +84,8 @@ function sessionHeaders({
 }
 
 export class ApiClient {
-	private renewal: Promise<void> | null = null;
+	/** A refresh token may be good for one use, so calls that fail together share one renewal. */
+	private readonly renewOnce = singleFlight(this.renew.bind(this));
 
 	constructor(
 		private readonly address: string,
@@ -162,10 +164,7 @@ export class ApiClient {
 		const grant = this.credentials.grant();
 		const answer = await sendWith(grant);
 		if (answer.status !== UNAUTHORIZED) return accepted(answer);
-		// A refresh token may be good for one use, so calls that fail together share one renewal.
-		if (this.credentials.grant() === grant) {
-			await (this.renewal ??= this.renew(grant!).finally(() => (this.renewal = null)));
-		}
+		if (this.credentials.grant() === grant) await this.renewOnce(grant!);
 		return accepted(await sendWith(this.credentials.grant()));
 	}
 

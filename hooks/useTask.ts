@@ -1,7 +1,9 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
+import { singleFlight } from "@/contract/singleFlight";
 import { messageOf } from "@/contract/wording";
 
 interface Task {
+	/** Does nothing more while a job is under way. */
 	run(job: () => Promise<void>): Promise<void>;
 	isBusy: boolean;
 	failure: string | null;
@@ -10,10 +12,12 @@ interface Task {
 /** For a job whose failure stays on screen. */
 export function useTask(): Task {
 	const [state, setState] = useState({ isBusy: false, failure: null as string | null });
-	const run = useCallback(async (job: () => Promise<void>) => {
-		setState({ isBusy: true, failure: null });
-		const failure = await job().then(() => null, messageOf);
-		setState({ isBusy: false, failure });
-	}, []);
+	const [run] = useState(() =>
+		singleFlight(async (job: () => Promise<void>) => {
+			setState({ isBusy: true, failure: null });
+			const failure = await job().then(() => null, messageOf);
+			setState({ isBusy: false, failure });
+		}),
+	);
 	return { ...state, run };
 }

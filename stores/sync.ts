@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { singleFlight } from "@/contract/singleFlight";
 import { formatFailure, type RefreshOutcome, type SettingsCheck } from "@/core/catalogue/status";
 import { ignore, UnreachableError } from "@/core/errors";
 import { appVersion, clock } from "@/device/system";
@@ -19,8 +20,6 @@ interface SyncState {
 }
 
 export const useSync = create<SyncState>(() => ({ isOnline: true, check: null }));
-
-let pulling: Promise<void> | null = null;
 
 export function noteConnection(isOnline: boolean): void {
 	useSync.setState({ isOnline });
@@ -62,7 +61,7 @@ function reportCatalogue(reported: number | undefined): void {
 		api.settings(company.id, company.settingsVersion, held).catch(ignore);
 }
 
-async function pull(isWhole: boolean): Promise<void> {
+async function pull({ isWhole = false } = {}): Promise<void> {
 	const { grant, settings } = useAccount.getState();
 	if (!grant) return;
 	const isSameSignIn = (): boolean => useAccount.getState().grant?.deviceId === grant.deviceId;
@@ -104,9 +103,7 @@ async function pull(isWhole: boolean): Promise<void> {
  * Rejects with the cause of a failure, which keeps the last settings. When a person asks, they are
  * fetched whole: a server that was restored from a backup may find nothing new since our version.
  */
-export function pullSettings({ isWhole = false } = {}): Promise<void> {
-	return (pulling ??= pull(isWhole).finally(() => (pulling = null)));
-}
+export const pullSettings = singleFlight(pull);
 
 export async function refreshSettings(): Promise<void> {
 	await pullSettings({ isWhole: true }).catch((error) => {

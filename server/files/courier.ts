@@ -1,3 +1,4 @@
+import { singleFlight } from "@/contract/singleFlight";
 import type { Queries } from "@/server/database/database";
 import type { Log } from "@/server/log";
 import type { Destination } from "./destination";
@@ -9,7 +10,10 @@ const FILES_AT_ONCE = 4;
 /** Hands files over in the background, whichever server received them. */
 export class Courier {
 	private readonly timer = setInterval(() => this.wake(), POLL_MS);
-	private round: Promise<void> | null = null;
+	private readonly startRound = singleFlight(() =>
+		this.deliverDue().catch((err) => this.log.error({ err }, "Files can't be handed over")),
+	);
+	private round: Promise<void> | undefined;
 	private hasWork = false;
 	private isFirstRound = true;
 	private isStopped = false;
@@ -24,9 +28,7 @@ export class Courier {
 
 	wake(): void {
 		this.hasWork = true;
-		this.round ??= this.deliverDue()
-			.catch((err) => this.log.error({ err }, "Files can't be handed over"))
-			.finally(() => (this.round = null));
+		this.round = this.startRound();
 	}
 
 	async stop(): Promise<void> {

@@ -1,3 +1,4 @@
+import { singleFlight } from "@/contract/singleFlight";
 import { createPacer } from "@/core/catalogue/pacer";
 import { ROWS_PER_RUN, type Segment } from "@/core/catalogue/segment/format";
 import type { SegmentReader } from "@/core/catalogue/segment/reader";
@@ -27,7 +28,7 @@ export class SearchPart {
 	private readonly files: PartFiles;
 	private loaded: Promise<WordIndex> | null = null;
 	private keptCodes: string | null = null;
-	private building: Promise<BuiltPart> | null = null;
+	private readonly build = singleFlight(() => this.buildAndStore());
 	/** Undefined until the files have been looked for or written. */
 	private isStored: boolean | undefined;
 
@@ -68,10 +69,6 @@ export class SearchPart {
 		if (this.isStored !== undefined) return;
 		if (await this.files.exist()) this.isStored ??= true;
 		else await this.build();
-	}
-
-	private build(): Promise<BuiltPart> {
-		return (this.building ??= this.buildAndStore().finally(() => (this.building = null)));
 	}
 
 	private async buildAndStore(): Promise<BuiltPart> {

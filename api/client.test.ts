@@ -47,6 +47,24 @@ test("only the server's refusal of the refresh token ends the sign-in", async ()
 	expect(demo.account.grant).toBeNull();
 });
 
+test.each([
+	["a plain 404", '{"message":"Expired"}', "Not found", true],
+	["a framework's 404 page", '{"message":"Expired"}', "<pre>Cannot POST</pre>", true],
+	["a hotspot's pages", "<h1>Sign in</h1>", "<h1>Not found</h1>", false],
+])(
+	"a backend with no refresh route ends the sign-in, and nothing else does: %s",
+	async (_name, refusal, missing, ends) => {
+		demo.server.removeAllListeners("request");
+		demo.server.on("request", ({ url }, response) =>
+			url.includes("refresh")
+				? response.writeHead(404).end(missing)
+				: response.writeHead(401).end(refusal),
+		);
+		await expect(demo.api.appInfo("grocer")).rejects.toThrow(ends ? "Sign in again" : "error 404");
+		expect(demo.account.grant === null).toBe(ends);
+	},
+);
+
 test("a page that is no longer wanted is given up at once", async () => {
 	demo.faults.catalogueDelayMs = 500;
 	const stop = new AbortController();

@@ -34,6 +34,7 @@ const UPLOAD_MS_PER_BYTE = 0.05;
 const NOT_MODIFIED = 304;
 const UNAUTHORIZED = 401;
 const REFUSALS_OF_A_TOKEN = [400, UNAUTHORIZED, 403];
+const NO_SUCH_ROUTE = [404, 405, 501];
 
 export interface Credentials {
 	grant(): Grant | null;
@@ -42,6 +43,9 @@ export interface Credentials {
 }
 
 type Answer = AxiosResponse<string>;
+
+/** A proxy's or a hotspot's page is not the server's own word. */
+const isPage = (answer: Answer): boolean => answer.data.trimStart().startsWith("<");
 
 /** A null is the same as a field that is left out. */
 function jsonOf(answer: Answer): unknown {
@@ -164,19 +168,20 @@ export class ApiClient {
 		const grant = this.credentials.grant();
 		const answer = await sendWith(grant);
 		if (answer.status !== UNAUTHORIZED) return accepted(answer);
-		if (this.credentials.grant() === grant) await this.renewOnce(grant!);
+		if (this.credentials.grant() === grant) await this.renewOnce(grant!, answer);
 		return accepted(await sendWith(this.credentials.grant()));
 	}
 
-	private async renew(grant: Grant): Promise<void> {
+	private async renew(grant: Grant, refusal: Answer): Promise<void> {
 		const answer = await this.send({
 			method: "POST",
 			url: PATHS.refreshToken,
 			data: { refreshToken: grant.refreshToken },
 		});
-		// A proxy's or a hotspot's HTML page is not the server's own refusal.
+		// A backend without this route may well say so with a page, but then its 401 was none.
 		const isRefused =
-			REFUSALS_OF_A_TOKEN.includes(answer.status) && !answer.data.trimStart().startsWith("<");
+			(REFUSALS_OF_A_TOKEN.includes(answer.status) && !isPage(answer)) ||
+			(NO_SUCH_ROUTE.includes(answer.status) && !(isPage(answer) && isPage(refusal)));
 		const renewed = isRefused ? null : bodyOf(grantSchema, accepted(answer));
 		if (this.credentials.grant() === grant) await this.credentials.onRenewal(renewed);
 	}

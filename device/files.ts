@@ -3,6 +3,17 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 import { OpenFiles } from "@/core/openFiles";
 import type { FileStore } from "@/core/ports";
+import { explainFullStorage, STORAGE_FULL } from "./fullStorage";
+
+export function writeWhole(file: File, bytes: Uint8Array): void {
+	try {
+		file.write(bytes);
+	} catch (error) {
+		explainFullStorage(error as Error);
+	}
+	// Android can write less than it was given, and say nothing.
+	if (file.size !== bytes.length) throw new Error(STORAGE_FULL);
+}
 
 function storeAt(root: Directory): FileStore {
 	const handles = new OpenFiles(
@@ -14,9 +25,7 @@ function storeAt(root: Directory): FileStore {
 			handles.closeUnder(path);
 			const file = new File(root, path);
 			file.create({ intermediates: true, overwrite: true });
-			file.write(bytes);
-			// Android can write less than it was given, and say nothing.
-			if (file.size !== bytes.length) throw new Error("The device's storage is full");
+			writeWhole(file, bytes);
 		},
 		read: async (path) => new File(root, path).bytes(),
 		readText: async (path) => new File(root, path).text(),

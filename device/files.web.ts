@@ -1,5 +1,6 @@
 import type { FileStore } from "@/core/ports";
 import { BrowserRanges, bytesOf } from "./browserRanges";
+import { explainFullStorage } from "./fullStorage";
 
 function unlessMissing<T>(fallback: T): (error: DOMException) => T {
 	return (error) => {
@@ -39,14 +40,17 @@ function storeAt(root: string): FileStore {
 	}
 
 	const ranges = new BrowserRanges(open);
+
+	async function write(path: string, bytes: Uint8Array): Promise<void> {
+		ranges.closeUnder(path);
+		const [folder, name] = await locate(path, true);
+		const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
+		await stream.write(bytes as Uint8Array<ArrayBuffer>);
+		await stream.close();
+	}
+
 	return {
-		async write(path, bytes) {
-			ranges.closeUnder(path);
-			const [folder, name] = await locate(path, true);
-			const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
-			await stream.write(bytes as Uint8Array<ArrayBuffer>);
-			await stream.close();
-		},
+		write: (path, bytes) => write(path, bytes).catch(explainFullStorage),
 		read: async (path) => bytesOf(await open(path)),
 		readText: async (path) => (await open(path)).text(),
 		readRange: (path, offset, length) => ranges.read(path, offset, length),

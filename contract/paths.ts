@@ -14,3 +14,6 @@ export const COMPANY_HEADER = "X-Company-Id";
 /** What the app says of itself when it asks for settings. */
 export const APP_VERSION_HEADER = "X-App-Version";
 export const CATALOGUE_VERSION_HEADER = "X-Catalogue-Version";
+
+/** What the server answers itself. Any other address is one of the web app's screens. */
+export const SERVER_ROOTS = ["/api", "/office", "/control", "/health"];

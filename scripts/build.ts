@@ -3,6 +3,7 @@ import fs from "node:fs";
 import { buildSync } from "esbuild";
 import { FONT_PATH } from "@/server/office/paths";
 import { runExpo } from "./expo";
+import { buildServiceWorker } from "./serviceWorker";
 
 const STAMP = "dist/sources.sha256";
 const FONT = require.resolve("@expo-google-fonts/public-sans/400Regular/PublicSans_400Regular.ttf");
@@ -15,6 +16,7 @@ const SOURCE_FOLDERS = [
 	"core",
 	"device",
 	"hooks",
+	"public",
 	"server",
 	"stores",
 ];
@@ -25,6 +27,7 @@ const SOURCE_FILES = [
 	"package.json",
 	"package-lock.json",
 	"scripts/build.ts",
+	"scripts/serviceWorker.ts",
 ];
 
 function fingerprint(): string {
@@ -43,6 +46,8 @@ const sources = fingerprint();
 if (!fs.existsSync(STAMP) || fs.readFileSync(STAMP, "utf8") !== sources) {
 	fs.rmSync(STAMP, { force: true });
 	runExpo(["export", "--platform", "web", "--output-dir", "dist/web"]);
+	fs.copyFileSync("assets/images/icon.png", "dist/web/icon.png");
+	buildServiceWorker("dist/web");
 	fs.copyFileSync(FONT, `dist/web${FONT_PATH}`);
 	buildSync({
 		entryPoints: ["server/main.ts"],

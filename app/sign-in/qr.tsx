@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Actions } from "@/components/Actions";
 import { Viewfinder } from "@/components/camera/Viewfinder";
@@ -12,28 +12,39 @@ import { CAMERA_OFF, useCameraAccess } from "@/hooks/useCameraAccess";
 import { useTask } from "@/hooks/useTask";
 import { signInWithQr } from "@/stores/account";
 
-const RETRY_AFTER_MS = 3000;
-
 export default function DeviceQrScreen(): ReactElement {
 	const { status, ask } = useCameraAccess();
 	const { run, isBusy, failure } = useTask();
-	const nextTryAt = useRef(0);
+	const lastCode = useRef("");
+	const [hasCameraFailed, setHasCameraFailed] = useState(false);
 	useEffect(() => {
 		if (status === "unasked") void ask();
 	}, [status, ask]);
 
-	async function onRead({ text }: RawRead): Promise<void> {
-		if (Date.now() < nextTryAt.current) return;
-		nextTryAt.current = Infinity;
-		await run(() => signInWithQr(text));
-		nextTryAt.current = Date.now() + RETRY_AFTER_MS;
+	function tryCode(text: string): Promise<void> {
+		return run(() => signInWithQr((lastCode.current = text)));
 	}
+
+	/** The camera reports a code again and again, and each new try would wipe the last one's message. */
+	function onRead({ text }: RawRead): void {
+		if (text !== lastCode.current) void tryCode(text);
+	}
+
+	const prompt =
+		status === "denied" || hasCameraFailed
+			? "The camera is off. Go back to sign in with a scanner or your email."
+			: "Aim at this device's QR code in the back office.";
 
 	return (
 		<Screen title="Scan device QR" onBack={() => router.dismissTo("/sign-in")}>
 			<View style={styles.camera}>
 				{status === "granted" && (
-					<Viewfinder types={["qr"]} isTrusted={async () => true} onRead={onRead} />
+					<Viewfinder
+						types={["qr"]}
+						isTrusted={async () => true}
+						onRead={onRead}
+						onFailure={() => setHasCameraFailed(true)}
+					/>
 				)}
 				{status === "denied" && (
 					<Column>
@@ -43,8 +54,11 @@ export default function DeviceQrScreen(): ReactElement {
 			</View>
 			<Actions>
 				<Notice tone={failure ? "problem" : "ink"}>
-					{failure ?? (isBusy ? "Signing in…" : "Aim at this device's QR code in the back office.")}
+					{failure ?? (isBusy ? "Signing in…" : prompt)}
 				</Notice>
+				{failure && (
+					<WordButton word="Try again" size="input" onPress={() => tryCode(lastCode.current)} />
+				)}
 			</Actions>
 		</Screen>
 	);

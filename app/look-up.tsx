@@ -4,7 +4,7 @@ import { TextField } from "@/components/scanner/TextField";
 import { Screen } from "@/components/Screen";
 import { ItemRow } from "@/components/search/ItemRow";
 import { SearchPanel } from "@/components/search/SearchPanel";
-import { goHome } from "@/hooks/goHome";
+import { goBackToTab } from "@/hooks/leaveScreen";
 import { setLookUpQuery, useLookUp } from "@/hooks/lookUp";
 
 export default function LookUpScreen(): ReactElement {
@@ -14,7 +14,7 @@ export default function LookUpScreen(): ReactElement {
 	const [autoFocus] = useState(query === "");
 	const [openCode, setOpenCode] = useState<string | null>(null);
 	return (
-		<Screen title="Look up" onBack={goHome}>
+		<Screen title="Look up" onBack={goBackToTab}>
 			<SearchPanel
 				query={query}
 				problem={scanProblem}

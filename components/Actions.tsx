@@ -1,9 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useMargin } from "@/hooks/useMargin";
-
-/** A phone on its side has no height to spare. */
-const LOW_BELOW = 450;
+import { StyleSheet, View } from "react-native";
+import { useIsLow, useMargin } from "@/hooks/useMargin";
 
 interface ActionsProps {
 	children: ReactNode;
@@ -13,7 +10,7 @@ interface ActionsProps {
 
 /** The row of words at the foot of a screen, under the thumb. */
 export function Actions({ children, aside }: ActionsProps): ReactElement {
-	const isLow = useWindowDimensions().height < LOW_BELOW;
+	const isLow = useIsLow();
 	return (
 		<View style={[{ paddingHorizontal: useMargin() }, isLow && styles.low]}>
 			{aside && <View style={isLow && styles.fill}>{aside}</View>}

@@ -2,11 +2,13 @@ import type { ReactElement } from "react";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { AppText } from "./AppText";
 import { Column } from "./Column";
+import { Notice } from "./Notice";
 import { Screen } from "./Screen";
 import { WordButton } from "./WordButton";
 
 interface ConfirmationProps {
 	question: string;
+	warning?: string | null;
 	detail?: string;
 	/** The word that says yes. */
 	verb: string;
@@ -21,6 +23,7 @@ interface ConfirmationProps {
  */
 export function Confirmation({
 	question,
+	warning,
 	detail,
 	verb,
 	onConfirm,
@@ -38,6 +41,7 @@ export function Confirmation({
 				<AppText role="alert" size="input">
 					{question}
 				</AppText>
+				<Notice>{warning}</Notice>
 				{detail && <AppText>{detail}</AppText>}
 
 				<WordButton testID="confirm" word={verb} tone="problem" onPress={confirm} />

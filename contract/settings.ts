@@ -55,11 +55,18 @@ export const weightRuleSchema = z.object({
 	valueDigits: wholeNumber(1, 7).optional(),
 });
 
+/** The phone reads its stored settings again, and the mark has to outlive that. */
+const keptWeightRuleSchema = weightRuleSchema.extend({ isUnreadable: z.literal(true).optional() });
+
 /** Were a rule that can't be read just left out, the default one would take its prices for weights. */
 function readWeightRule(value: unknown): WeightRule {
 	const prefixes = z.object({ prefixes: z.array(idSchema) }).safeParse(value).data?.prefixes;
 	return (
-		weightRuleSchema.safeParse(value).data ?? { prefixes, valueKind: "weight", isUnreadable: true }
+		keptWeightRuleSchema.safeParse(value).data ?? {
+			prefixes,
+			valueKind: "weight",
+			isUnreadable: true,
+		}
 	);
 }
 
@@ -91,5 +98,5 @@ export const settingsSchema = z.object({
 
 export type CaptureType = z.infer<typeof captureTypeSchema>;
 export type CaptureTypeId = CaptureType["id"];
-export type WeightRule = z.infer<typeof weightRuleSchema> & { isUnreadable?: true };
+export type WeightRule = z.infer<typeof keptWeightRuleSchema>;
 export type Settings = z.infer<typeof settingsSchema>;

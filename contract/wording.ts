@@ -11,6 +11,10 @@ export function truncate(text: string, length: number): string {
 	return text.length > length ? `${text.slice(0, length - 1)}…` : text;
 }
 
+export function withCause(what: string, cause: string): string {
+	return `${what}: ${cause.replace(/^The /, "the ")}`;
+}
+
 export function messageOf(error: unknown): string {
 	return error instanceof Error ? error.message : String(error);
 }

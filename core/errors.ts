@@ -9,5 +9,5 @@ export class UnreachableError extends Error {
 export const NOT_FROM_THE_SERVER =
 	"The answer is not from the app's server. Does this network need a sign-in?";
 
-/** For a failure that changes nothing for the caller. */
-export const ignore = (): void => undefined;
+/** For the `catch` of a promise whose failure another caller gets, or that is tried again. */
+export const handledElsewhere = (): void => undefined;

@@ -1,4 +1,4 @@
-import { ignore } from "./errors";
+import { handledElsewhere } from "./errors";
 
 export type Serial = <T>(job: () => T | Promise<T>) => Promise<T>;
 
@@ -7,7 +7,7 @@ export function createSerial(): Serial {
 	let last: Promise<unknown> = Promise.resolve();
 	return (job) => {
 		const result = last.then(job);
-		last = result.catch(ignore);
+		last = result.catch(handledElsewhere);
 		return result;
 	};
 }

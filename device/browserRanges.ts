@@ -1,4 +1,4 @@
-import { ignore } from "@/core/errors";
+import { logFailureOf } from "@/core/failures";
 import { OpenFiles } from "@/core/openFiles";
 
 /** Enough for the rows and index of about 400,000 items. */
@@ -28,7 +28,7 @@ export class BrowserRanges {
 			(path) => {
 				const source = { file: open(path), keptSize: 0 };
 				// Without the copy, each read goes to the file and meets the failure itself.
-				this.keep(source).catch(ignore);
+				this.keep(source).catch(logFailureOf("Reading a catalogue file"));
 				return source;
 			},
 			(source: Source) => {

@@ -7,7 +7,7 @@ import {
 } from "expo-haptics";
 import { Platform, Vibration } from "react-native";
 import type { Signal } from "@/core/capture/machine/state";
-import { ignore } from "@/core/errors";
+import { logFailureOf } from "@/core/failures";
 import { SignalQueue } from "./signalQueue";
 
 const SOUNDS: Record<Signal, number> = {
@@ -35,15 +35,13 @@ export interface Outputs {
 const players: Partial<Record<Signal, AudioPlayer>> = {};
 const queue = new SignalQueue();
 
-// A device without a speaker or a vibrator must still count, so their failures are ignored.
+// A device without a speaker or a vibrator must still count, so their failures are only logged.
 
 export async function prepareSounds(): Promise<void> {
 	for (const signal of Object.keys(SOUNDS) as Signal[]) {
 		players[signal] = createAudioPlayer(SOUNDS[signal], { keepAudioSessionActive: true });
 	}
-	await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "mixWithOthers" }).catch(
-		ignore,
-	);
+	await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "mixWithOthers" });
 }
 
 async function sound(signal: Signal): Promise<void> {
@@ -60,12 +58,12 @@ async function vibrate(signal: Signal): Promise<void> {
 
 export function giveSignal(signal: Signal, outputs: Outputs): void {
 	queue.add(signal, () => {
-		if (outputs.beep) sound(signal).catch(ignore);
-		if (outputs.vibrate) vibrate(signal).catch(ignore);
+		if (outputs.beep) sound(signal).catch(logFailureOf("Playing a sound"));
+		if (outputs.vibrate) vibrate(signal).catch(logFailureOf("Vibrating"));
 	});
 }
 
 /** A phone has one vibrator, so a tap's haptic would end a refusal's. */
 export function giveTapHaptic(): void {
-	if (queue.isFree()) impactAsync(ImpactFeedbackStyle.Light).catch(ignore);
+	if (queue.isFree()) impactAsync(ImpactFeedbackStyle.Light).catch(logFailureOf("Vibrating"));
 }

@@ -2,6 +2,12 @@ import { useWindowDimensions } from "react-native";
 import { COLUMN_WIDTH, MARGINS } from "@/components/theme";
 
 const NARROW_BELOW = 360;
+const LOW_BELOW = 450;
+
+/** A phone on its side has no height to spare. */
+export function useIsLow(): boolean {
+	return useWindowDimensions().height < LOW_BELOW;
+}
 
 export function useSideMargin(): number {
 	return useWindowDimensions().width < NARROW_BELOW ? MARGINS.narrow : MARGINS.wide;

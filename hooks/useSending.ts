@@ -1,11 +1,12 @@
 import { useState } from "react";
 import { pluralise } from "@/contract/wording";
+import { describeRebuilding } from "@/core/sessions/rebuild";
 import { sendWarnings } from "@/core/sessions/sendWarnings";
 import type { Capture } from "@/stores/capture";
 import { sendSession } from "@/stores/exports";
-import { saveReference } from "@/stores/sessions";
+import { saveReference, sessions } from "@/stores/sessions";
 import { showRemark } from "./attempt";
-import { goHome } from "./goHome";
+import { goBackToTab } from "./leaveScreen";
 
 export interface Sending {
 	/** Set while the operator is being asked. */
@@ -28,12 +29,14 @@ export function useSending({ sessionId, flow, lines }: Capture): Sending {
 				? `${pluralise(lineCount, "line")} queued for sending`
 				: "The session was discarded",
 		);
-		goHome();
+		goBackToTab();
 	}
 
 	async function request(): Promise<void> {
 		await flow.send({ kind: "leave" });
-		const found = sendWarnings(lines, flow.view().type);
+		const session = sessions.get(sessionId);
+		const rebuilding = session && describeRebuilding(session);
+		const found = sendWarnings(lines, flow.view().type).concat(rebuilding ?? []);
 		if (found.length > 0) setWarnings(found);
 		else await send();
 	}

@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { type ExportedSession, isExported, type Session } from "@/core/sessions/session";
+import type { Session } from "@/core/sessions/session";
 import { sessions, useSessionsRevision } from "@/stores/sessions";
 
 /** A screen that lies under Capture does not follow along, so that a read doesn't pay for it. */
@@ -7,8 +7,4 @@ export function useSessions(): Session[] {
 	const isFocused = useIsFocused();
 	useSessionsRevision((revision) => isFocused && revision);
 	return sessions.all();
-}
-
-export function useExportedSessions(): ExportedSession[] {
-	return useSessions().filter(isExported);
 }

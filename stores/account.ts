@@ -1,20 +1,24 @@
+import { z } from "zod";
 import { create } from "zustand";
 import { ApiClient } from "@/api/client";
 import {
 	type AppInfo,
+	appInfoSchema,
 	type DeviceQr,
 	deviceQrSchema,
 	type Grant,
+	grantSchema,
 	type Login,
 } from "@/contract/accounts";
-import type { Settings } from "@/contract/settings";
+import { type Settings, settingsSchema } from "@/contract/settings";
 import { PinGate } from "@/core/account/pin";
 import { UnreachableError } from "@/core/errors";
 import { createSerial } from "@/core/serial";
-import { loadStored, saveStored } from "@/core/stored";
-import { keyValues } from "@/device/keyValues";
+import type { Owner } from "@/core/sessions/session";
+import { loadStored, wrapStored } from "@/core/stored";
 import { clock, serverUrl } from "@/device/system";
 import { signal } from "./preferences";
+import { storage } from "./storage";
 
 const KEY = "account";
 
@@ -25,7 +29,7 @@ export interface Account {
 	/** The first settings and catalogue after sign-in have arrived. */
 	isPrepared: boolean;
 	/** The server ended the sign-in; nobody signed out. */
-	wasDismissed: boolean;
+	wasRevoked: boolean;
 }
 
 const SIGNED_OUT: Account = {
@@ -33,31 +37,60 @@ const SIGNED_OUT: Account = {
 	settings: null,
 	appInfo: null,
 	isPrepared: false,
-	wasDismissed: false,
+	wasRevoked: false,
 };
+
+const storedSchema: z.ZodType<Account> = z
+	.object({
+		grant: grantSchema.nullable(),
+		settings: settingsSchema.nullable(),
+		appInfo: appInfoSchema.nullable(),
+		isPrepared: z.boolean(),
+		wasRevoked: z.boolean().default(false),
+		/** Format 1's name for it. */
+		wasDismissed: z.boolean().optional(),
+	})
+	.transform(({ wasDismissed, ...rest }) => ({
+		...rest,
+		wasRevoked: wasDismissed ?? rest.wasRevoked,
+	}));
 
 export const useAccount = create<Account>(() => SIGNED_OUT);
 
 const inTurn = createSerial();
 
-export const pinGate = new PinGate(keyValues, clock);
+export let pinGate: PinGate;
 
 export const api = new ApiClient(serverUrl, {
 	grant: () => useAccount.getState().grant,
 	async onRenewal(grant) {
-		await updateAccount(grant ? { grant } : { ...SIGNED_OUT, wasDismissed: true });
+		await updateAccount(grant ? { grant } : { ...SIGNED_OUT, wasRevoked: true });
 		// The operator may be scanning, and not looking.
 		if (!grant) signal("problem");
 	},
 });
 
 export async function loadAccount(): Promise<void> {
-	useAccount.setState((await loadStored<Account>(keyValues, KEY)) ?? {});
+	pinGate = new PinGate(storage, clock);
+	useAccount.setState((await loadStored(storage, KEY, (value) => storedSchema.parse(value))) ?? {});
+}
+
+/** Who is at work on this device. */
+export function presentOwner(): Owner {
+	const { grant, settings } = useAccount.getState();
+	if (!grant || !settings) throw new Error("Sign in first");
+	const { company, device } = settings;
+	return {
+		companyId: company.id,
+		companyName: company.name,
+		deviceId: device.id,
+		userId: grant.userId,
+	};
 }
 
 export function updateAccount(change: Partial<Account>): Promise<void> {
 	return inTurn(async () => {
-		await saveStored(keyValues, KEY, { ...useAccount.getState(), ...change });
+		await storage.insist(KEY, wrapStored({ ...useAccount.getState(), ...change }));
 		useAccount.setState(change);
 	});
 }

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from "zustand";
-import type { CaptureType, Settings } from "@/contract/settings";
+import type { CaptureType } from "@/contract/settings";
 import { CaptureFlow, type FlowView } from "@/core/capture/flow";
 import type { CaptureRules } from "@/core/capture/machine/state";
 import type { Session } from "@/core/sessions/session";
 import type { SessionLines } from "@/core/sessions/sessionLines";
 import { clock, monthFirst } from "@/device/system";
-import { useAccount } from "./account";
+import { presentOwner, useAccount } from "./account";
 import { signal } from "./preferences";
 import { lookUp, readingRules } from "./reading";
 import { sessions } from "./sessions";
@@ -70,8 +70,6 @@ export function captureOf(sessionId: string): Capture | null {
 }
 
 /** Resumes the type's open session, or starts one. */
-export function openCapture(type: CaptureType, { company, device }: Settings): Capture {
-	const userId = useAccount.getState().grant?.userId ?? "";
-	const owner = { companyId: company.id, companyName: company.name, deviceId: device.id, userId };
-	return captureOf(sessions.openFor(type, owner).id)!;
+export function openCapture(type: CaptureType): Capture {
+	return captureOf(sessions.openFor(type, presentOwner()).id)!;
 }

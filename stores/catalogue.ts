@@ -2,11 +2,11 @@ import { create } from "zustand";
 import { Catalogue } from "@/core/catalogue/catalogue";
 import type { RefreshOutcome } from "@/core/catalogue/status";
 import type { CatalogueInfo, RefreshProgress } from "@/core/catalogue/types";
-import { ignore } from "@/core/errors";
+import { logFailureOf } from "@/core/failures";
 import { privateFiles } from "@/device/files";
-import { keyValues } from "@/device/keyValues";
 import { clock, pause, sha256, sleep } from "@/device/system";
 import { api, useAccount } from "./account";
+import { storage } from "./storage";
 
 /** While the old catalogue serves, a download whose pages were of no use waits this long, to spare a data plan. */
 const AUTOMATIC_RETRY_MS = 5 * 60_000;
@@ -40,13 +40,20 @@ export function tidyCatalogue(): void {
 	const own = catalogue;
 	own
 		.compact()
-		.catch(ignore)
+		.catch(logFailureOf("Compacting the catalogue"))
 		.then(() => own.buildSearchIndex())
-		.catch(ignore);
+		.catch(logFailureOf("Building the search index"));
 }
 
 export async function openCatalogue(): Promise<void> {
-	catalogue = await Catalogue.open({ files: privateFiles, keyValues, sha256, clock, pause, sleep });
+	catalogue = await Catalogue.open({
+		files: privateFiles,
+		keyValues: storage,
+		sha256,
+		clock,
+		pause,
+		sleep,
+	});
 	catalogue.onDamage = () => void refreshCatalogue({ full: true });
 	useCatalogue.setState({ info: catalogue.info() });
 }
@@ -107,7 +114,7 @@ export function dropOtherCatalogue(companyId: string): void {
 	if ([running, catalogue.info()].every((each) => !each || each.companyId === companyId)) return;
 	stopRefresh();
 	// What can't be removed now is replaced by the new catalogue, or wiped after the next launch.
-	catalogue.wipe().catch(ignore);
+	catalogue.wipe().catch(logFailureOf("Removing another company's catalogue"));
 	useCatalogue.setState({ info: null });
 }
 

@@ -1,46 +1,39 @@
+import { create } from "zustand";
 import { uploadHeldBecause } from "@/core/account/gates";
-import { ignore } from "@/core/errors";
-import { companyFolder } from "@/core/exports/fileName";
 import { ExportQueue } from "@/core/exports/queue";
-import { type ExportedSession, isExported, type Session } from "@/core/sessions/session";
-import { computerAccess, chooseFolder, handOver } from "@/device/sharedFolder";
-import { documents, privateFiles } from "@/device/files";
-import { clock, sha256 } from "@/device/system";
-import { api, useAccount } from "./account";
-import { setPreferences, usePreferences } from "./preferences";
+import { logFailureOf } from "@/core/failures";
+import { clock, sha256, sleep } from "@/device/system";
+import { api, presentOwner, useAccount } from "./account";
+import { archive, tidyArchive } from "./archive";
 import { sessions } from "./sessions";
-import { pullSettings, useSync } from "./sync";
+import { catchUpStorage, storage } from "./storage";
+import { pullSettingsUnasked, useSync } from "./sync";
+
+/** Long enough to be seen, and to outlast a double tap. */
+const RETRY_SHOWN_MS = 700;
+
+/** The sessions whose Retry is under way. */
+export const useRetries = create<readonly string[]>(() => []);
 
 let queue: ExportQueue;
 let isOpen = false;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-function handOverBytes({ companyId, file }: ExportedSession, bytes: Uint8Array): Promise<void> {
-	return handOver(
-		{ folder: companyFolder(companyId), name: file.name, bytes },
-		usePreferences.getState().cableFolder,
-	);
-}
-
 export async function openQueue(): Promise<void> {
 	isOpen = true;
 	queue = new ExportQueue({
 		sessions,
-		documents,
-		privateFiles,
+		archive,
+		storage,
 		sha256,
 		clock,
 		server: api,
-		pullSettings,
+		pullSettings: pullSettingsUnasked,
 		isOnline: () => useSync.getState().isOnline,
 		heldBecause: (session) => uploadHeldBecause(session, useAccount.getState().settings),
-		onCopied(session, bytes) {
-			// The app's own two copies are whole, so trouble with the chosen folder holds nothing up.
-			if (computerAccess === "chosenFolder") handOverBytes(session, bytes).catch(ignore);
-		},
 	});
-	// A full disk must not keep the app from starting; a run takes a file in any state.
-	await queue.recover().catch(ignore);
+	// A run takes a file in any state.
+	await queue.recover().catch(logFailureOf("Checking the queue at launch"));
 }
 
 export function closeQueue(): void {
@@ -48,34 +41,32 @@ export function closeQueue(): void {
 	clearTimeout(retryTimer);
 }
 
-/** Tries the files that are due, and those that `isWanted` picks. */
-export async function runQueue(isWanted?: (session: Session) => boolean): Promise<void> {
-	await queue.run(isWanted);
+async function followUp(attempts: Promise<void>): Promise<void> {
+	// The chosen folder does not wait for a server that hangs.
+	void tidyArchive();
+	await attempts;
 	clearTimeout(retryTimer);
+	if (!isOpen) return;
 	const retryAt = queue.nextRetryAt();
-	if (isOpen && retryAt !== null && retryAt > clock())
+	if (retryAt !== null && retryAt > clock())
 		retryTimer = setTimeout(() => void runQueue(), retryAt - clock());
+	catchUpStorage();
+	void tidyArchive();
+}
+
+/** Tries the files that are due, or all of them. */
+export function runQueue(options?: { all: boolean }): Promise<void> {
+	return followUp(queue.run(options));
+}
+
+export async function retryFile(id: string): Promise<void> {
+	if (useRetries.getState().includes(id)) return;
+	useRetries.setState((ids) => [...ids, id], true);
+	await Promise.all([followUp(queue.retry(id)), sleep(RETRY_SHOWN_MS)]);
+	useRetries.setState((ids) => ids.filter((each) => each !== id), true);
 }
 
 export async function sendSession(id: string): Promise<void> {
-	await queue.send(id);
+	await queue.send(id, presentOwner());
 	void runQueue();
-}
-
-export function deleteSession(id: string): Promise<void> {
-	return queue.deleteSession(id);
-}
-
-/** Downloads the file in a browser, or copies it to the folder chosen on Android. */
-export async function handOverFile(session: ExportedSession): Promise<void> {
-	const bytes = await queue.copies.read(session);
-	if (!bytes) throw new Error(`${session.file.name} is no longer on this device`);
-	await handOverBytes(session, bytes);
-}
-
-export async function chooseSharedFolder(): Promise<void> {
-	const cableFolder = await chooseFolder();
-	if (!cableFolder) return;
-	await setPreferences({ cableFolder });
-	for (const session of sessions.all().filter(isExported)) await handOverFile(session);
 }

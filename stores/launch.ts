@@ -1,20 +1,25 @@
 import { create } from "zustand";
 import { messageOf } from "@/contract/wording";
-import { ignore } from "@/core/errors";
+import { logFailureOf } from "@/core/failures";
 import { prepareCamera } from "@/device/camera";
 import { onConnectionChange } from "@/device/network";
 import { prepareSounds } from "@/device/signals";
 import { clock, isInForeground, onForegroundChange } from "@/device/system";
+import { fetchNewestVersion, runNewestVersion } from "@/device/updates";
 import { claimWindow } from "@/device/window";
 import { loadAccount, useAccount } from "./account";
+import { openArchive } from "./archive";
 import { openCatalogue, tidyCatalogue } from "./catalogue";
 import { closeQueue, openQueue, runQueue } from "./exports";
+import { collectFailures, loadFailures, saveFailures } from "./failures";
+import { useNow } from "./gates";
 import { loadPreferences } from "./preferences";
 import { openSessions } from "./sessions";
-import { useNow } from "./gates";
-import { applySettings, forgetAnswers, noteConnection, pullSettings, useSync } from "./sync";
+import { openStorage, secureStorage } from "./storage";
+import { applySettings, forgetAnswers, noteConnection, pullSettingsUnasked, useSync } from "./sync";
 
 const POLL_MS = 60_000;
+const VERSION_POLL_MS = 60 * POLL_MS;
 const CLOCK_TICK_MS = 5000;
 
 interface LaunchState {
@@ -27,13 +32,19 @@ export const useLaunch = create<LaunchState>(() => ({ isReady: false, notice: nu
 
 function checkIn(): void {
 	useNow.setState(clock(), true);
-	pullSettings().catch(ignore);
+	void pullSettingsUnasked();
 	void runQueue();
+	saveFailures();
+}
+
+function fetchApp(): void {
+	fetchNewestVersion().catch(logFailureOf("Fetching the app for use offline"));
 }
 
 function keepInTouch(): () => void {
 	const timers = [
 		setInterval(() => isInForeground() && checkIn(), POLL_MS),
+		setInterval(fetchApp, VERSION_POLL_MS),
 		setInterval(() => useNow.setState(clock(), true), CLOCK_TICK_MS),
 	];
 	const stops = [
@@ -42,16 +53,19 @@ function keepInTouch(): () => void {
 			const isBack = isOnline && !useSync.getState().isOnline;
 			noteConnection(isOnline);
 			if (!isBack) return;
-			pullSettings().catch(ignore);
-			void runQueue(() => true);
+			void pullSettingsUnasked();
+			void runQueue({ all: true });
+			fetchApp();
 		}),
-		useAccount.subscribe(({ grant }, earlier) => {
+		useAccount.subscribe(({ grant, appInfo }, earlier) => {
 			if (grant && !earlier.grant) checkIn();
 			if (!grant && earlier.grant) forgetAnswers();
+			if (appInfo && appInfo !== earlier.appInfo) fetchApp();
 		}),
 	];
-	applySettings().catch(ignore);
+	applySettings().catch(logFailureOf("Applying the settings"));
 	checkIn();
+	fetchApp();
 	return () => {
 		closeQueue();
 		forgetAnswers();
@@ -60,25 +74,30 @@ function keepInTouch(): () => void {
 	};
 }
 
-/** Opens what is stored, and keeps it in step with the server. Gives a way to stop. */
-export async function launch(): Promise<() => void> {
+/** Opens what is stored, and keeps it in step with the server. Gives a way to stop, if it has started. */
+export async function launch(): Promise<(() => void) | null> {
+	collectFailures();
 	try {
 		await claimWindow(() =>
 			useLaunch.setState({
 				notice: "The app is open in another tab. Close that one to go on here.",
 			}),
 		);
+		await runNewestVersion().catch(logFailureOf("Starting the newest version"));
+		await openStorage();
 		await Promise.all([loadPreferences(), loadAccount(), openCatalogue(), openSessions()]);
-		await openQueue();
+		openArchive();
+		await Promise.all([openQueue(), loadFailures()]);
 	} catch (error) {
 		useLaunch.setState({
-			notice: `The app can't open its stored data, and has changed none of it. ${messageOf(error)}`,
+			notice: `The app can't open its stored data, all of which is kept. ${messageOf(error)}`,
 		});
-		return ignore;
+		return null;
 	}
+	secureStorage();
 	tidyCatalogue();
-	prepareSounds().catch(ignore);
-	prepareCamera().catch(ignore);
+	prepareSounds().catch(logFailureOf("Preparing the sounds"));
+	prepareCamera().catch(logFailureOf("Preparing the camera"));
 	useLaunch.setState({ isReady: true, notice: null });
 	return keepInTouch();
 }

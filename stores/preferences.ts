@@ -1,9 +1,10 @@
+import { z } from "zod";
 import { create } from "zustand";
 import type { Signal } from "@/core/capture/machine/state";
 import type { ScannerAffixes } from "@/core/codes/rawRead";
-import { loadStored, saveStored } from "@/core/stored";
-import { keyValues } from "@/device/keyValues";
+import { loadStored, wrapStored } from "@/core/stored";
 import { giveSignal, giveTapHaptic } from "@/device/signals";
+import { storage } from "./storage";
 
 const KEY = "preferences";
 
@@ -12,7 +13,7 @@ export interface Preferences extends ScannerAffixes {
 	vibrate: boolean;
 	inverted: boolean;
 	/** Android: the folder that a computer can see. */
-	cableFolder: string | null;
+	sharedFolder: string | null;
 	/** The newer version whose banner was dismissed. */
 	dismissedVersion: string | null;
 }
@@ -23,17 +24,36 @@ export const usePreferences = create<Preferences>(() => ({
 	inverted: false,
 	scannerPrefix: "",
 	scannerSuffix: "",
-	cableFolder: null,
+	sharedFolder: null,
 	dismissedVersion: null,
 }));
 
+const storedSchema: z.ZodType<Preferences> = z
+	.object({
+		beep: z.boolean(),
+		vibrate: z.boolean(),
+		inverted: z.boolean(),
+		scannerPrefix: z.string().default(""),
+		scannerSuffix: z.string(),
+		sharedFolder: z.string().nullable().default(null),
+		/** Format 1's name for it. */
+		cableFolder: z.string().nullish(),
+		dismissedVersion: z.string().nullable(),
+	})
+	.transform(({ cableFolder, ...rest }) => ({
+		...rest,
+		sharedFolder: cableFolder ?? rest.sharedFolder,
+	}));
+
 export async function loadPreferences(): Promise<void> {
-	usePreferences.setState((await loadStored<Preferences>(keyValues, KEY)) ?? {});
+	usePreferences.setState(
+		(await loadStored(storage, KEY, (value) => storedSchema.parse(value))) ?? {},
+	);
 }
 
 export function setPreferences(change: Partial<Preferences>): Promise<void> {
 	usePreferences.setState(change);
-	return saveStored(keyValues, KEY, usePreferences.getState());
+	return storage.insist(KEY, wrapStored(usePreferences.getState()));
 }
 
 export function signal(kind: Signal): void {

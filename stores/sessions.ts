@@ -1,11 +1,12 @@
 import { create } from "zustand";
+import type { Settings } from "@/contract/settings";
 import type { EntryCounts } from "@/core/sessions/listEntry";
 import { type Session, tidyReference } from "@/core/sessions/session";
 import { Sessions } from "@/core/sessions/sessions";
 import { type Totals, totalsOfLines } from "@/core/sessions/totals";
-import { keyValues } from "@/device/keyValues";
 import { clock, newId } from "@/device/system";
 import { useAccount } from "./account";
+import { storage } from "./storage";
 
 /** Goes up with every change to a session or a line. */
 export const useSessionsRevision = create<number>(() => 0);
@@ -14,7 +15,7 @@ export let sessions: Sessions;
 
 export async function openSessions(): Promise<void> {
 	const onChange = (): void => useSessionsRevision.setState((revision) => revision + 1, true);
-	sessions = await Sessions.open({ keyValues, clock, newId, onChange });
+	sessions = await Sessions.open({ storage, clock, newId, onChange });
 }
 
 export function totalsOf(session: Session): Totals {
@@ -27,11 +28,19 @@ export function entryCountsOf({ id, file, leftOver }: Session): EntryCounts {
 	);
 }
 
+/** A closed session can be reviewed and sent, but not resumed: as a rule, it is another company's. */
+export function stateOf(session: Session, settings: Settings | null): Session["state"] | "closed" {
+	if (session.state !== "open") return session.state;
+	const resumable = settings && sessions.resumable(session.typeId, settings.company.id);
+	return resumable?.id === session.id ? "open" : "closed";
+}
+
 export function useCanResume(session: Session | undefined): boolean {
 	return useAccount(
 		({ settings }) =>
-			session?.state === "open" &&
-			(settings?.captureTypes.some(({ id, enabled }) => id === session.typeId && enabled) ?? false),
+			session !== undefined &&
+			stateOf(session, settings) === "open" &&
+			settings!.captureTypes.some(({ id, enabled }) => id === session.typeId && enabled),
 	);
 }
 

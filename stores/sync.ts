@@ -1,7 +1,8 @@
 import { create } from "zustand";
 import { singleFlight } from "@/contract/singleFlight";
 import { formatFailure, type RefreshOutcome, type SettingsCheck } from "@/core/catalogue/status";
-import { ignore, UnreachableError } from "@/core/errors";
+import { UnreachableError } from "@/core/errors";
+import { logFailureOf } from "@/core/failures";
 import { appVersion, clock } from "@/device/system";
 import { api, updateAccount, useAccount } from "./account";
 import {
@@ -12,7 +13,6 @@ import {
 	stopRefresh,
 	useCatalogue,
 } from "./catalogue";
-import { sessions } from "./sessions";
 
 interface SyncState {
 	isOnline: boolean;
@@ -32,12 +32,11 @@ export function forgetAnswers(): void {
 	useSync.setState({ check: null });
 }
 
-/** Brings sessions and catalogue in line with the settings. It is safe to repeat, and after a kill. */
+/** Brings the catalogue in line with the settings. It is safe to repeat, and after a kill. */
 export async function applySettings(earlier: RefreshOutcome | null = null): Promise<void> {
 	const company = useAccount.getState().settings?.company;
 	if (!company) return;
 	dropOtherCatalogue(company.id);
-	await sessions.closeOthersThan(company.id);
 	await followSettings(earlier);
 	await notePrepared();
 }
@@ -58,7 +57,9 @@ const heldVersions = (): { app: string; catalogue?: number } => ({
 function reportCatalogue(reported: number | undefined): void {
 	const [company, held] = [useAccount.getState().settings?.company, heldVersions()];
 	if (company && held.catalogue !== reported)
-		api.settings(company.id, company.settingsVersion, held).catch(ignore);
+		api
+			.settings(company.id, company.settingsVersion, held)
+			.catch(logFailureOf("Reporting the catalogue's version"));
 }
 
 async function pull({ isWhole = false } = {}): Promise<void> {
@@ -73,7 +74,7 @@ async function pull({ isWhole = false } = {}): Promise<void> {
 		if (isNew && isSameSignIn()) await updateAccount({ appInfo });
 	};
 	// Without an answer the last known versions hold.
-	pullAppInfo().catch(ignore);
+	pullAppInfo().catch(logFailureOf("Asking for the latest app version"));
 	const [askedAt, held, { outcome }] = [clock(), heldVersions(), useCatalogue.getState()];
 	const note = (error: unknown): void => {
 		if (isSameSignIn()) useSync.setState({ check: { askedAt, error } });
@@ -104,6 +105,10 @@ async function pull({ isWhole = false } = {}): Promise<void> {
  * fetched whole: a server that was restored from a backup may find nothing new since our version.
  */
 export const pullSettings = singleFlight(pull);
+
+export function pullSettingsUnasked(): Promise<void> {
+	return pullSettings().catch(logFailureOf("Fetching the settings"));
+}
 
 export async function refreshSettings(): Promise<void> {
 	await pullSettings({ isWhole: true }).catch((error) => {

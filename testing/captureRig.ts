@@ -1,4 +1,5 @@
 import { CaptureFlow } from "@/core/capture/flow";
+import { ReservedStore } from "@/core/reservedStore";
 import { Sessions } from "@/core/sessions/sessions";
 import { catalogueWith, wireItem } from "./catalogueServer";
 import { Faults, memoryKeyValues } from "./memoryStores";
@@ -41,8 +42,8 @@ export const captureType = (change = {}) => ({
 	fields: { qty: true, note: true, lot: true, expiry: true, ...change.fields },
 });
 
-export function openSessions(keyValues, clock = () => NOW) {
-	return Sessions.open({ keyValues, clock, newId: () => `id-${Math.random()}`, onChange() {} });
+export function openSessions(storage, clock = () => NOW) {
+	return Sessions.open({ storage, clock, newId: () => `id-${Math.random()}`, onChange() {} });
 }
 
 /** The storage of one run of the app. Once that is killed, nothing that it still attempts happens. */
@@ -88,7 +89,7 @@ export async function captureRig({ type = {}, items = ITEMS, ...ruleChanges } = 
 			storage?.kill();
 			jest.clearAllTimers();
 			faults.heal();
-			const sessions = await openSessions((storage = mortal(keyValues)));
+			const sessions = await openSessions(new ReservedStore((storage = mortal(keyValues))));
 			rig.stored = sessions.linesOf(sessions.openFor(rules.type, OWNER).id);
 			const flow = new CaptureFlow({
 				lines: rig.stored,

@@ -31,11 +31,19 @@ export class Faults {
 export function memoryKeyValues(faults = new Faults(), values = new Map<string, string>()) {
 	const store: KeyValueStore = {
 		get: async (key) => (faults.check(), values.get(key) ?? null),
-		set: async (key, value) => void (faults.check(), values.set(key, value)),
+		async set(key, value) {
+			faults.check();
+			const { room, size } = double;
+			if (room < Infinity && size() - (values.get(key)?.length ?? 0) + value.length > room)
+				throw new Error("No space left on device");
+			values.set(key, value);
+		},
 		remove: async (key) => void (faults.check(), values.delete(key)),
 		keys: async () => (faults.check(), [...values.keys()]),
 	};
-	return Object.assign(store, { values });
+	const size = () => [...values.values()].reduce((sum, { length }) => sum + length, 0);
+	const double = Object.assign(store, { values, size, room: Infinity });
+	return double;
 }
 
 export function memoryFiles(faults = new Faults(), contents = new Map<string, Uint8Array>()) {
@@ -54,7 +62,8 @@ export function memoryFiles(faults = new Faults(), contents = new Map<string, Ui
 	const store: FileStore = {
 		async write(path, bytes) {
 			const wasDead = faults.dead;
-			if (!faults.strikes()) return void contents.set(path, new Uint8Array(bytes));
+			if (!faults.strikes() && !double.isFull)
+				return void contents.set(path, new Uint8Array(bytes));
 			if (!wasDead) contents.set(path, new Uint8Array(bytes.subarray(0, bytes.length >> 1)));
 			throw new Error("No space left on device");
 		},
@@ -71,7 +80,8 @@ export function memoryFiles(faults = new Faults(), contents = new Map<string, Ui
 			contents.delete(path);
 		},
 	};
-	return Object.assign(store, { contents });
+	const double = Object.assign(store, { contents, isFull: false });
+	return double;
 }
 
 export const sha256 = async (bytes: Uint8Array) => createHash("sha256").update(bytes).digest("hex");

@@ -1,22 +1,14 @@
 import type { ReactElement } from "react";
-import { HomeStatus } from "@/components/home/HomeStatus";
-import { TypeGrid } from "@/components/home/TypeGrid";
+import { HomeMenu } from "@/components/home/HomeMenu";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import { openLookUp } from "@/hooks/lookUp";
-import { useSideMargin } from "@/hooks/useMargin";
-import { useSessions } from "@/hooks/useSessions";
 import { useAccount } from "@/stores/account";
 import { refreshAll } from "@/stores/sync";
 
 export default function HomeScreen(): ReactElement | null {
 	const settings = useAccount((account) => account.settings);
-	const all = useSessions();
-	const margin = useSideMargin();
 	if (!settings) return null;
-	const open = all.filter(
-		({ state, companyId }) => state === "open" && companyId === settings.company.id,
-	);
 	return (
 		<Screen
 			isTab
@@ -38,8 +30,7 @@ export default function HomeScreen(): ReactElement | null {
 				/>
 			}
 		>
-			<HomeStatus sessions={all} margin={margin} />
-			<TypeGrid settings={settings} openSessions={open} margin={margin} />
+			<HomeMenu settings={settings} />
 		</Screen>
 	);
 }

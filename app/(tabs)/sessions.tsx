@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { type ReactElement, useCallback, useState } from "react";
 import { KeptEntries } from "@/components/entries/KeptEntries";
 import { List } from "@/components/List";
 import { Overlay } from "@/components/Overlay";
@@ -12,6 +13,7 @@ const COVERS = { delete: DeleteSessionQuestion, leftOver: KeptEntries };
 export default function SessionsScreen(): ReactElement {
 	const all = useSessions();
 	const [shown, setShown] = useState<{ cover: keyof typeof COVERS; id: string } | null>(null);
+	useFocusEffect(useCallback(() => () => setShown(null), []));
 	const session = shown && all.find(({ id }) => id === shown.id);
 	const Cover = shown && COVERS[shown.cover];
 	return (

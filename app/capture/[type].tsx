@@ -11,7 +11,7 @@ import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { Overlay } from "@/components/Overlay";
 import { Screen } from "@/components/Screen";
-import { goHome } from "@/hooks/goHome";
+import { goBackToTab } from "@/hooks/leaveScreen";
 import { useCapture } from "@/hooks/useCapture";
 import { useView } from "@/hooks/useSessionScreen";
 import { useAccount } from "@/stores/account";
@@ -45,7 +45,7 @@ function CaptureScreen({ capture, companyId }: CaptureScreenProps): ReactElement
 				title={title}
 				subtitle={<LineCount capture={capture} />}
 				onTitlePress={() => setCover("entries")}
-				onBack={goHome}
+				onBack={goBackToTab}
 				action={
 					<IconButton testID="open-summary" icon="check" label="Summary" onPress={openSummary} />
 				}
@@ -72,9 +72,7 @@ export default function CaptureRoute(): ReactElement {
 	const [opened] = useState(() => {
 		const { settings } = useAccount.getState();
 		const type = settings?.captureTypes.find(({ id, enabled }) => id === typeId && enabled);
-		return (
-			settings && type && { capture: openCapture(type, settings), companyId: settings.company.id }
-		);
+		return settings && type && { capture: openCapture(type), companyId: settings.company.id };
 	});
 	return opened ? <CaptureScreen {...opened} /> : <Redirect href="/" />;
 }

@@ -24,7 +24,7 @@ export default function SignInScreen(): ReactElement {
 	const [password, setPassword] = useState("");
 	const emailInput = useRef<TextInput>(null);
 	const passwordInput = useRef<TextInput>(null);
-	const wasDismissed = useAccount((account) => account.wasDismissed);
+	const wasRevoked = useAccount((account) => account.wasRevoked);
 	const { run, isBusy, failure } = useTask();
 	const submit = (): Promise<void> => run(() => signInWithPassword(email, password));
 	// A Tab with no field tapped leads into the form.
@@ -78,7 +78,7 @@ export default function SignInScreen(): ReactElement {
 				/>
 				<Notice>
 					{failure ??
-						(wasDismissed ? "The server asks you to sign in again. All your work is kept." : null)}
+						(wasRevoked ? "The server asks you to sign in again. All your work is kept." : null)}
 				</Notice>
 				<WordButton
 					testID="sign-in"

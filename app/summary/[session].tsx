@@ -12,7 +12,7 @@ import { SummaryHead } from "@/components/summary/SummaryHead";
 import { SummaryList } from "@/components/summary/SummaryList";
 import { WordButton } from "@/components/WordButton";
 import type { Line } from "@/core/sessions/line";
-import { goHome } from "@/hooks/goHome";
+import { goHome } from "@/hooks/leaveScreen";
 import { useSending } from "@/hooks/useSending";
 import { useView } from "@/hooks/useSessionScreen";
 import { useSummary } from "@/hooks/useSummary";

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
 import { messageOf } from "@/contract/wording";
 import type { CameraCode } from "@/core/codes/cameraCode";
-import { ignore } from "@/core/errors";
+import { logFailureOf } from "@/core/failures";
 import { decodeFrame, loadDecoder } from "@/device/cameraDecoder";
 import { setTorch, showCamera } from "@/device/cameraStream";
 import type { FeedProps } from "./feedProps";
@@ -34,7 +34,10 @@ export function Feed({ types, torch, onReady, onCode, onFailure }: FeedProps): R
 	}, []);
 
 	// Most cameras that a browser sees have no torch.
-	useEffect(() => void setTorch(video.current!, torch).catch(ignore), [torch]);
+	useEffect(
+		() => void setTorch(video.current!, torch).catch(logFailureOf("Switching the torch")),
+		[torch],
+	);
 
 	return <video ref={video} muted playsInline style={FILL} />;
 }

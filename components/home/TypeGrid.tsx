@@ -1,38 +1,39 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/AppText";
 import { PressTarget } from "@/components/PressTarget";
-import { FIXED_ROW_SCALE, MARGINS } from "@/components/theme";
+import { FIXED_ROW_SCALE } from "@/components/theme";
 import { CAPTURE_TYPE_NAMES, type Settings } from "@/contract/settings";
 import { pluralise } from "@/contract/wording";
-import type { Session } from "@/core/sessions/session";
 import { usePalette } from "@/hooks/usePalette";
-import { sessions } from "@/stores/sessions";
-
-const COLUMN_WIDTH = 160;
-const MIN_COLUMNS = 2;
-const GUTTER = 16;
+import { useSessions } from "@/hooks/useSessions";
+import { sessions, stateOf } from "@/stores/sessions";
+import { CELL_FRAME, GUTTER, layOutGrid } from "./gridLayout";
 
 interface TypeGridProps {
 	settings: Settings;
-	openSessions: Session[];
+	height: number;
 	margin: number;
 }
 
-export function TypeGrid({ settings, openSessions, margin }: TypeGridProps): ReactElement {
-	const { width, height } = useWindowDimensions();
+export function TypeGrid({ settings, height, margin }: TypeGridProps): ReactElement {
+	const { width, fontScale } = useWindowDimensions();
+	const { left, right } = useSafeAreaInsets();
 	const { muted } = usePalette();
-	const columns = Math.max(MIN_COLUMNS, Math.floor(width / COLUMN_WIDTH));
+	const openSessions = useSessions().filter((each) => stateOf(each, settings) === "open");
 	const types = settings.captureTypes.filter(({ enabled }) => enabled);
-	const cell = {
-		width: `${Math.floor(10_000 / columns) / 100}%`,
-		minHeight: height < 700 ? 64 : columns > 3 ? 180 : 96,
-	} as const;
+	const { columns, cellHeight, fontSize } = layOutGrid({
+		width,
+		height,
+		margin: margin + (left + right) / 2,
+		fontScale,
+		count: types.length,
+	});
+	const cell = { width: `${Math.floor(10_000 / columns) / 100}%`, minHeight: cellHeight } as const;
 	return (
-		<ScrollView
-			contentContainerStyle={[styles.grid, { paddingLeft: margin, paddingRight: margin - GUTTER }]}
-		>
+		<View style={[styles.grid, { paddingLeft: margin, paddingRight: margin - GUTTER }]}>
 			{types.length === 0 && (
 				<AppText tone="muted">
 					No capture types are enabled. Ask your back office to enable one.
@@ -48,26 +49,23 @@ export function TypeGrid({ settings, openSessions, margin }: TypeGridProps): Rea
 						style={[styles.cell, cell]}
 					>
 						<View style={[styles.rule, { backgroundColor: muted }]} />
-						<AppText
-							size={margin < MARGINS.wide ? "title" : "input"}
-							maxFontSizeMultiplier={FIXED_ROW_SCALE}
-						>
+						<AppText allowFontScaling={false} style={{ fontSize }}>
 							{CAPTURE_TYPE_NAMES[id]}
 						</AppText>
 						{open && (
-							<AppText size="label" tone="saved">
+							<AppText size="label" tone="saved" maxFontSizeMultiplier={FIXED_ROW_SCALE}>
 								Open · {pluralise(sessions.linesOf(open.id)!.lineCount, "line")}
 							</AppText>
 						)}
 					</PressTarget>
 				);
 			})}
-		</ScrollView>
+		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	grid: { flexDirection: "row", flexWrap: "wrap", paddingTop: 6 },
-	cell: { justifyContent: "flex-start", paddingRight: GUTTER, paddingBottom: 8 },
-	rule: { height: 1, marginBottom: 8, opacity: 0.6 },
+	grid: { flexDirection: "row", flexWrap: "wrap" },
+	cell: { justifyContent: "flex-start", paddingRight: GUTTER },
+	rule: { height: 1, marginBottom: CELL_FRAME - 3, opacity: 0.6 },
 });

@@ -4,12 +4,19 @@ import { CAPTURE_TYPE_NAMES } from "@/contract/settings";
 import { pluralise } from "@/contract/wording";
 import { formatEntryCounts } from "@/core/sessions/listEntry";
 import type { Session } from "@/core/sessions/session";
-import { deleteSession } from "@/stores/exports";
+import { archive } from "@/stores/archive";
 import { entryCountsOf, totalsOf } from "@/stores/sessions";
 
 interface DeleteSessionQuestionProps {
 	session: Session;
 	onClose(): void;
+}
+
+function describeLoss({ file }: Session): string {
+	if (!file) return "Its lines have not been sent, and will be lost.";
+	return file.copyError
+		? "Its file has been delivered, but no backup copy stays on this device."
+		: "Its file has been delivered, and the backup copy stays.";
 }
 
 export function DeleteSessionQuestion({
@@ -24,13 +31,9 @@ export function DeleteSessionQuestion({
 		<Confirmation
 			isTab
 			question={`Delete this ${CAPTURE_TYPE_NAMES[session.typeId]} session with ${contents.filter(Boolean).join(" and ")}?`}
-			detail={
-				session.state === "sent"
-					? "Its file has been delivered, and the backup copy stays."
-					: "Its lines have not been sent, and will be lost."
-			}
+			detail={describeLoss(session)}
 			verb="Delete"
-			onConfirm={() => deleteSession(session.id)}
+			onConfirm={() => archive.deleteSession(session.id)}
 			onClose={onClose}
 		/>
 	);

@@ -2,14 +2,16 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
+import { Notice } from "@/components/Notice";
 import { WordButton } from "@/components/WordButton";
 import { CAPTURE_TYPE_NAMES } from "@/contract/settings";
 import { formatMoment } from "@/core/format";
 import { formatEntryCounts } from "@/core/sessions/listEntry";
+import { describeRebuilding } from "@/core/sessions/rebuild";
 import type { Session } from "@/core/sessions/session";
 import { formatTotals } from "@/core/sessions/totals";
 import { useAccount } from "@/stores/account";
-import { entryCountsOf, totalsOf, useCanResume } from "@/stores/sessions";
+import { entryCountsOf, stateOf, totalsOf, useCanResume } from "@/stores/sessions";
 
 const STATE_WORDS = { open: "Open", closed: "Closed, not sent", queued: "Queued", sent: "Sent" };
 
@@ -31,11 +33,12 @@ export function SessionRow({ session, onDelete, onShowLeftOver }: SessionRowProp
 				{[CAPTURE_TYPE_NAMES[typeId], reference].filter(Boolean).join(" · ")}
 			</AppText>
 			<AppText tone={state === "sent" ? "saved" : "ink"}>
-				{STATE_WORDS[state]} · {formatTotals(totalsOf(session))}
+				{STATE_WORDS[stateOf(session, settings)]} · {formatTotals(totalsOf(session))}
 			</AppText>
 			{toCheck !== "" && <AppText tone="problem">{toCheck}</AppText>}
+			<Notice>{describeRebuilding(session)}</Notice>
 			<AppText tone="muted">
-				{isOwn ? formatMoment(startedAt) : `${formatMoment(startedAt)} · ${companyName}`}
+				{[formatMoment(startedAt), !isOwn && companyName].filter(Boolean).join(" · ")}
 			</AppText>
 			<View style={styles.actions}>
 				{canResume && (

@@ -17,10 +17,15 @@ import { BackupInfo } from "./BackupInfo";
 
 interface SettingsListProps {
 	settings: Settings;
+	onShowLog(): void;
 	onSignOut(): void;
 }
 
-export function SettingsList({ settings: { device }, onSignOut }: SettingsListProps): ReactElement {
+export function SettingsList({
+	settings: { device },
+	onShowLog,
+	onSignOut,
+}: SettingsListProps): ReactElement {
 	const { beep, vibrate, inverted } = usePreferences();
 	const licence = useNow((now) => formatLicence(device.licenceValidUntil, now));
 	return (
@@ -69,7 +74,10 @@ export function SettingsList({ settings: { device }, onSignOut }: SettingsListPr
 				</AppText>
 				<AppText>Version {appVersion}</AppText>
 			</View>
-			<WordButton word="Sign out" size="input" onPress={onSignOut} />
+			<View>
+				<WordButton testID="open-log" word="Problem log" size="input" onPress={onShowLog} />
+				<WordButton word="Sign out" size="input" onPress={onSignOut} />
+			</View>
 		</Column>
 	);
 }

@@ -28,7 +28,7 @@ export function AppShell({ children }: AppShellProps): ReactElement {
 	const palette = usePalette();
 	useEffect(() => {
 		const launched = launch();
-		return () => void launched.then((stop) => stop());
+		return () => void launched.then((stop) => stop?.());
 	}, []);
 	useEffect(() => void setBackgroundColorAsync(palette.ground), [palette]);
 

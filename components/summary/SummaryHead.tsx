@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
+import { BacklogNotice } from "@/components/BacklogNotice";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { ScannerSafeField } from "@/components/scanner/ScannerSafeField";
@@ -30,6 +31,7 @@ export function SummaryHead({
 				{formatTotals(totals)}
 				{toCheck !== "" && <AppText tone="problem">{`\n${toCheck}`}</AppText>}
 			</AppText>
+			<BacklogNotice style={{ paddingHorizontal }} />
 			<View style={[styles.row, { paddingHorizontal }]}>
 				<ScannerSafeField
 					testID="search-query"

@@ -1,4 +1,5 @@
 import { hashSync } from "bcryptjs";
+import { ReservedStore } from "@/core/reservedStore";
 import { memoryKeyValues } from "@/testing/memoryStores";
 import { PinGate } from "./pin";
 import { versionStatus } from "./version";
@@ -17,7 +18,7 @@ test.each([
 test("five wrong PINs lock for five minutes, over restarts and a clock that is set back", async () => {
 	const [keyValues, hash] = [memoryKeyValues(), hashSync("1234", 4)];
 	let now = 1e12;
-	const check = (pin) => new PinGate(keyValues, () => now).check(pin, hash);
+	const check = (pin) => new PinGate(new ReservedStore(keyValues), () => now).check(pin, hash);
 	expect([await check("12"), await check("9999"), await check(" 1234 ")]).toEqual([
 		"The PIN has 4 to 6 digits",
 		"Wrong PIN. 4 tries left",

@@ -1,5 +1,6 @@
 import { hasLicence } from "@/contract/accounts";
 import type { Settings } from "@/contract/settings";
+import { pluralise } from "@/contract/wording";
 import type { CatalogueInfo } from "@/core/catalogue/types";
 import type { Session } from "@/core/sessions/session";
 import { formatLicence } from "./licence";
@@ -43,4 +44,19 @@ export function uploadHeldBecause(session: Session, settings: Settings | null): 
 	return companies.includes(session.companyId)
 		? null
 		: `Captured for ${session.companyName}, to which this device may no longer send`;
+}
+
+/** What a sign-out would hold up, if anything. */
+export function signOutWarning(
+	queuedFiles: number,
+	settings: Settings | null,
+	now: number,
+): string | null {
+	const files = pluralise(queuedFiles, "queued file");
+	if (!settings || hasLicence(settings.device.licenceValidUntil, now))
+		return queuedFiles > 0 ? `${files} can't be sent until someone signs in again.` : null;
+	const refusal = "The licence has expired, so signing in again will be refused";
+	return queuedFiles > 0
+		? `${refusal}, and ${files} can't be sent until it is renewed. Stay signed in until the queue is empty.`
+		: `${refusal} until it is renewed.`;
 }

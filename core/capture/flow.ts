@@ -1,5 +1,5 @@
 import type { Item } from "@/contract/item";
-import { messageOf } from "@/contract/wording";
+import { messageOf, withCause } from "@/contract/wording";
 import { LAYOUT_NAMES } from "@/core/codes/keyboardLayouts";
 import type { RawRead } from "@/core/codes/rawRead";
 import { createSerial } from "@/core/serial";
@@ -29,6 +29,10 @@ import { type CaptureView, viewOf } from "./view/view";
 export const IDLE_MS = 700;
 
 const TYPING = new Set<CaptureEvent["kind"]>(["edit", "padKey", "keypadKey"]);
+/** These ready a session for Send, so a full device must not refuse them. */
+const REMOVALS = new Set<CaptureEvent["kind"]>(["delete", "dismiss"]);
+
+const notSaved = (error: unknown): string => withCause("Not saved", messageOf(error));
 
 export type FlowView = CaptureView & { texts: Record<InputName, string> };
 
@@ -205,9 +209,10 @@ export class CaptureFlow {
 		const { lines, signal } = this.ports;
 		let outcome = step(this.state, event, this.context(null));
 		try {
-			if (outcome.changes.length > 0) await lines.commit(outcome.changes);
+			const write = REMOVALS.has(event.kind) ? "insist" : "set";
+			if (outcome.changes.length > 0) await lines.commit(outcome.changes, write);
 		} catch (error) {
-			outcome = step(this.state, event, this.context(`Not saved: ${messageOf(error)}`));
+			outcome = step(this.state, event, this.context(notSaved(error)));
 			lines.defer(outcome.changes);
 		}
 		this.state = outcome.state;
@@ -223,7 +228,7 @@ export class CaptureFlow {
 				await job();
 			} catch (error) {
 				// The operator may be scanning, and not looking.
-				this.state = { ...this.state, problem: `Not saved: ${messageOf(error)}` };
+				this.state = { ...this.state, problem: notSaved(error) };
 				this.ports.signal("problem");
 			}
 			this.ports.onChange();

@@ -1,5 +1,5 @@
 import type { Item } from "@/contract/item";
-import { ignore } from "@/core/errors";
+import { logFailureOf } from "@/core/failures";
 import type { Pause } from "@/core/ports";
 import { createSerial } from "@/core/serial";
 import { firstToMerge, mergeLayers } from "./compaction";
@@ -76,7 +76,7 @@ export class Catalogue {
 			for (const part of parts()) if (!isOver) await part.index().then(this.ports.pause);
 		};
 		// The first search meets the same failure, and reports it.
-		load().catch(ignore);
+		load().catch(logFailureOf("Loading the search index"));
 		return () => {
 			isOver = true;
 			for (const part of parts()) part.release();
@@ -157,7 +157,9 @@ export class Catalogue {
 		if (!store.manifest || store.manifest[flag]) return false;
 		store.manifest[flag] = true;
 		// If this can't be stored, the mark still holds until the app ends.
-		store.change(async () => store.manifest && store.commit(store.manifest)).catch(ignore);
+		store
+			.change(async () => store.manifest && store.commit(store.manifest))
+			.catch(logFailureOf("Marking the catalogue for a full download"));
 		return true;
 	}
 }

@@ -1,5 +1,7 @@
+import { logFailureOf } from "@/core/failures";
 import type { FileStore, Sha256 } from "@/core/ports";
-import type { ExportedSession, Session } from "@/core/sessions/session";
+import { readSession } from "@/core/sessions/record";
+import { type ExportedSession, isExported, type Session } from "@/core/sessions/session";
 import { unwrapStored, wrapStored } from "@/core/stored";
 import { companyFolder } from "./fileName";
 
@@ -14,13 +16,18 @@ export interface CopyPorts {
 	sha256: Sha256;
 }
 
+export interface Backup {
+	name: string;
+	path: string;
+}
+
 export function copyPath(folder: string, { companyId, file }: ExportedSession): string {
 	return `${folder}/${companyFolder(companyId)}/${file.name}`;
 }
 
 /**
  * The local and backup copy of each file. Beside them, an undelivered file has a note in the
- * outbox, from which the queue is rebuilt if the key-value store is ever reset.
+ * outbox, from which the queue is rebuilt if the key-value store loses it.
  */
 export class Copies {
 	constructor(private readonly ports: CopyPorts) {}
@@ -33,11 +40,9 @@ export class Copies {
 	/** Writes each copy that is missing or damaged, and reads it back. */
 	async ensure(session: ExportedSession, bytes: Uint8Array): Promise<void> {
 		for (const folder of [LOCAL_FOLDER, BACKUP_FOLDER]) {
-			if (await this.readWhole(folder, session)) continue;
-			await this.ports.documents.write(copyPath(folder, session), bytes);
-			if (!(await this.readWhole(folder, session)))
-				throw new Error(`The copy in ${folder} came out damaged`);
+			if (!(await this.readWhole(folder, session))) await this.write(folder, session, bytes);
 		}
+		if (session.state !== "queued") return;
 		await this.ports.privateFiles.write(
 			`${OUTBOX_FOLDER}/${session.id}`,
 			new TextEncoder().encode(wrapStored(session)),
@@ -52,19 +57,43 @@ export class Copies {
 		return this.ports.documents.list(`${BACKUP_FOLDER}/${companyFolder(companyId)}`);
 	}
 
-	leaveOutbox({ id }: Session): Promise<void> {
+	async backups(): Promise<Backup[]> {
+		const { documents } = this.ports;
+		const backups: Backup[] = [];
+		for (const company of await documents.list(BACKUP_FOLDER)) {
+			const folder = `${BACKUP_FOLDER}/${company}`;
+			for (const name of await documents.list(folder))
+				backups.push({ name, path: `${folder}/${name}` });
+		}
+		return backups;
+	}
+
+	outboxIds(): Promise<string[]> {
+		return this.ports.privateFiles.list(OUTBOX_FOLDER);
+	}
+
+	async outboxNote(id: string): Promise<ExportedSession | null> {
+		const note = await this.ports.privateFiles
+			.readText(`${OUTBOX_FOLDER}/${id}`)
+			.then((text) => unwrapStored(text, readSession))
+			.catch(logFailureOf("Reading the outbox"));
+		return note && isExported(note) ? note : null;
+	}
+
+	leaveOutbox(id: string): Promise<void> {
 		return this.ports.privateFiles.remove(`${OUTBOX_FOLDER}/${id}`);
 	}
 
-	async outbox(isWanted: (id: string) => boolean): Promise<ExportedSession[]> {
-		const { privateFiles } = this.ports;
-		const ids = (await privateFiles.list(OUTBOX_FOLDER)).filter(isWanted);
-		const notes = await Promise.allSettled(
-			ids.map(async (id) =>
-				unwrapStored<ExportedSession>(await privateFiles.readText(`${OUTBOX_FOLDER}/${id}`)),
-			),
-		);
-		return notes.flatMap((note) => (note.status === "fulfilled" ? [note.value] : []));
+	private async write(folder: string, session: ExportedSession, bytes: Uint8Array): Promise<void> {
+		try {
+			await this.ports.documents.write(copyPath(folder, session), bytes);
+			if (!(await this.readWhole(folder, session)))
+				throw new Error(`The copy in ${folder} came out damaged`);
+		} catch (error) {
+			// Half a file would pass for a short count.
+			await this.remove(folder, session);
+			throw error;
+		}
 	}
 
 	private async readWhole(folder: string, session: ExportedSession): Promise<Uint8Array | null> {

@@ -64,6 +64,8 @@ export function encodeChange(change: Change): StoredChange {
 }
 
 function decodeLine(stored: StoredLine): Line {
+	const isWhole = Number.isInteger(stored[0] + stored[5] + stored[9]) && stored[5] !== null;
+	if (!isWhole || typeof stored[1] !== "string") throw new Error("Not a line");
 	return {
 		seq: stored[0],
 		code: stored[1],
@@ -96,6 +98,7 @@ export function decodeChange(stored: StoredChange): Change {
 			return { kind: "entry", key: id, value };
 		}
 		default:
+			if (stored.key === undefined || stored.value === undefined) throw new Error("Not a change");
 			return stored;
 	}
 }

@@ -1,6 +1,8 @@
 import * as fc from "fast-check";
+import { ReservedStore } from "@/core/reservedStore";
+import { OWNER } from "@/testing/captureRig";
 import { Faults, memoryKeyValues } from "@/testing/memoryStores";
-import { BUCKET_LENGTH } from "./log";
+import { BUCKET_LENGTH, logKeysBySession } from "./log";
 import { SessionLines } from "./sessionLines";
 
 const lineOf = (seq, qty, description = "An ordinary description") => ({
@@ -24,8 +26,12 @@ const set = (seq, qty, description) => ({
 });
 
 async function open(keyValues) {
-	const lines = new SessionLines(keyValues, "s", { beforeWrite() {}, onChange() {} });
-	await lines.load(await keyValues.keys());
+	const lines = new SessionLines(new ReservedStore(keyValues), "s", {
+		beforeWrite() {},
+		origin: () => OWNER,
+		onChange() {},
+	});
+	await lines.load(logKeysBySession(await keyValues.keys()).get("s") ?? []);
 	return lines;
 }
 

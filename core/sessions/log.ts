@@ -1,46 +1,40 @@
-import { ignore } from "@/core/errors";
-import type { KeyValueStore } from "@/core/ports";
-import { unwrapStored, wrapStoredJson } from "@/core/stored";
-import {
-	type Change,
-	decodeChange,
-	encodeChange,
-	type RecordId,
-	recordIdOf,
-	type StoredChange,
-} from "./change";
+import { logFailureOf } from "@/core/failures";
+import type { ReservedStore } from "@/core/reservedStore";
+import { loadStored } from "@/core/stored";
+import { bucketText, changesJson, readBucket } from "./bucket";
+import { type Change, type RecordId, recordIdOf } from "./change";
+import { originSchema } from "./record";
+import type { Origin } from "./session";
 
 /** Each write stores a whole bucket again, so buckets are small. */
 export const BUCKET_LENGTH = 4000;
-/** iOS keeps all shorter values in one file, which it writes whole each time one of them changes. */
-const MIN_VALUE_LENGTH = 1025;
+/** More new lines than fit into a bucket. */
+const SEQS_PER_BUCKET = 100;
 /** Old buckets are retired once the log has this many changes for each record that still holds. */
 const MAX_CHANGES_PER_RECORD = 2;
+const KEY_PREFIX = "log:";
 
-export const LOG_KEY_PREFIX = "log:";
-export const logKeyPrefix = (sessionId: string): string => `${LOG_KEY_PREFIX}${sessionId}:`;
+const numberOf = (key: string): number => Number(key.split(":")[2]);
 
-interface Bucket {
-	/** The buckets below this number are retired. */
-	first: number;
-	/** It outlives the retired changes, so that no seq is used twice. */
-	highestSeq: number;
-	changes: StoredChange[];
-}
-
-function parseBucket(text: string | null): Bucket | null {
-	try {
-		const stored = unwrapStored<Bucket | StoredChange[]>(text ?? "");
-		// Format 1 has only the changes.
-		return Array.isArray(stored) ? { first: 0, highestSeq: 0, changes: stored } : stored;
-	} catch (error) {
-		if (error instanceof SyntaxError) return null;
-		throw error;
+/** The keys of each session's buckets, the oldest first. */
+export function logKeysBySession(keys: readonly string[]): Map<string, string[]> {
+	const logs = new Map<string, string[]>();
+	for (const key of keys.filter((each) => each.startsWith(KEY_PREFIX))) {
+		const id = key.split(":")[1];
+		if (!logs.has(id)) logs.set(id, []);
+		logs.get(id)!.push(key);
 	}
+	for (const own of logs.values()) own.sort((a, b) => numberOf(a) - numberOf(b));
+	return logs;
 }
 
-const jsonOf = (changes: Change[]): string =>
-	JSON.stringify(changes.map(encodeChange)).slice(1, -1);
+interface LoadedLog {
+	/** Those that hold. */
+	records: Change[];
+	origin: Origin | undefined;
+	/** The count of buckets that can't be read. */
+	unreadable: number;
+}
 
 /**
  * A session's changes, in numbered buckets. Appending is one write, whatever the log's length. That
@@ -59,44 +53,44 @@ export class Log {
 	private readonly current = new Map<RecordId, Change>();
 
 	constructor(
-		private readonly keyValues: KeyValueStore,
+		private readonly storage: ReservedStore,
 		sessionId: string,
 	) {
-		this.prefix = logKeyPrefix(sessionId);
+		this.prefix = `${KEY_PREFIX}${sessionId}:`;
 	}
 
-	/** Gives the records that hold, and the count of buckets that can't be read. */
-	async load(allKeys: readonly string[]): Promise<{ records: Change[]; unreadable: number }> {
-		const numbers = allKeys
-			.filter((key) => key.startsWith(this.prefix))
-			.map((key) => Number(key.slice(this.prefix.length)))
-			.sort((a, b) => a - b);
-		const texts = await Promise.all(numbers.map((at) => this.keyValues.get(this.prefix + at)));
-		const buckets = texts.map(parseBucket);
+	/** Takes this session's share of `logKeysBySession`. */
+	async load(keys: readonly string[]): Promise<LoadedLog> {
+		const numbers = keys.map(numberOf);
+		const buckets = await Promise.all(keys.map((key) => loadStored(this.storage, key, readBucket)));
 		this.first = buckets.reduce((first, bucket) => Math.max(first, bucket?.first ?? 0), 0);
 		this.head = (numbers.at(-1) ?? -1) + 1;
+		let origin: unknown;
+		let unreadableSince = 0;
 		buckets.forEach((bucket, at) => {
 			if (numbers[at] < this.first) return this.remove(numbers[at]);
-			if (!bucket) return;
+			if (!bucket) return unreadableSince++;
+			[origin, unreadableSince] = [bucket.origin, 0];
 			this.highestSeq = Math.max(this.highestSeq, bucket.highestSeq);
-			this.remember(numbers[at], bucket.changes.map(decodeChange));
+			this.remember(numbers[at], bucket.changes);
 		});
+		// Should those be read again one day, no later line may have taken the seq of one of theirs.
+		this.highestSeq += unreadableSince * SEQS_PER_BUCKET;
 		const unreadable = this.head - this.first - this.changesByBucket.size;
 		this.hasDamage = unreadable > 0;
-		return { records: [...this.current.values()], unreadable };
+		const records = [...this.current.values()];
+		return { records, origin: originSchema.safeParse(origin).data, unreadable };
 	}
 
 	/** Stores all of the changes or none. Calls must not overlap. */
-	async append(changes: Change[]): Promise<void> {
-		const retiring = this.headJson === "" ? this.planRetirement() : null;
+	async append(changes: Change[], origin: Origin, write: "set" | "insist"): Promise<void> {
+		// A write that may end in memory must not stand in for buckets that are on disk.
+		const retiring = this.headJson === "" && write === "set" ? this.planRetirement() : null;
 		const added = retiring ? retiring.carried.concat(changes) : changes;
-		const json = this.headJson === "" ? jsonOf(added) : `${this.headJson},${jsonOf(added)}`;
+		const json = (this.headJson && `${this.headJson},`) + changesJson(added);
 		const first = retiring ? retiring.first : this.first;
-		const value = `{"first":${first},"highestSeq":${this.highestSeq},"changes":[${json}]}`;
-		await this.keyValues.set(
-			this.prefix + this.head,
-			wrapStoredJson(value).padEnd(MIN_VALUE_LENGTH),
-		);
+		const text = bucketText({ first, highestSeq: this.highestSeq }, origin, json);
+		await this.storage[write](this.prefix + this.head, text);
 		for (; this.first < first; this.first++) this.remove(this.first);
 		this.remember(this.head, added);
 		const isFull = json.length >= BUCKET_LENGTH;
@@ -116,7 +110,7 @@ export class Log {
 			const holding = changes.filter((change) => this.current.get(recordIdOf(change)) === change);
 			carried.push(...holding);
 			surplus -= changes.length - holding.length;
-			length += jsonOf(holding).length;
+			length += changesJson(holding).length;
 		}
 		return { first, carried };
 	}
@@ -137,6 +131,6 @@ export class Log {
 	private remove(bucket: number): void {
 		this.changeCount -= this.changesByBucket.get(bucket)?.length ?? 0;
 		this.changesByBucket.delete(bucket);
-		this.keyValues.remove(this.prefix + bucket).catch(ignore);
+		this.storage.remove(this.prefix + bucket).catch(logFailureOf("Compacting a session"));
 	}
 }

@@ -6,7 +6,13 @@ export const MAX_REFERENCE_LENGTH = 100;
 /** A session is one stored value, and Android takes about 2 MB. */
 export const MAX_KEPT_ENTRIES = 2000;
 
-export type ExportStatus = "pending" | "uploading" | "verifying" | "delivered" | "failed";
+export const EXPORT_STATUSES = [
+	"pending",
+	"uploading",
+	"verifying",
+	"delivered",
+	"failed",
+] as const;
 
 export interface ExportFile {
 	name: string;
@@ -15,10 +21,14 @@ export interface ExportFile {
 	size: number;
 	/** SHA-256, in hex. */
 	checksum: string;
-	status: ExportStatus;
+	status: (typeof EXPORT_STATUSES)[number];
 	attempts: number;
 	lastError: string | null;
 	retryAt: number | null;
+	/** Why the local and backup copies are missing. The session keeps its lines until they are not. */
+	copyError?: string;
+	/** Android: the name under which the chosen folder has got it. */
+	sharedAs?: string;
 }
 
 export interface Owner {
@@ -28,17 +38,21 @@ export interface Owner {
 	userId: string;
 }
 
-/** One stored value, its file included, so that Send and delivery are each a single write. */
-export interface Session extends Owner {
-	id: string;
+/** What a session's lines were captured as. It is stored with them too, in case the record is lost. */
+export interface Origin extends Owner {
 	typeId: CaptureTypeId;
 	filePrefix: string;
-	/** Closed: its company is no longer the device's, but it can still be reviewed and sent. */
-	state: "open" | "closed" | "queued" | "sent";
 	startedAt: number;
-	closedAt: number | null;
 	/** The operator's own word for it: an aisle, a supplier or a delivery note. */
 	reference?: string;
+}
+
+/** One stored value, its file included, so that Send and delivery are each a single write. */
+export interface Session extends Origin {
+	id: string;
+	state: "open" | "queued" | "sent";
+	/** Its record or its file was lost, and it was opened again from its lines. */
+	isRebuilt?: boolean;
 	/** From Send on, unless there were none: the list to check, as it stood. */
 	leftOver?: { counts: EntryCounts; entries: EntryText[] };
 	/** Both are there from Send on. */

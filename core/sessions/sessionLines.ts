@@ -1,16 +1,18 @@
 import { pluralise } from "@/contract/wording";
 import { NOTHING_TYPED } from "@/core/capture/fields/typed";
-import type { KeyValueStore } from "@/core/ports";
+import type { ReservedStore } from "@/core/reservedStore";
 import { createSerial } from "@/core/serial";
 import type { Change } from "./change";
 import { isEarlier, type Line } from "./line";
 import { LineIndex } from "./lineIndex";
 import { type EntryCounts, type ListEntry, remarkEntry } from "./listEntry";
 import { Log } from "./log";
+import type { Origin } from "./session";
 
 export interface WriteHooks {
 	/** Runs before each write, and may refuse it. */
 	beforeWrite(): Promise<void> | void;
+	origin(): Origin;
 	onChange(): void;
 }
 
@@ -20,6 +22,8 @@ export class SessionLines {
 	readonly entryCounts: EntryCounts = { uncounted: 0, unapplied: 0 };
 	nextItem = NOTHING_TYPED;
 	highestEntryId = 0;
+	/** As the stored lines named it when they were loaded. */
+	origin: Origin | undefined;
 	/** Runs a job between writes. */
 	readonly inTurn = createSerial();
 	private readonly entriesById = new Map<number, ListEntry>();
@@ -29,15 +33,16 @@ export class SessionLines {
 	private readonly log: Log;
 
 	constructor(
-		keyValues: KeyValueStore,
+		storage: ReservedStore,
 		sessionId: string,
 		private readonly hooks: WriteHooks,
 	) {
-		this.log = new Log(keyValues, sessionId);
+		this.log = new Log(storage, sessionId);
 	}
 
-	async load(allKeys: readonly string[]): Promise<void> {
-		const { records, unreadable } = await this.log.load(allKeys);
+	async load(logKeys: readonly string[]): Promise<void> {
+		const { records, origin, unreadable } = await this.log.load(logKeys);
+		this.origin = origin;
 		const lines: Line[] = [];
 		for (const record of records) {
 			if (record.kind === "line") lines.push(record.value!);
@@ -85,12 +90,13 @@ export class SessionLines {
 		return this.acceptedForms.has(key);
 	}
 
-	/** Stores all of the changes, or rejects and makes none. */
-	commit(changes: Change[]): Promise<void> {
+	/** Stores all of the changes, or rejects and makes none. `write` is as in ReservedStore. */
+	commit(changes: Change[], write: "set" | "insist" = "set"): Promise<void> {
 		return this.inTurn(async () => {
 			const storing = this.hooks.beforeWrite();
 			if (storing) await storing;
-			await this.log.append(this.unwritten.length > 0 ? this.unwritten.concat(changes) : changes);
+			const all = this.unwritten.length > 0 ? this.unwritten.concat(changes) : changes;
+			await this.log.append(all, this.hooks.origin(), write);
 			this.unwritten = [];
 			this.applyAll(changes);
 		});

@@ -15,6 +15,8 @@ export const disk = {
 	mounts: 0,
 	/** What the folder picker gives; null when the person backs out. */
 	picked: null as string | null,
+	/** A picked folder costs a query for each entry that it lists. */
+	listedEntries: 0,
 	reset() {
 		disk.files.clear();
 		disk.folders = new Set(["file:///app", "file:///app/Documents", "file:///app/Library"]);
@@ -137,10 +139,12 @@ export class Directory extends Entry {
 		this.mustExist(this.exists);
 		const inside = (uris: Iterable<string>) =>
 			[...uris].filter((uri) => parentOf(uri) === this.path);
-		return [
+		const entries = [
 			...inside(disk.folders).map((uri) => new Directory(uri)),
 			...inside(disk.files.keys()).map((uri) => new File(uri)),
 		];
+		if (isPicked(this.path)) disk.listedEntries += entries.length;
+		return entries;
 	}
 
 	createDirectory(name: string) {

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { privateFiles } from "@/device/files";
+import { handOver } from "@/device/sharedFolder";
 import { CATALOGUE_PATH } from "@/plugins/withPrivateCatalogue";
 import { wireItem } from "@/testing/catalogueServer";
 import {
@@ -11,6 +12,7 @@ import {
 	sees,
 	sendRows,
 	server,
+	setAppState,
 	setConnected,
 	signIn,
 	until,
@@ -56,7 +58,7 @@ test("a computer can reach both copies of a file, and not the catalogue", async 
 );
 
 (Platform.OS === "android" ? test : test.skip)(
-	"a chosen folder gets each file once, and trouble with it holds nothing up",
+	"a chosen folder gets each file once; trouble with it is shown, holds nothing up, and is made good",
 	async () => {
 		await captureOneLine();
 		await sendRows();
@@ -69,13 +71,39 @@ test("a computer can reach both copies of a file, and not the catalogue", async 
 			expect(pathsLike(/^content/)).toEqual([`${disk.picked}%2Fgrocer%2FINV_device-01.csv`]),
 		);
 
-		disk.folders.delete(disk.picked);
+		const lost = [...disk.folders].filter((uri) => uri.startsWith("content"));
+		lost.forEach((uri) => disk.folders.delete(uri));
 		await pressLabel("Home");
 		await openCapture();
 		typeKeys(`${PASTA}\n`);
 		await press("open-summary");
 		await press("send");
 		await until(async () => expect(await server.exports()).toHaveLength(2));
+		await pressLabel("Export queue");
+		await sees(/Not in the chosen folder yet: the folder is gone/);
+
+		// A computer has taken the first file, and the folder is back.
+		for (const path of disk.files.keys()) if (path.startsWith("content")) disk.files.delete(path);
+		lost.forEach((uri) => disk.folders.add(uri));
+		disk.listedEntries = 0;
+		setAppState("active");
+		await until(() => expect(screen.queryByText(/Not in the chosen folder/)).toBeNull());
+		expect([pathsLike(/^content/).length, disk.listedEntries]).toEqual([1, 0]);
+	},
+);
+
+(Platform.OS === "android" ? test : test.skip)(
+	"a chosen folder never keeps half a file, nor one file under two names",
+	async () => {
+		const to = { chosenFolder: "content://storage/tree/primary%3AOut", subfolder: "shop" };
+		disk.folders.add(to.chosenFolder);
+		const file = (name) => ({ name, bytes: Uint8Array.of(1, 2) });
+		await handOver(file("a.csv"), to);
+		await handOver(file("a.csv"), to);
+		await handOver(file("b.csv"), { ...to, formerName: "a.csv" });
+		disk.isFull = true;
+		await expect(handOver(file("c.csv"), to)).rejects.toThrow("storage is full");
+		expect(pathsLike(/^content/)).toEqual([`${to.chosenFolder}%2Fshop%2Fb.csv`]);
 	},
 );
 

@@ -5,6 +5,10 @@ import { Platform } from "react-native";
 /** What the phone's modules were asked to do, and the state that tests give them. */
 export const phone = {
 	values: new Map<string, string>(),
+	/** How much text AsyncStorage takes, and the keys that it fails to read. */
+	room: Infinity,
+	unreadable: null as RegExp | null,
+	fillStorage: () => (phone.room = storedLength()),
 	/** Writes to AsyncStorage, sounds and vibrations, in order. */
 	events: [] as string[],
 	/** "askable" is Android's state after one refusal, or once "Only this time" has lapsed. */
@@ -18,6 +22,7 @@ export const phone = {
 	probesInternet: true,
 	reset() {
 		phone.values.clear();
+		[phone.room, phone.unreadable] = [Infinity, null];
 		phone.events = [];
 		phone.cameraPermission = "granted";
 		phone.allowsCamera = false;
@@ -27,11 +32,24 @@ export const phone = {
 
 const later = <T,>(job: () => T) => new Promise((resolve) => setTimeout(resolve, 1)).then(job);
 
+const storedLength = () => [...phone.values.values()].reduce((sum, { length }) => sum + length, 0);
+
+const [FULL, UNREADABLE] =
+	Platform.OS === "android"
+		? ["database or disk is full (code 13 SQLITE_FULL)", "Row too big to fit into CursorWindow"]
+		: ["Failed to write value.", "Failed to read storage file."];
+
 export const asyncStorage = {
-	getItem: (key: string) => later(() => phone.values.get(key) ?? null),
+	getItem: (key: string) =>
+		later(() => {
+			if (phone.unreadable?.test(key)) throw new Error(UNREADABLE);
+			return phone.values.get(key) ?? null;
+		}),
 	setItem: (key: string, value: string) =>
 		later(() => {
 			if (value.length > 2e6) throw new Error("Row too big to fit into CursorWindow");
+			if (storedLength() - (phone.values.get(key)?.length ?? 0) + value.length >= phone.room)
+				throw new Error(FULL);
 			phone.values.set(key, value);
 			phone.events.push(`stored ${key.split(":")[0]}`);
 		}),

@@ -1,5 +1,5 @@
 import { RefusedError } from "@/contract/refusal";
-import { ignore, UnreachableError } from "@/core/errors";
+import { handledElsewhere, UnreachableError } from "@/core/errors";
 import type { Pause } from "@/core/ports";
 import { type Page, PageLimitError, parsePage } from "./page";
 
@@ -35,7 +35,7 @@ export class PageFetcher {
 			if (this.ahead.has(number)) continue;
 			const body = this.requests.ask(number);
 			// Its failure is handled when its turn comes.
-			body.catch(ignore);
+			body.catch(handledElsewhere);
 			this.ahead.set(number, body);
 		}
 	}

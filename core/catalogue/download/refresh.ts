@@ -4,7 +4,7 @@ import {
 	type CataloguePorts,
 	type RefreshResult,
 } from "@/core/catalogue/types";
-import { ignore } from "@/core/errors";
+import { logFailureOf } from "@/core/failures";
 import { CatalogueMovedError, Download, type DownloadRequest, VersionFellError } from "./download";
 import type { Draft } from "./draft";
 import { sumFlaws } from "./flaws";
@@ -52,7 +52,8 @@ export async function refresh(
 			draft = await download.run();
 		} catch (error) {
 			// Pages that lead nowhere must not fill the disk.
-			if (!download.wasInterrupted) await store.saveDraft(null).catch(ignore);
+			if (!download.wasInterrupted)
+				await store.saveDraft(null).catch(logFailureOf("Removing an unfinished download"));
 			const isDamaged = error instanceof CatalogueDamagedError;
 			if (isDamaged) await store.commit({ ...held!, damaged: true });
 			else if (error instanceof VersionFellError)

@@ -1,30 +1,18 @@
 import type { Draft } from "@/core/catalogue/download/draft";
 import type { Layers } from "@/core/catalogue/lookup";
 import { createPacer } from "@/core/catalogue/pacer";
-import type { CatalogueInfo, CataloguePorts } from "@/core/catalogue/types";
-import { ignore } from "@/core/errors";
-import type { KeyValueStore, Pause } from "@/core/ports";
+import type { CataloguePorts } from "@/core/catalogue/types";
+import { logFailureOf } from "@/core/failures";
+import type { Pause } from "@/core/ports";
 import { createSerial } from "@/core/serial";
 import { loadStored, saveStored } from "@/core/stored";
 import { CATALOGUE_FOLDER, type Segment } from "./format";
+import { type Manifest, readDraft, readManifest } from "./manifest";
 import { SegmentReader } from "./reader";
 import { SegmentWriter } from "./writer";
 
 const MANIFEST_KEY = "catalogue";
 const DRAFT_KEY = "catalogueDraft";
-
-/** The one stored value that says which files are the catalogue. Changing it is the commit. */
-export interface Manifest extends CatalogueInfo {
-	segments: Segment[];
-}
-
-/** The server has it all again, so a value that can't be read is as good as none. */
-function loadIfReadable<T>(keyValues: KeyValueStore, key: string): Promise<T | null> {
-	return loadStored<T>(keyValues, key).catch((error) => {
-		if (error instanceof SyntaxError) return null;
-		throw error;
-	});
-}
 
 /** Which segments are the catalogue and which an unfinished download. It removes all others. */
 export class SegmentStore {
@@ -41,7 +29,7 @@ export class SegmentStore {
 
 	static async open(ports: CataloguePorts): Promise<SegmentStore> {
 		const store = new SegmentStore(ports);
-		store.use(await loadIfReadable<Manifest>(ports.keyValues, MANIFEST_KEY));
+		store.use(await loadStored(ports.keyValues, MANIFEST_KEY, readManifest));
 		return store;
 	}
 
@@ -49,12 +37,12 @@ export class SegmentStore {
 	change<T>(job: (pace: Pause) => Promise<T>): Promise<T> {
 		return this.inTurn(async () => {
 			if (!this.folders) {
-				this.draft = await loadIfReadable<Draft>(this.ports.keyValues, DRAFT_KEY);
+				this.draft = await loadStored(this.ports.keyValues, DRAFT_KEY, readDraft);
 				this.folders = new Set(await this.ports.files.list(CATALOGUE_FOLDER));
 			}
 			// What can't be removed now is removed after the next change.
 			return job(createPacer(this.ports.pause, () => this.checkNotWiped())).finally(() =>
-				this.removeLeftovers().catch(ignore),
+				this.removeLeftovers().catch(logFailureOf("Removing old catalogue files")),
 			);
 		});
 	}

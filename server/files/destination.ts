@@ -8,8 +8,8 @@ export interface Destination {
 	name: string;
 	/** Gives a ticket for the staged copy. */
 	stage(fileId: number, path: string, bytes: Uint8Array): Promise<string>;
-	/** It is safe to repeat. False if the ticket is not this destination's, so the file must be staged again. */
+	/** It is safe to repeat. False if the staged copy is elsewhere or lost, so the file must be staged again. */
 	reveal(ticket: string): Promise<boolean>;
 	/** Removes what is left of a file's staging. */
-	tidy?(fileId: number): Promise<void>;
+	tidy(fileId: number, ticket: string): Promise<void>;
 }

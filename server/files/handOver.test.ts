@@ -28,7 +28,9 @@ const PLACES = {
 					return taken;
 				});
 		}
-		return { destination: folderDestination(folder), takeAll, remove, folder };
+		const staged = async () => fs.readdirSync(`${folder}/.staging`);
+		const clearStaging = async () => fs.rmSync(`${folder}/.staging`, { recursive: true });
+		return { destination: folderDestination(folder), takeAll, staged, clearStaging, remove };
 	},
 	async bucket() {
 		const url = new URL(TEST_S3_URL);
@@ -44,7 +46,16 @@ const PLACES = {
 			}
 			return taken;
 		}
-		return { destination: bucketDestination(bucket), takeAll, remove: takeAll, bucket };
+		async function staged() {
+			const { ListMultipartUploadsResult: list } = await client.listMultipartUploads();
+			return [list.Upload ?? []].flat().filter(({ Key }) => Key.startsWith(bucket.prefix));
+		}
+		async function clearStaging() {
+			for (const { Key, UploadId } of await staged())
+				await client.abortMultipartUpload(Key, UploadId);
+		}
+		const destination = bucketDestination(bucket);
+		return { destination, takeAll, staged, clearStaging, remove: takeAll, bucket };
 	},
 };
 
@@ -58,7 +69,7 @@ function dyingAt(destination, lastPoint) {
 		(name) =>
 		async (...args) => {
 			pass();
-			const result = await destination[name]?.(...args);
+			const result = await destination[name](...args);
 			pass();
 			return result;
 		};
@@ -118,6 +129,15 @@ onEachDatabase((engine) => {
 				},
 			);
 
+			test("if what is unfinished is cleared away, it is staged again, and leaves nothing behind", async () => {
+				await expect(run(dyingAt(place.destination, 2))).rejects.toThrow("Killed");
+				expect(await place.staged()).not.toEqual([]);
+				await place.clearStaging();
+				await run(place.destination);
+				expect(await place.takeAll()).toEqual([theFile()]);
+				expect([await place.staged(), await claim()]).toEqual([[], []]);
+			});
+
 			test("staged somewhere else, it is staged again", async () => {
 				const elsewhere = await PLACES.folder();
 				await expect(run(dyingAt(elsewhere.destination, 2))).rejects.toThrow("Killed");
@@ -129,11 +149,11 @@ onEachDatabase((engine) => {
 	}
 
 	test("what a kill left in a folder's staging is removed", async () => {
-		const { destination, folder, remove } = await PLACES.folder();
+		const { destination, staged, remove } = await PLACES.folder();
 		await expect(run(dyingAt(destination, 1))).rejects.toThrow("Killed");
-		expect(fs.readdirSync(`${folder}/.staging`)).toHaveLength(1);
+		expect(await staged()).toHaveLength(1);
 		await run(destination);
-		expect(fs.readdirSync(`${folder}/.staging`)).toEqual([]);
+		expect(await staged()).toEqual([]);
 		await remove();
 	});
 });

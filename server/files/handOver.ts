@@ -74,10 +74,11 @@ export async function handOver(
 	destination: Destination,
 	claim: Claim,
 ): Promise<void> {
-	if (claim.ticket === null || !(await destination.reveal(claim.ticket))) {
-		const ticket = await stage(queries, destination, claim);
+	let { ticket } = claim;
+	if (ticket === null || !(await destination.reveal(ticket))) {
+		ticket = await stage(queries, destination, claim);
 		if (ticket === null || !(await destination.reveal(ticket))) return;
 	}
 	await queries.deleteFrom("handOvers").where("fileId", "=", claim.fileId).execute();
-	await destination.tidy?.(claim.fileId);
+	await destination.tidy(claim.fileId, ticket);
 }

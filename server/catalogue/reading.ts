@@ -35,7 +35,7 @@ export async function* allItems(catalogue: Catalogue, after = 0): AsyncGenerator
 	}
 }
 
-/** All that have one of these codes in any spelling, removals too, and now and then one that doesn't. */
+/** All that have one of these codes in any spelling or with any zeros in front, removals too, and now and then one that doesn't. */
 export async function* revisionsLike(
 	catalogue: Catalogue,
 	codes: string[],

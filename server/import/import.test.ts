@@ -159,6 +159,65 @@ onEachDatabase((engine) => {
 		expect(await send("SKU\n007\n7")).toMatchObject({ ...NONE, added: 1 });
 	});
 
+	describe.each(["update", "replace"])(
+		"where a code without its zeros is another item's, an %s",
+		(mode) => {
+			const PAIR = `00123;${TEA};Bolt;1\n123;${COLA};Nut;1`;
+			async function changesOf(items, text) {
+				const others = Array.from({ length: 9 }, (_, at) => `A${at};;Other;1`);
+				const { catalogueVersion } = await send(
+					["SKU;Barcode;Name;Stock", items, ...others].join("\n"),
+				);
+				const report = await send(text, `mode=${mode}&confirmRemovals=true`);
+				const delta = await fetchAll(catalogueVersion);
+				return {
+					...report,
+					items: delta.items.map(({ code, altCodes }) => `${code} [${altCodes}]`),
+					gone: delta.removed.filter((code) => !code.startsWith("A")),
+				};
+			}
+
+			test.each([
+				["nothing else", PAIR, "SKU;Stock\n123;5\nA0;1"],
+				["nothing new", PAIR, "SKU;Stock\n123;1\nA0;1"],
+				["the other's name", PAIR, "SKU;Name\n123;Bolt\nA0;Other"],
+				["the other's barcode", PAIR, `SKU;Barcode\n123;${TEA}\nA0;`],
+				["the name of both", "123;;Nut;1\n0123;;Nut;1", "SKU;Name;Stock\n123;Nut;5\nA0;Other;1"],
+				["a long code", "0012345678;;Bolt;1\n12345678;;Nut;1", "SKU;Stock\n12345678;5\nA0;1"],
+				[
+					"a long code of two",
+					"0012345678;;Bolt;1\n012345678;;Nut;1",
+					"SKU;Stock\n12345678;5\nA0;1",
+				],
+				["what is a barcode there", "00123;;Bolt;1\nN;123;Nut;1", "SKU;Stock\n123;5\nA0;1"],
+				["a barcode", "B;01234565;Bolt;1\n1234565;;Nut;1", "SKU;Barcode;Stock\n;1234565;5\nA0;;1"],
+				["a new code", "B;01234565;Bolt;1\n1234565;;Nut;1", "SKU;Barcode\nB2;1234565\nA0;"],
+			])("rejects a row that has %s, and keeps both items", async (_what, items, text) => {
+				expect(await changesOf(items, text)).toMatchObject({
+					...{ added: 0, changed: 0, unchanged: 1, items: [], gone: [] },
+					rejections: [{ row: 2, cause: expect.stringContaining("lost its zeros") }],
+				});
+			});
+
+			test.each([
+				["its name", "SKU;Name;Stock\n123;Nut;5"],
+				["its barcode", `SKU;Barcode;Stock\n123;${COLA};5`],
+				["the other's own row", "SKU;Stock\n123;5\n00123;1"],
+			])("takes a row that %s settles", async (_what, text) => {
+				expect(await changesOf(PAIR, text)).toMatchObject({
+					rejected: 0,
+					items: [`123 [${COLA}]`],
+				});
+			});
+		},
+	);
+
+	test("an item's short barcode keeps the zeros that a spreadsheet has taken", async () => {
+		await send("SKU;Barcode;Stock\nG;01234565;1");
+		await send("SKU;Barcode;Stock\nG;1234565;2");
+		expect(await catalogue()).toEqual(["G [01234565]  null 2.000"]);
+	});
+
 	test("a replace that removes over a fifth needs a second yes", async () => {
 		await send(manyRows(10));
 		await expect(send(manyRows(7), "mode=replace")).rejects.toThrow(

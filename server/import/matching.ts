@@ -16,8 +16,22 @@ export function withZeros(code: string): string[] {
 	return Array.from({ length: 8 - code.length }, (_, at) => code.padStart(8 - at, "0"));
 }
 
+/** What a spreadsheet leaves of a number with zeros in front. Undefined for any other code. */
+export const withoutZeros = (code: string): string | undefined =>
+	code[0] === "0" ? /^0+([1-9]\d*)$/.exec(code)?.[1] : undefined;
+
+/** A short barcode without its zeros would no longer scan. */
+function keepZeros(codes: string[], before: string[]): void {
+	for (const padded of before) {
+		const at = codes.indexOf(withoutZeros(padded)!);
+		if (at < 0 || codes.includes(padded) || before.includes(codes[at])) continue;
+		if (codeKey(codes[at]) !== codeKey(padded)) codes[at] = padded;
+	}
+}
+
 /** Fills in what the file lacks. The row itself becomes the item, since a copy of each would double the memory. */
 export function complete(listed: ListedItem, before: StoredItem): StoredItem {
+	if (listed.altCodes) keepZeros(listed.altCodes, before.altCodes);
 	if (!listed.hasOwnCode && before.altCodes.length > 0)
 		listed.altCodes = joinedCodes(before, listed);
 	listed.altCodes ??= before.altCodes;
@@ -47,4 +61,21 @@ export function renames(listed: ListedItem, item: StoredItem): boolean {
 	const [key, itemKey] = [codeKey(listed.code), codeKey(item.code)];
 	if (spellsCodeOf(listed, item)) return listed.code.length >= item.code.length;
 	return !item.altCodes.map(codeKey).includes(key) || keysOf(listed).includes(itemKey);
+}
+
+function sharesBarcode({ altCodes = [] }: ListedItem, item: StoredItem): boolean {
+	const keys = item.altCodes.map(codeKey);
+	return altCodes.some((code) => keys.includes(codeKey(code)));
+}
+
+/** What, beside its code, shows that a row is of this item. It must be asked before the row is completed. */
+export function proofOf(listed: ListedItem, item: StoredItem): ListedItem["proof"] {
+	if (listed.altCodes?.some((code) => item.altCodes.includes(code))) return "barcode";
+	return listed.description === item.description ? "name" : undefined;
+}
+
+/** Whether a row is surely of the item with its very code, and not of one that has zeros in front of that. */
+export function rulesOut(listed: ListedItem, padded: StoredItem): boolean {
+	if (listed.proof === "name" && listed.description === padded.description) return false;
+	return listed.proof !== undefined && !sharesBarcode(listed, padded);
 }

@@ -11,8 +11,11 @@ import {
 	complete,
 	joinedCodes,
 	keysOf,
+	proofOf,
 	renames,
+	rulesOut,
 	spellsCodeOf,
+	withoutZeros,
 	withZeros,
 } from "./matching";
 import type { ListedItem, Listing, Rejection } from "./rows/listing";
@@ -41,13 +44,18 @@ export interface Plan {
 	preview: Preview;
 }
 
+const mayHaveLostZeros = ({ code }: StoredItem): string =>
+	`It may be the catalogue's ${code}, whose code or barcode has lost its zeros in a spreadsheet`;
+
 /** Works out what a file changes in a catalogue. It uses the listing up. */
 class Planner {
 	readonly change: CatalogueChange = { items: [], removed: [] };
 	readonly counts = { added: 0, changed: 0, renamed: 0, removed: 0, unchanged: 0 };
-	readonly examples: Preview["examples"] = [];
+	examples: Preview["examples"] = [];
 	/** The rows that have found an item by another code than its own, under that item's. */
 	private readonly claims = new Map<string, ListedItem>();
+	/** Rows whose code is also what a spreadsheet makes of another item's. */
+	private readonly lookalikes: [ListedItem, padded: StoredItem][] = [];
 
 	constructor(
 		private readonly catalogue: Catalogue,
@@ -61,9 +69,11 @@ class Planner {
 			? allItems(catalogue)
 			: itemsCovering(catalogue, listing.index.codes)) {
 			for (const { seq, code, item } of revisions) {
-				const listed = item && listing.find(code);
+				if (!item) continue;
+				const listed = listing.find(code);
 				if (listed) this.match(listed, item, seq);
-				else if (isReplace) unlisted.push(item!);
+				else this.noteLookalikes(item);
+				if (!listed && isReplace) unlisted.push(item);
 			}
 		}
 		const unmatched: ListedItem[] = [];
@@ -73,6 +83,7 @@ class Planner {
 			await this.rowsWithBarcodes(unmatched),
 		];
 		await forEachInTurns(unmatched, (listed) => this.place(listed, owners, twins));
+		this.rejectLookalikes();
 		if (unlisted.length === 0) return;
 		const isSpared = await sparedBy(listing.rejections);
 		await forEachInTurns(unlisted, (item) => {
@@ -88,18 +99,47 @@ class Planner {
 
 	private match(listed: ListedItem, before: StoredItem, seq = 0): void {
 		listed.replaces = seq;
+		listed.proof = proofOf(listed, before);
 		const after = complete(listed, before);
 		if (isSameItem(before, after)) this.counts.unchanged++;
 		else this.note(before.code === after.code ? "changed" : "renamed", before, after);
+	}
+
+	private rowOf({ code }: StoredItem): ListedItem | undefined {
+		return this.listing.find(code) ?? this.claims.get(code);
+	}
+
+	private noteLookalikes(item: StoredItem): void {
+		for (const bare of codesOf(item).map(withoutZeros)) {
+			const listed = bare && this.listing.find(bare);
+			if (listed) this.lookalikes.push([listed, item]);
+		}
+	}
+
+	/** Their matches are taken back, since waiting for the other item would hold the whole catalogue in memory. */
+	private rejectLookalikes(): void {
+		const { change, counts } = this;
+		const rejected = new Set<unknown>();
+		for (const [listed, padded] of this.lookalikes) {
+			const isSettled = !listed.replaces || this.rowOf(padded) || rulesOut(listed, padded);
+			if (isSettled || rejected.has(listed)) continue;
+			rejected.add(listed);
+			this.listing.rejectItem(listed, mayHaveLostZeros(padded));
+		}
+		if (rejected.size === 0) return;
+		const kept = change.items.filter((item) => !rejected.has(item));
+		const changed = change.items.length - kept.length;
+		counts.changed -= changed;
+		counts.unchanged -= rejected.size - changed;
+		change.items = kept;
+		this.examples = this.examples.filter(({ after }) => !rejected.has(after));
 	}
 
 	/** The catalogue's items that share a code or barcode with these rows, under each of their codes' keys. */
 	private async ownersOfCodes(rows: ListedItem[]): Promise<Map<string, StoredItem[]>> {
 		const [owners, codes] = [new Map<string, StoredItem[]>(), [] as string[]];
 		if (this.catalogue.itemCount === 0) return owners;
-		await forEachInTurns(rows, (listed) =>
-			codes.push(...codesOf(listed), ...withZeros(listed.code)),
-		);
+		await forEachInTurns(rows, (listed) => codes.push(...codesOf(listed)));
 		for await (const revisions of revisionsLike(this.catalogue, codes)) {
 			for (const { item } of revisions.filter(hasItem))
 				for (const key of new Set(keysOf(item)))
@@ -128,10 +168,17 @@ class Planner {
 		const add = (): void => this.note("added", undefined, complete(listed, BLANK));
 		if (owners.size + twins.size === 0) return add();
 		const reject = (cause: string): void => this.listing.rejectItem(listed, cause);
-		const rowOf = ({ code }: StoredItem): ListedItem | undefined =>
-			this.listing.find(code) ?? this.claims.get(code);
-		const sharers = codesOf(listed).map((code) => owners.get(codeKey(code)) ?? []);
-		const sole = [...new Set(sharers.flatMap((items) => (items.length === 1 ? items : [])))];
+		const rowOf = (item: StoredItem): ListedItem | undefined => this.rowOf(item);
+		const ownersOf = (code: string): StoredItem[] => owners.get(codeKey(code)) ?? [];
+		const sharers = codesOf(listed).map(ownersOf);
+		const padded = codesOf(listed).map((code) =>
+			[code, ...withZeros(code)]
+				.flatMap(ownersOf)
+				.filter((item) => !rowOf(item) && codesOf(item).map(withoutZeros).includes(code)),
+		);
+		const isSole = (items: StoredItem[], at: number): boolean =>
+			new Set([...items, ...padded[at]]).size === 1;
+		const sole = [...new Set(sharers.filter(isSole).flat())];
 		const free = sole.filter((item) => !rowOf(item));
 		// An item's own row may have taken the barcode from it.
 		const stillShares = (row?: ListedItem): boolean =>
@@ -145,13 +192,8 @@ class Planner {
 				`Its barcodes belong to different items: ${truncate(free.map(({ code }) => code).join(", "), 100)}`,
 			);
 		if (free.length === 1) return this.claim(listed, free[0]);
-		const padded = withZeros(listed.code)
-			.flatMap((code) => owners.get(codeKey(code)) ?? [])
-			.find((item) => !rowOf(item));
-		if (padded)
-			return reject(
-				`The catalogue has ${padded.code}, so its code may have lost its zeros in a spreadsheet`,
-			);
+		const [lookalike] = padded.flat();
+		if (lookalike) return reject(mayHaveLostZeros(lookalike));
 		const shared = listed.hasOwnCode ? undefined : sharers.find(({ length }) => length > 1);
 		if (shared)
 			reject(

@@ -11,6 +11,8 @@ export interface ListedItem extends Partial<StoredItem> {
 	hasOwnCode: boolean;
 	/** The catalogue's revision with its code, once that is found. */
 	replaces?: number;
+	/** What else it has in common with that revision. */
+	proof?: "barcode" | "name";
 }
 
 export interface Rejection {

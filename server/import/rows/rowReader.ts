@@ -99,6 +99,7 @@ export class RowReader {
 			row,
 			hasOwnCode: own.length > 0,
 			replaces: 0,
+			proof: undefined,
 			code,
 			altCodes:
 				places.barcode.length > 0 || own.length > 1 ? othersThan(code, own, barcodes) : undefined,

@@ -141,16 +141,16 @@ test("the manual leads from an empty folder to a delivered count, and a phone fo
 	const api = apiAt(server.url);
 	expect(await api.get(`GET ${SHOP}/files`, { token: key })).toEqual([]);
 
-	execFileSync(process.execPath, [SCRIPT, "backup", "restored/database.sqlite"], {
-		cwd: folder,
-		env: environment(),
-	});
+	const run = (...args) =>
+		execFileSync(process.execPath, [SCRIPT, ...args], { cwd: folder, env: environment() });
+	run("backup", "copy.sqlite");
 	await api.get(`POST ${SHOP}/catalogue`, { token: key, body: { items: [wireItem(CODE)] } });
 	await app.tab("Home");
 	await app.resume();
 	await expect(app.by("refresh-result")).toHaveText("1 changed");
 	await server.stop();
-	await serve("--port", new URL(server.url).port, "--data", "restored");
+	run("restore", "copy.sqlite");
+	await serve("--port", new URL(server.url).port);
 	await app.resume();
 	await expect(app.by("refresh-result")).toHaveText("1 item downloaded");
 	await app.open("inventory");

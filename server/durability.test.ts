@@ -1,14 +1,12 @@
-import { execFile } from "node:child_process";
 import fs from "node:fs";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
-import { promisify } from "node:util";
+import Sqlite from "libsql";
 import { addCompany, addDevice, checksumOf, download, setUpReseller } from "@/testing/apiCaller";
 import { wireItem } from "@/testing/catalogueServer";
 import { eventually, onEachDatabase } from "@/testing/liveServer";
 import { postgresUrl } from "@/testing/postgres";
 import { seededRandom } from "@/testing/products";
-import { environment, SERVER_COMMAND } from "@/testing/serverProcess";
 import { serversOnStorage } from "@/testing/serversOnStorage";
 
 jest.setTimeout(180_000);
@@ -151,25 +149,18 @@ describe("with SQLite", () => {
 		const server = await start();
 		const shop = await openShop(server);
 		const { state, device } = shop;
-		const restored = path.join(storage.folder, "restored");
 		const stopLoad = loadOn(server, shop, state);
 		await eventually(() => expect(state.published).toBeGreaterThan(0));
 		const before = { ...state, accepted: [...state.accepted] };
-		const command = [
-			SERVER_COMMAND[1],
-			"backup",
-			`${restored}/database.sqlite`,
-			"--data",
-			storage.folder,
-		];
-		await promisify(execFile)(SERVER_COMMAND[0], command, { env: environment() });
+		expect(await storage.run(["backup", "copy.sqlite", "--data", "."])).toMatchObject({ code: 0 });
 		await stopLoad();
 		await publishRound(server, shop, 9999);
 		const renewed = await server.get("POST /api/auth/refresh", { body: device });
 		const { company } = await server.get("GET /api/settings", { token: renewed.accessToken });
 		await server.stop();
 
-		const again = await start(restored);
+		expect(await storage.run(["restore", "copy.sqlite", "--data", "."])).toMatchObject({ code: 0 });
+		const again = await start();
 		const { accessToken: token } = await again.get("POST /api/auth/refresh", { body: renewed });
 		const settings = await again.get(`GET /api/settings?since=${company.settingsVersion}`, {
 			token,
@@ -177,7 +168,11 @@ describe("with SQLite", () => {
 		const catalogue = await download([again], token, { since: company.catalogueVersion });
 		expect([catalogue.full, catalogue.version]).toEqual([true, settings.company.catalogueVersion]);
 		expect(roundOf(catalogue)).toBeGreaterThanOrEqual(before.published);
-		expect(await handedOverFiles(again, shop)).toEqual(expect.arrayContaining(before.accepted));
+		expect(await handedOverFiles(again, shop)).toEqual([...state.accepted].sort());
+		const inBackup = new Sqlite(path.join(storage.folder, "copy.sqlite"))
+			.prepare("select name from files join file_contents on file_id = id")
+			.all();
+		expect(inBackup.map(({ name }) => name)).toEqual(expect.arrayContaining(before.accepted));
 		const { catalogueVersion } = await publishRound(again, shop, 10_000);
 		expect(catalogueVersion).toBeGreaterThan(company.catalogueVersion);
 		expect(roundOf(await download([again], token))).toBe(10_000);

@@ -1,7 +1,8 @@
+import { execFile } from "node:child_process";
 import path from "node:path";
 import { apiAt } from "./apiCaller";
 import { createStorage } from "./liveServer";
-import { spawnServer } from "./serverProcess";
+import { environment, spawnServer } from "./serverProcess";
 
 export const ABSOLUTE_COMMAND = [process.execPath, path.resolve("dist/server.cjs")];
 
@@ -19,6 +20,20 @@ export async function serversOnStorage(engine) {
 			});
 			servers.push(server);
 			return { ...server, ...apiAt(server.url) };
+		},
+		/** For a command that ends by itself. */
+		run(args, env = {}) {
+			const [node, script] = ABSOLUTE_COMMAND;
+			const options = {
+				cwd: storage.folder,
+				env: environment({ DATABASE_URL: storage.databaseUrl, ...env }),
+				timeout: 30_000,
+			};
+			return new Promise((resolve) =>
+				execFile(node, [script, ...args], options, (error, stdout, stderr) =>
+					resolve({ code: error ? (error.code ?? error.signal) : 0, stdout, stderr }),
+				),
+			);
 		},
 		async remove() {
 			await Promise.all(servers.map((server) => server.stop("SIGKILL")));

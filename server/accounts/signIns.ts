@@ -82,8 +82,8 @@ export function signInByQr(database: Queries, qr: DeviceQr): Promise<Grant> {
 }
 
 /**
- * The refresh token stays the same, so neither a lost answer nor a restored backup signs a phone
- * out. It needs no licence, since queued files must still be sent.
+ * The refresh token stays the same, so a lost answer signs no phone out. It needs no licence, since
+ * queued files must still be sent.
  */
 export function renewAccess(database: Queries, refreshToken: string): Promise<Grant> {
 	return atomically(database, async (queries) => {

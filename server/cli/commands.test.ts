@@ -1,4 +1,3 @@
-import { execFile } from "node:child_process";
 import { once } from "node:events";
 import fs from "node:fs";
 import { request } from "node:http";
@@ -15,7 +14,7 @@ import {
 import { wireItem } from "@/testing/catalogueServer";
 import { eventually, onEachDatabase } from "@/testing/liveServer";
 import { postgresUrl, runSql } from "@/testing/postgres";
-import { environment, spawnServer } from "@/testing/serverProcess";
+import { spawnServer } from "@/testing/serverProcess";
 import { ABSOLUTE_COMMAND, serversOnStorage } from "@/testing/serversOnStorage";
 
 const DEMO_LOGIN = { email: "demo@example.com", password: "demo" };
@@ -28,21 +27,7 @@ function useStorage(engine) {
 
 const start = (line, env) => storage.start(line.split(" "), env);
 
-function run(line, env = {}) {
-	const options = {
-		cwd: storage.folder,
-		env: environment({ DATABASE_URL: storage.databaseUrl, ...env }),
-		timeout: 30_000,
-	};
-	return new Promise((resolve) =>
-		execFile(
-			ABSOLUTE_COMMAND[0],
-			[ABSOLUTE_COMMAND[1], ...line.split(" ")],
-			options,
-			(error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
-		),
-	);
-}
+const run = (line, env) => storage.run(line.split(" "), env);
 
 async function failureOf(line, env) {
 	const { code, stderr } = await run(line, env);
@@ -217,6 +202,17 @@ describe("the command line", () => {
 		["backup", {}, "FILE is missing"],
 		["backup copy.sqlite", {}, "it is not there"],
 		["backup copy.sqlite", { DATABASE_URL: "postgres://localhost/db" }, "Use pg_dump"],
+		["restore copy.sqlite", {}, "There is no file"],
+		[
+			"restore copy.sqlite",
+			{ DATABASE_URL: "postgres://localhost/db" },
+			"BACKUP should have the form",
+		],
+		[
+			"restore postgres://localhost/db",
+			{ DATABASE_URL: "postgres://localhost/db" },
+			"still name the old database",
+		],
 	])("%j with %j is refused with its cause, and makes nothing", async (line, env, cause) => {
 		const failure = await failureOf(line, env);
 		expect(failure).toMatch(cause);

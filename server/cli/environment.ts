@@ -4,13 +4,16 @@ import type { Bucket } from "@/server/files/bucket";
 const BUCKET_FORM = "https://KEY:SECRET@HOST/BUCKET[/PREFIX]?region=REGION";
 
 /** No message repeats a URL, since it has a password in it. */
-export function readDatabaseUrl(): string | undefined {
-	const text = process.env.DATABASE_URL?.trim();
-	if (!text) return undefined;
+export function checkDatabaseUrl(text: string, name: string): string {
 	// A socket's URL has no host.
 	if (!/^postgres(ql)?:\/\//.test(text) || !URL.canParse(text.replace("@/", "@localhost/")))
-		throw new Error("DATABASE_URL should have the form postgres://USER:PASSWORD@HOST/DATABASE");
+		throw new Error(`${name} should have the form postgres://USER:PASSWORD@HOST/DATABASE`);
 	return text;
+}
+
+export function readDatabaseUrl(): string | undefined {
+	const text = process.env.DATABASE_URL?.trim();
+	return text ? checkDatabaseUrl(text, "DATABASE_URL") : undefined;
 }
 
 export function readBucket(): Bucket | undefined {

@@ -1,6 +1,6 @@
 import { parseArgs } from "node:util";
 import { causeOf, codeOf } from "@/server/errors";
-import { backUpTo, resetPasswordOf } from "./maintenance";
+import { backUpTo, resetPasswordOf, restoreFrom } from "./maintenance";
 import { DEFAULT_PORT, LOOPBACK, type Options } from "./options";
 import { serveDemo, serveLive } from "./serving";
 
@@ -8,6 +8,7 @@ const USAGE = `Commands:
   (none)                the demo       [--port N] [--data DIR] [--catalogue FILE]
   serve                 real use       [--port N] [--data DIR] [--url URL] [--host ADDRESS]
   backup FILE           copies the SQLite database, also while it is served   [--data DIR]
+  restore BACKUP        goes back to a backup, while the server is stopped    [--data DIR]
   reset-password EMAIL  gives an administrator a new password                 [--data DIR]
 
 Options:
@@ -63,6 +64,7 @@ export function runCommandLine(args: string[], webFolder: string): Promise<void>
 			{ options: ["port", "data", "url", "host"], run: (options) => serveLive(options, webFolder) },
 		],
 		["backup", { options: ["data"], argument: "FILE", run: backUpTo }],
+		["restore", { options: ["data"], argument: "BACKUP", run: restoreFrom }],
 		["reset-password", { options: ["data"], argument: "EMAIL", run: resetPasswordOf }],
 	]).get(args[0]);
 	if (named) return runCommand(named, args.slice(1));

@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import { makeFolder } from "@/server/disk";
 import { causeOf, ignore } from "@/server/errors";
+import { refuseBackup } from "./backup";
 import { Database } from "./database";
 import { migrate, readInstallation } from "./migrate";
 import { postgresEngine } from "./postgres";
@@ -62,6 +63,7 @@ export function openForServing(storage: Storage, kind: InstallationKind): Promis
 		}
 		const database = connect(storage, undo);
 		await migrate(database, kind);
+		await refuseBackup(database);
 		await database.engine.afterStart?.execute(database);
 		undo.push(() => database.engine.beforeStop?.execute(database));
 		return database;
@@ -78,4 +80,12 @@ export function openExisting(storage: Storage): Promise<OpenDatabase> {
 		if (!(await readInstallation(database, database))) throw new Error("no server has used it.");
 		return database;
 	});
+}
+
+export async function withDatabase<T>(
+	storage: Storage,
+	job: (database: Database) => Promise<T>,
+): Promise<T> {
+	const { database, close } = await openExisting(storage);
+	return job(database).finally(close);
 }

@@ -10,6 +10,8 @@ export interface Tables {
 	installation: {
 		kind: InstallationKind;
 		schemaVersion: number;
+		/** Set only in a backup, until it is restored. */
+		backedUpAt: number | null;
 		/** The highest settings or catalogue version given out. */
 		lastVersion: Generated<number>;
 		latestAppVersion: Generated<string>;

@@ -5,6 +5,7 @@ export function firstTables({ bytes, generatedId, uncompressed }: Engine["ddl"])
 		`create table installation (
 			kind text not null,
 			schema_version integer not null,
+			backed_up_at bigint,
 			last_version bigint not null default 0,
 			latest_app_version text not null default '1.0.0',
 			min_app_version text not null default '1.0.0'

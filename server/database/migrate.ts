@@ -3,7 +3,10 @@ import { atomically, type Database, type Queries } from "./database";
 import { firstTables } from "./migrations/001-first-tables";
 import type { InstallationKind } from "./tables";
 
-/** A released migration never changes. The schema's version is the number of those that have run. */
+/**
+ * A released migration never changes, and `testing/pinSchema.ts` pins it. The schema's version is the
+ * number of those that have run.
+ */
 export const MIGRATIONS = [firstTables];
 
 const WRONG_KIND = {

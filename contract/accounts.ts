@@ -20,11 +20,10 @@ export const deviceQrSchema = z.object({
 
 export const refreshTokenSchema = z.object({ refreshToken: z.string() });
 
-/** The answer to both sign-in calls and to the token refresh. */
+/** What the app takes from the answer to a sign-in or a refresh. Its licence comes with the settings. */
 export const grantSchema = z.object({
 	accessToken: z.string().min(1),
 	refreshToken: spareTextSchema,
-	licenceValidUntil: dateTimeSchema,
 	companyId: idSchema,
 	deviceId: idSchema,
 	userId: spareTextSchema,

@@ -9,6 +9,7 @@ import { newSecret, sha256 } from "./secrets";
 
 export const ACCESS_TOKEN_MS = 15 * 60_000;
 
+type LicensedGrant = Grant & { licenceValidUntil: string };
 type SeenDevice = Pick<Tables["devices"], "id" | "companyId" | "licenceValidUntil">;
 
 /** The write makes a revocation wait for this transaction, or this one see the revocation. */
@@ -24,7 +25,11 @@ function noteSeen(
 		.executeTakeFirst();
 }
 
-async function grant(queries: Queries, device: SeenDevice, refreshToken: string): Promise<Grant> {
+async function grant(
+	queries: Queries,
+	device: SeenDevice,
+	refreshToken: string,
+): Promise<LicensedGrant> {
 	const { id, companyId, licenceValidUntil } = device;
 	const { secret: accessToken, hash } = newSecret("access");
 	const [refreshHash, now] = [sha256(refreshToken), Date.now()];
@@ -44,7 +49,7 @@ async function admit(
 	queries: Queries,
 	device: SeenDevice,
 	method: Tables["signIns"]["method"],
-): Promise<Grant> {
+): Promise<LicensedGrant> {
 	if (device.licenceValidUntil === NO_LICENCE)
 		refuse(403, "This account has no licence yet. Ask your reseller for one.");
 	if (!hasLicence(device.licenceValidUntil, Date.now()))
@@ -61,14 +66,14 @@ export async function signInByPassword(
 	database: Queries,
 	login: Login,
 	address: string,
-): Promise<Grant> {
+): Promise<LicensedGrant> {
 	const account = await checkPassword(database, "devices", login, address);
 	return atomically(database, async (queries) =>
 		admit(queries, (await noteSeen(queries, account)) ?? refuseLogin(), "password"),
 	);
 }
 
-export function signInByQr(database: Queries, qr: DeviceQr): Promise<Grant> {
+export function signInByQr(database: Queries, qr: DeviceQr): Promise<LicensedGrant> {
 	return atomically(database, async (queries) => {
 		const device =
 			ID_PATTERN.test(qr.deviceId) &&
@@ -85,7 +90,7 @@ export function signInByQr(database: Queries, qr: DeviceQr): Promise<Grant> {
  * The refresh token stays the same, so a lost answer signs no phone out. It needs no licence, since
  * queued files must still be sent.
  */
-export function renewAccess(database: Queries, refreshToken: string): Promise<Grant> {
+export function renewAccess(database: Queries, refreshToken: string): Promise<LicensedGrant> {
 	return atomically(database, async (queries) => {
 		const signedInDevice = async (): Promise<string> => {
 			const signIn = await queries

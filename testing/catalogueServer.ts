@@ -47,6 +47,15 @@ export function cataloguePorts(faults = new Faults()) {
 	};
 }
 
+/** With the values and files of a pinned format. */
+export async function portsHolding({ values, files }) {
+	const ports = cataloguePorts();
+	for (const [key, value] of Object.entries(values)) await ports.keyValues.set(key, value);
+	for (const [path, base64] of Object.entries(files))
+		await ports.files.write(path, Buffer.from(base64, "base64"));
+	return ports;
+}
+
 export async function catalogueWith(items, ports = cataloguePorts()) {
 	const catalogue = await Catalogue.open(ports);
 	await catalogue.refresh("acme", pagesOf(items));

@@ -4,6 +4,7 @@ import {
 	descriptions,
 	numbered,
 	pagesOf,
+	portsHolding,
 	wireItem,
 } from "@/testing/catalogueServer";
 import format1 from "@/testing/format1Catalogue.json";
@@ -84,10 +85,7 @@ describe("while a compaction is under way", () => {
 });
 
 test("a catalogue in format 1 works at once, and is written anew with no download", async () => {
-	const ports = cataloguePorts();
-	for (const [key, value] of Object.entries(format1.values)) await ports.keyValues.set(key, value);
-	for (const [path, base64] of Object.entries(format1.files))
-		await ports.files.write(path, Buffer.from(base64, "base64"));
+	const ports = await portsHolding(format1);
 	const catalogue = await Catalogue.open(ports);
 	const found = () =>
 		Promise.all(

@@ -8,8 +8,10 @@ import {
 	descriptions,
 	numbered,
 	pagesOf,
+	portsHolding,
 	wireItem,
 } from "@/testing/catalogueServer";
+import draft from "@/testing/format2Draft.json";
 
 const refusal = (status) => Promise.reject(new RefusedError(`Error ${status}`, status));
 const onePerPage = (version, count = 12) =>
@@ -120,6 +122,14 @@ test("a failed page is asked for again after growing waits, and says so", async 
 		"Waiting for the server to send page 3 of 12",
 		"Asking for page 3 of 12 again: No answer",
 	]);
+});
+
+test("a download that format 2 left at page 9 goes on from there", async () => {
+	const ports = await portsHolding(draft);
+	const [catalogue, source] = [await Catalogue.open(ports), jest.fn(onePerPage(5))];
+	await catalogue.refresh("acme", source);
+	expect(pagesAsked(source)).toEqual([1, 9, 10, 11, 12]);
+	expect(await descriptions(catalogue, "C7")).toEqual(["v5"]);
 });
 
 describe("after a failure at page 9, and a restart", () => {

@@ -46,6 +46,11 @@ module.exports = defineConfig([
 			"@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
 		},
 	},
+	// Playwright reads a fixture's needs from its first parameter, which must be a pattern.
+	{
+		files: ["e2e/**"],
+		rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+	},
 	layerRule("app", ["components", "hooks", "stores"]),
 	layerRule("components", ["hooks", "stores", "core", "device"]),
 	layerRule("hooks", ["components", "stores", "core", "device"]),

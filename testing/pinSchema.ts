@@ -19,8 +19,8 @@ const ITEMS = [
 const TILL = { email: "till@example.com", password: "the till's password" };
 const MANAGER = { email: "manager@example.com", password: "the manager's password" };
 
-/** Uses every table, and gives the secrets that were handed out. */
-async function use(live) {
+/** Gives the secrets that were handed out. */
+async function fillEveryTable(live) {
 	const token = live.reseller;
 	const manage = (request, body?) => live.get(request, { token, body });
 	const shop = await addCompany(live, token, "shop");
@@ -72,7 +72,7 @@ async function use(live) {
 async function pin() {
 	const live = await liveServer("sqlite");
 	try {
-		const given = await use(live);
+		const given = await fillEveryTable(live);
 		const statementsFor = ({ ddl }) => MIGRATIONS.flatMap((migration) => migration(ddl));
 		const [sqlite, postgres] = [live.database.engine, postgresEngine("")].map(statementsFor);
 		const tables = await dumpRows(live.database, sqlite);

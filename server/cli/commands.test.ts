@@ -15,7 +15,7 @@ import { wireItem } from "@/testing/catalogueServer";
 import { eventually, onEachDatabase } from "@/testing/liveServer";
 import { postgresUrl, runSql } from "@/testing/postgres";
 import { spawnServer } from "@/testing/serverProcess";
-import { ABSOLUTE_COMMAND, serversOnStorage } from "@/testing/serversOnStorage";
+import { serversOnStorage } from "@/testing/serversOnStorage";
 
 const DEMO_LOGIN = { email: "demo@example.com", password: "demo" };
 

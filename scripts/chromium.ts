@@ -3,14 +3,14 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 import { chromium, type LaunchOptions } from "@playwright/test";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
+const FULL_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
 
 /** The one that CHROMIUM names, or one on PATH, or else Playwright's own, fetched if need be. */
-function findChromium(): string {
+function findChromium(names: string[]): string {
 	const folders = (process.env.PATH ?? "").split(path.delimiter);
 	const found =
 		process.env.CHROMIUM ??
-		NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
+		names.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
 	if (found) return found;
 	if (!existsSync(chromium.executablePath())) {
 		execFileSync(
@@ -22,9 +22,12 @@ function findChromium(): string {
 	return chromium.executablePath();
 }
 
-export function chromiumOptions(): LaunchOptions {
+/** The headless shell is quicker, but lacks parts of a browser, such as the installing of apps. */
+export function chromiumOptions({ prefersShell = false } = {}): LaunchOptions {
 	return {
-		executablePath: findChromium(),
+		executablePath: findChromium(
+			prefersShell ? ["chromium-headless-shell", ...FULL_NAMES] : FULL_NAMES,
+		),
 		args: ["--disable-quic", "--use-fake-device-for-media-stream"],
 	};
 }

@@ -1,3 +1,4 @@
+import { spawnSync } from "node:child_process";
 import fs from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -21,6 +22,7 @@ export class KillablePhone {
 	} = {}) {
 		const context = await chromium.launchPersistentContext(this.profile, {
 			...chromiumOptions(),
+			serviceWorkers: "allow",
 			offline,
 		});
 		const [page] = context.pages();
@@ -40,7 +42,7 @@ export class KillablePhone {
 			await browser.newBrowserCDPSession()
 		).send("SystemInfo.getProcessInfo");
 		const gone = new Promise((resolve) => browser.once("disconnected", resolve));
-		process.kill(-processInfo.find(({ type }) => type === "browser")!.id, "SIGKILL");
+		spawnSync(`kill -9 ${processInfo.map(({ id }) => id).join(" ")}`, { shell: true });
 		await gone;
 		fs.rmSync(path.join(this.profile, "SingletonLock"), { force: true });
 	}

@@ -7,8 +7,8 @@ const KEY_BYTES = 32;
 /** Checking it takes as long as checking a real one, so the time doesn't tell who has an account. */
 export const NOBODYS_HASH = formatHash(randomBytes(16), randomBytes(KEY_BYTES));
 
-function formatHash(salt: Buffer, key: Buffer): string {
-	return ["scrypt", COST.N, COST.r, COST.p, salt.toString("hex"), key.toString("hex")].join("$");
+function formatHash(salt: Buffer, key: Buffer, { N, r, p } = COST): string {
+	return ["scrypt", N, r, p, salt.toString("hex"), key.toString("hex")].join("$");
 }
 
 function deriveKey(password: string, salt: Buffer, cost: typeof COST): Promise<Buffer> {
@@ -20,9 +20,9 @@ function deriveKey(password: string, salt: Buffer, cost: typeof COST): Promise<B
 	);
 }
 
-export async function hashPassword(password: string): Promise<string> {
+export async function hashPassword(password: string, cost = COST): Promise<string> {
 	const salt = randomBytes(16);
-	return formatHash(salt, await deriveKey(password, salt, COST));
+	return formatHash(salt, await deriveKey(password, salt, cost), cost);
 }
 
 export async function isPassword(password: string, hash: string): Promise<boolean> {

@@ -5,6 +5,8 @@ import type { GapKind, Speed } from "./timing";
 
 /** A person's keys don't make a catalogue code of this length by chance. */
 export const TELLING_LENGTH = 8;
+/** They seldom make one of this length, while everyday quantities are shorter ones. */
+const RARE_LENGTH = 4;
 const DATE_YEARS_AHEAD = 15;
 
 /** Some last keys of a run, taken as a scan. */
@@ -18,6 +20,8 @@ export interface Tail {
 	lead: GapKind;
 	/** They start with the scanner prefix or a symbology identifier. */
 	isPrefixed: boolean;
+	/** The scanner is known to send one. */
+	expectsPrefix: boolean;
 	/** They are in the hidden input, and a keypad's number is what they would otherwise be. */
 	mayBeKeypad: boolean;
 	now: number;
@@ -70,11 +74,14 @@ function weighTelling(tail: Tail): Weight | null {
 	};
 }
 
-function weighShortCode({ speed, lead, name, mayBeKeypad }: Tail): Weight | null {
+function weighShortCode(tail: Tail): Weight | null {
+	const { resolution, speed, lead, name, mayBeKeypad, expectsPrefix } = tail;
 	if (speed === "scanner") return { cost: COSTS.shortCode };
 	if (!followsPause(lead)) return null;
 	if (name === null && !mayBeKeypad) return { cost: COSTS.shortCode };
-	return speed === "quick" ? { cost: COSTS.shortCode, mayBeTyped: true } : null;
+	const mayBeSlowScan =
+		speed === "either" && !expectsPrefix && resolution.code.length >= RARE_LENGTH;
+	return speed === "quick" || mayBeSlowScan ? { cost: COSTS.shortCode, mayBeTyped: true } : null;
 }
 
 /** An unlisted GTIN, a misread, or malformed GS1 data. */

@@ -112,6 +112,7 @@ export async function judgeRun(run: KeyRun, context: JudgeContext): Promise<Read
 			speed,
 			lead,
 			isPrefixed,
+			expectsPrefix: scannerPrefix !== "",
 			mayBeKeypad,
 			now,
 		});

@@ -5,7 +5,10 @@ import { wireItem } from "@/testing/catalogueServer";
 jest.useFakeTimers({ now: Date.parse("2027-01-06T10:00:00Z") });
 
 const [ZERO_LED, MISREAD, UNLISTED] = ["0012345678905", "5901111222335", "8710000999885"];
-const items = [...ITEMS, ...[ZERO_LED, "24", "20280121", "BOLT-M8"].map((code) => wireItem(code))];
+const items = [
+	...ITEMS,
+	...[ZERO_LED, "24", "4711", "20280121", "BOLT-M8"].map((code) => wireItem(code)),
+];
 const SELECT_ALL = "select all";
 
 /** With Passata on the card, taps a field and types each [keys, ms before them, ms between them]. */
@@ -92,9 +95,20 @@ test.each([
 	["a stall after the prefix", "note", [["#", 0], scan(CRACKERS, 800)], then(1)],
 	["no pause before it", "qty", [[`10#${CRACKERS}\n`, 0, 120]], then(10)],
 	["a slow scanner's lot", "lot", [scan("#B-778", 0, 150)], [`${PASSATA} 1 B-778`]],
+	["a lot that is a short code", "lot", [scan("4711", 0, 150)], [`${PASSATA} 1 4711`]],
 	["a note that has the prefix in it", "note", [["box #4\n", 0, 300]], [`${PASSATA} 1 box #4`]],
 ])("with a prefix: %s", async (_name, field, pieces, expected) => {
 	expect((await play(field, pieces, { scannerPrefix: "#" })).outcome()).toEqual(expected);
+});
+
+test.each([
+	["lot", "Lot 4711", `${PASSATA} 1 4711`],
+	[null, "Quantity 4711", `${PASSATA} 4711`],
+])("in %s, a short code at a slow scanner's pace asks, and once", async (field, typing, line) => {
+	const rig = await play(field, [scan("4711", 0, 150)]);
+	expect(rig.choices()).toEqual([`${typing} and no scan`, "Nothing typed and a scan of Item 4711"]);
+	await rig.choose(typing);
+	expect([rig.outcome(), rig.view().question]).toEqual([[line], null]);
 });
 
 test("a keypad's number never joins the pad's digits", async () => {

@@ -39,13 +39,18 @@ test.each([
 	120_000,
 );
 
-test("the simulation does see a wrong line: slow short codes without a prefix pass for typing", async () => {
+const SLOW_AND_SHORT = { episodes: 300, seed: 4, isShort: true, paceMs: [40, 150] };
+
+test("without a prefix, a slow scanner's short codes are asked about", async () => {
 	const simulate = await keySimulation(products, jest.advanceTimersByTime);
-	const { silentlyWrong } = await simulate({
-		episodes: 100,
-		seed: 4,
-		isShort: true,
-		paceMs: [100, 150],
-	});
-	expect(silentlyWrong.length).toBeGreaterThan(0);
+	const { silentlyWrong, unanswerable } = await simulate(SLOW_AND_SHORT);
+	expect([silentlyWrong, unanswerable]).toEqual([[], []]);
+});
+
+test("the simulation does see a wrong line: its codes of two digits pass for typing", async () => {
+	const withTwoDigits = products
+		.slice(0, 90)
+		.map((item, at) => ({ ...item, altCodes: [`${10 + at}`] }));
+	const simulate = await keySimulation(withTwoDigits, jest.advanceTimersByTime);
+	expect((await simulate(SLOW_AND_SHORT)).silentlyWrong.length).toBeGreaterThan(0);
 });

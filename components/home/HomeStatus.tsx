@@ -36,7 +36,7 @@ export function HomeStatus({ settings, margin }: HomeStatusProps): ReactElement 
 	const closed = all.filter((each) => stateOf(each, settings) === "closed" && !each.isRebuilt);
 	const areOthers = closed.every(({ companyId }) => companyId !== settings.company.id);
 	return (
-		<View style={[styles.status, { paddingHorizontal: margin }]}>
+		<View style={[styles.status, { paddingHorizontal: margin, paddingBottom: 4 }]}>
 			<View style={isLow && styles.row}>
 				<View style={[styles.status, styles.facts]}>
 					<AppText testID="home-status" size="label" tone="muted">

@@ -31,19 +31,6 @@ export function SettingsList({
 	return (
 		<Column>
 			<View>
-				<WordButton
-					word="Refresh catalogue"
-					size="input"
-					onPress={() => refreshAll({ full: true })}
-				/>
-				<RefreshStatus />
-				<WordButton
-					word="Refresh settings"
-					size="input"
-					onPress={() => refreshSettings().then(() => showRemark("Settings are up to date"))}
-				/>
-			</View>
-			<View>
 				<DotSwitch label="Beep" isOn={beep} onChange={(isOn) => setPreferences({ beep: isOn })} />
 				<DotSwitch
 					label="Vibrate"
@@ -55,6 +42,20 @@ export function SettingsList({
 					isOn={inverted}
 					onChange={(isOn) => setPreferences({ inverted: isOn })}
 				/>
+			</View>
+			<View>
+				<WordButton
+					word="Refresh catalogue"
+					size="input"
+					onPress={() => refreshAll({ full: true })}
+				/>
+				<WordButton
+					word="Refresh settings"
+					size="input"
+					onPress={() => refreshSettings().then(() => showRemark("Settings are up to date"))}
+				/>
+				{/* Its height changes by itself, which must move no switch under a finger. */}
+				<RefreshStatus />
 			</View>
 			<AffixField
 				name="scannerPrefix"

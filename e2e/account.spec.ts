@@ -65,6 +65,7 @@ test("no route leads around the PIN gate or sign-in, and the gate shuts behind y
 	await app.signIn();
 	await page.goto(`${server.url}/settings`);
 	await app.unlock();
+	await app.lookFirst();
 	await page.getByRole("switch", { name: "Invert colours" }).click();
 	await app.tab("Home");
 	await app.tab("Settings");

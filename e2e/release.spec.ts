@@ -27,10 +27,22 @@ test.beforeAll(() => {
 	execSync(`git archive ${RELEASE} | tar -x -C "${folder}"`);
 	// Metro doesn't follow a link out of the project, so each file gets a second name instead.
 	execSync(`cp -al node_modules "${folder}" || cp -a node_modules "${folder}"`, { stdio: "pipe" });
-	runExpo(["export", "--platform", "web", "--output-dir", "dist/web", "--max-workers", "2"], {
-		cwd: folder,
-		stdio: "pipe",
-	});
+	runExpo(
+		[
+			"export",
+			"--platform",
+			"web",
+			"--output-dir",
+			"dist/web",
+			"--no-minify",
+			"--max-workers",
+			"2",
+		],
+		{
+			cwd: folder,
+			stdio: "pipe",
+		},
+	);
 	fs.copyFileSync("dist/server.cjs", serverFile());
 });
 

@@ -48,3 +48,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 		measureItemLayout: sized(60),
 	};
 });
+
+// A sound that is still queued would otherwise reach for the phone after Jest has taken it away.
+const [timers, startTimer] = [[], setTimeout];
+globalThis.setTimeout = (...args) => timers[timers.push(startTimer(...args)) - 1];
+afterAll(() => timers.forEach((timer) => clearTimeout(timer)));

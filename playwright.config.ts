@@ -6,7 +6,7 @@ export default defineConfig({
 	testDir: "e2e",
 	fullyParallel: true,
 	forbidOnly: true,
-	// Tests often wait, as an operator does between taps, so three are quickest even on two cores.
+	// Tests often wait, as an operator does between taps, so three beat two even on two cores.
 	workers: Math.max(3, Math.floor(availableParallelism() / 2)),
 	timeout: 120_000,
 	expect: { timeout: 20_000 },
